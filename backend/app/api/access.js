@@ -1,0 +1,41 @@
+import { forbidden, unauthenticated } from "../core/errors.js";
+import { createTokenReader } from "../services/accounts/sessions.js";
+import { spendAllowance } from "../services/limits/allowances.js";
+
+function requireUser(user) {
+  if (!user) throw unauthenticated();
+}
+
+const GUARDS = {
+  anyone: () => {},
+  signedIn: requireUser,
+  moderator(user) {
+    requireUser(user);
+    if (user.role !== "moderator") throw forbidden("This is for moderators.");
+  },
+};
+
+const tokenOf = ({ authorization }) => authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+
+/** Sets `request.user`, and holds every route to the `config.access` that it must declare. */
+export function guardRoutes(api, ctx) {
+  const readToken = createTokenReader(ctx);
+  api.decorateRequest("user", null);
+
+  api.addHook("onRoute", ({ method, url, config }) => {
+    if (!GUARDS[config?.access]) throw new Error(`${method} ${url} must say who may call it`);
+  });
+
+  api.addHook("onRequest", async (request) => {
+    const token = tokenOf(request.headers);
+    if (token) {
+      request.user = await readToken(token);
+      // Also on an open route: the app must learn that it was signed out.
+      requireUser(request.user);
+    }
+    GUARDS[request.routeOptions.config.access](request.user);
+    if (request.user && !["GET", "HEAD"].includes(request.method)) {
+      await spendAllowance(ctx, "writes", request.user.id);
+    }
+  });
+}

@@ -1,0 +1,13 @@
+import { fileURLToPath } from "node:url";
+import autoload from "@fastify/autoload";
+
+import { guardRoutes } from "./access.js";
+
+export const API_PREFIX = "/api/v1";
+
+/** Serves every file in routes/. Each is a Fastify plugin that is given `{ ctx }`. */
+export async function serveApi(api, { ctx }) {
+  guardRoutes(api, ctx);
+  const dir = fileURLToPath(new URL("routes", import.meta.url));
+  await api.register(autoload, { dir, options: { ctx } });
+}

@@ -1,0 +1,25 @@
+import { codeAttempt, codeRequest } from "@campfern/common/schemas/account";
+
+import { signOut } from "../../services/accounts/sessions.js";
+import { requestCode, verifyCode } from "../../services/accounts/signIn.js";
+import { noContent } from "../noContent.js";
+
+export default async function authRoutes(api, { ctx }) {
+  api.post("/auth/code", {
+    config: { access: "anyone" },
+    schema: { summary: "Mail a sign-in code", body: codeRequest },
+    handler: noContent(({ body, ip }) => requestCode(ctx, body, ip)),
+  });
+
+  api.post("/auth/verify", {
+    config: { access: "anyone" },
+    schema: { summary: "Trade a code for a token", body: codeAttempt },
+    handler: ({ body, ip }) => verifyCode(ctx, body, ip),
+  });
+
+  api.post("/auth/sign-out", {
+    config: { access: "signedIn" },
+    schema: { summary: "End this token" },
+    handler: noContent(({ user }) => signOut(ctx, user)),
+  });
+}

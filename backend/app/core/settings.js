@@ -1,0 +1,57 @@
+import path from "node:path";
+import * as z from "zod";
+
+import { OperatorError } from "./errors.js";
+
+const webAddress = (example) =>
+  z.url({ protocol: /^https?$/, error: `an address like ${example}` });
+
+const wholeNumber = (min, max) => {
+  const error = `a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
+};
+
+const matching = (pattern, error) => z.string({ error }).regex(pattern, error);
+
+const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"];
+
+// Each message ends the sentence "Set NAME to …".
+const environment = z.object({
+  DATABASE_URL: matching(/^postgres(ql)?:\/\//, "an address like postgres://user@host/campfern"),
+  HOST: z.string().default("0.0.0.0"),
+  PORT: wholeNumber(0, 65535).default(8000),
+  PUBLIC_URL: webAddress("https://campfern.example").optional(),
+  SMTP_URL: matching(/^smtps?:\/\//, "an address like smtps://user:password@mail.example"),
+  MAIL_FROM: matching(/@/, "a sender like Campfern <hello@campfern.example>"),
+  DATA_DIR: z.string().default(".data"),
+  TILE_URL: matching(
+    /^https?:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/,
+    "a web address that holds {z}, {x} and {y}",
+  ).default("https://tile.openstreetmap.org/{z}/{x}/{y}.png"),
+  TILE_CACHE_MB: wholeNumber(1, 10_000_000).default(2000),
+  TRUST_PROXY: z.string().optional(),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `one of ${LOG_LEVELS.join(", ")}`).default("info"),
+});
+
+const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_, next) => next.toUpperCase());
+
+function parse(schema, env) {
+  // Compose files and .env files pass an unset value as an empty one.
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = schema.safeParse(Object.fromEntries(given));
+  if (error) {
+    const fixes = error.issues.map((issue) => `Set ${issue.path[0]} to ${issue.message}.`);
+    throw new OperatorError([...new Set(fixes)].join("\n"));
+  }
+  return {
+    ...Object.fromEntries(Object.entries(data).map(([name, value]) => [camelCase(name), value])),
+    dataDir: path.resolve(data.DATA_DIR),
+    publicUrl: (data.PUBLIC_URL ?? `http://localhost:${data.PORT}`).replace(/\/+$/, ""),
+  };
+}
+
+export const readSettings = (env) => parse(environment, env);
+
+/** The operator's commands send no mail. */
+export const readCommandSettings = (env) =>
+  parse(environment.omit({ SMTP_URL: true, MAIL_FROM: true }), env);

@@ -1,0 +1,48 @@
+import os from "node:os";
+import { drizzle } from "drizzle-orm/node-postgres";
+import pg from "pg";
+
+// Like psql, fall back on the system's user. pg itself only looks at $USER, which services lack.
+pg.defaults.user ??= os.userInfo().username;
+
+/** Under the app's 10 s, so that a slow query ends with our answer and not with its time-out. */
+const STATEMENT_TIMEOUT_MS = 8000;
+
+export function openDatabase(url, { statementTimeoutMs = STATEMENT_TIMEOUT_MS } = {}) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    application_name: "campfern",
+    connectionTimeoutMillis: STATEMENT_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    keepAlive: true,
+    // Compiling a query costs more than any of ours takes to run.
+    options: "-c jit=off",
+  });
+  // A cut connection fails the query that uses it, and the pool opens another. Without listeners
+  // it would also end the process.
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", () => {}));
+  return drizzle(pool, { casing: "snake_case" });
+}
+
+export const closeDatabase = (db) => db.$client.end();
+
+/** Lends `work` one connection, for what lasts as long as a connection does, such as a lock. */
+export async function withConnection(db, work) {
+  const client = await db.$client.connect();
+  try {
+    return await work(drizzle(client, { casing: "snake_case" }));
+  } finally {
+    client.release();
+  }
+}
+
+/** Opens the database for one long piece of work, with no statement time-out. */
+export async function withDatabase(url, work) {
+  const db = openDatabase(url, { statementTimeoutMs: 0 });
+  try {
+    return await work(db);
+  } finally {
+    await closeDatabase(db);
+  }
+}

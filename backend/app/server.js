@@ -1,0 +1,52 @@
+import Fastify from "fastify";
+
+import { checkInput, replyWithError } from "./api/errorReplies.js";
+import { setResponseHeaders } from "./api/headers.js";
+import { API_PREFIX, serveApi } from "./api/index.js";
+import { serveWebApp } from "./api/webApp.js";
+import { loggerOptions } from "./core/logging.js";
+import { startJobs } from "./core/scheduler.js";
+import { MINUTE } from "./core/time.js";
+import { closeDatabase, openDatabase } from "./db/pool.js";
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+/**
+ * Builds the server around its outside `parts` (the mailer, the tile source and so on). Services
+ * reach them, the settings, the database and the log through `app.ctx`. `plugins` are registered
+ * ahead of the routes.
+ */
+export async function buildServer({ settings, parts, plugins = [], webAppFolder, logStream }) {
+  const app = Fastify({
+    logger: loggerOptions(settings.logLevel, logStream),
+    disableRequestLogging: true,
+    trustProxy: settings.trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    // Five photos over one bar of signal take a while.
+    requestTimeout: 15 * MINUTE,
+    frameworkErrors: replyWithError,
+  });
+  const ctx = { ...parts, settings, db: openDatabase(settings.databaseUrl), log: app.log };
+  app.decorate("ctx", ctx);
+
+  let stopJobs;
+  app.addHook("onReady", async () => {
+    stopJobs = await startJobs(ctx);
+  });
+  app.addHook("onClose", async () => {
+    await stopJobs?.();
+    await closeDatabase(ctx.db);
+  });
+
+  app.setValidatorCompiler(
+    ({ schema, httpPart }) =>
+      (input) =>
+        checkInput(schema, input, httpPart),
+  );
+  app.setErrorHandler(replyWithError);
+  await setResponseHeaders(app, settings);
+  for (const plugin of plugins) await plugin(app);
+  await app.register(serveApi, { prefix: API_PREFIX, ctx });
+  await serveWebApp(app, webAppFolder);
+  return app;
+}

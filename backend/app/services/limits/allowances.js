@@ -1,0 +1,46 @@
+import { eq, lt, sql } from "drizzle-orm";
+
+import { digest } from "../../core/digest.js";
+import { rateLimited } from "../../core/errors.js";
+import { HOUR, SECOND } from "../../core/time.js";
+import { allowances } from "../../models/allowances.js";
+
+/** Each allows `count` uses at once, and earns them back evenly over `perMs`. */
+export const ALLOWANCES = {
+  codesPerAddress: { count: 8, perMs: HOUR },
+  triesPerAddress: { count: 15, perMs: 4 * HOUR },
+  // A whole campsite shares one Wi-Fi.
+  codesPerNetwork: { count: 600, perMs: HOUR },
+  triesPerNetwork: { count: 1200, perMs: HOUR },
+  // These are per user, and leave room for an outbox that empties after a week away.
+  writes: { count: 3000, perMs: HOUR },
+  posts: { count: 300, perMs: 6 * HOUR },
+};
+
+const keyOf = (name, who) => `${name}:${digest(who)}`;
+const interval = (milliseconds) => sql`make_interval(secs => ${milliseconds / SECOND})`;
+
+/** Takes one use from `who`'s allowance, or refuses with the time until there is one. */
+export async function spendAllowance(ctx, name, who) {
+  const { count, perMs } = ALLOWANCES[name];
+  const key = keyOf(name, who);
+  const costMs = perMs / count;
+  const refilledAt = sql`greatest(${allowances.refilledAt}, now()) + ${interval(costMs)}`;
+  const { rowCount } = await ctx.db
+    .insert(allowances)
+    .values({ key, refilledAt: sql`now() + ${interval(costMs)}` })
+    .onConflictDoUpdate({
+      target: allowances.key,
+      set: { refilledAt },
+      setWhere: sql`${refilledAt} <= clock_timestamp() + ${interval(perMs)}`,
+    });
+  if (rowCount) return;
+  const [spent] = await ctx.db.select().from(allowances).where(eq(allowances.key, key));
+  throw rateLimited(Math.max(SECOND, (spent?.refilledAt ?? 0) - Date.now() - perMs + costMs));
+}
+
+export const refillAllowance = (ctx, name, who) =>
+  ctx.db.delete(allowances).where(eq(allowances.key, keyOf(name, who)));
+
+export const forgetRefilledAllowances = (ctx) =>
+  ctx.db.delete(allowances).where(lt(allowances.refilledAt, sql`now()`));

@@ -1,4 +1,4 @@
-import Fastify from "fastify";
+import Fastify, { LogController } from "fastify";
 
 import { checkInput, replyWithError } from "./api/errorReplies.js";
 import { setResponseHeaders } from "./api/headers.js";
@@ -19,7 +19,7 @@ const MAX_BODY_BYTES = 64 * 1024;
 export async function buildServer({ settings, parts, plugins = [], webAppFolder, logStream }) {
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     // Five photos over one bar of signal take a while.

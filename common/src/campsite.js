@@ -1,0 +1,25 @@
+export const SUITABILITY = ["tents", "caravans", "motorhomes"];
+
+export const FACILITIES = [
+  "water",
+  "toilets",
+  "showers",
+  "electricity",
+  "wifi",
+  "dogs",
+  "shop",
+  "laundry",
+  "disposal",
+];
+
+export const RESTRICTIONS = ["members", "groups", "scouts", "naturist"];
+
+/** For a night: free, under €15, up to €30, more. */
+export const PRICE_BANDS = [0, 1, 2, 3];
+
+/** What a Campsite says of a suitability or a facility: true, false, or null for not known. */
+export function statedFact(campsite, name) {
+  if (SUITABILITY.includes(name)) return campsite[name] ?? null;
+  if (campsite.facilities.includes(name)) return true;
+  return campsite.missingFacilities.includes(name) ? false : null;
+}

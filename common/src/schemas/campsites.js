@@ -1,0 +1,47 @@
+import * as z from "zod";
+
+import { FACILITIES, PRICE_BANDS, SUITABILITY } from "../campsite.js";
+import { WORLD } from "../geo.js";
+import { pageQuery } from "./fields.js";
+import { boxParam, flagParam, listParam, numberParam, positionParam } from "./params.js";
+
+export const PAID_FILTERS = ["facilities", "priceBands", "openNow", "radiusKm"];
+export const SORTS = ["rating", "distance"];
+export const MAX_RADIUS_KM = 20_000;
+export const MAX_ZOOM = 24;
+
+/** A filter that is missing, false or an empty list lets every campsite through. */
+export const campsiteFilters = z
+  .object({
+    ...Object.fromEntries(SUITABILITY.map((name) => [name, flagParam])),
+    includeUnknown: flagParam,
+    minRating: numberParam(z.number().min(1).max(5).multipleOf(0.5)),
+    facilities: listParam(z.array(z.enum(FACILITIES))),
+    priceBands: listParam(z.array(numberParam(z.literal(PRICE_BANDS)))),
+    openNow: flagParam,
+    radiusKm: numberParam(z.number().positive().max(MAX_RADIUS_KM)),
+  })
+  .partial();
+
+export const isFilterOn = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
+
+export const usesPaidFilter = (filters) => PAID_FILTERS.some((name) => isFilterOn(filters[name]));
+
+const filteredQuery = (shape) =>
+  campsiteFilters
+    .extend({ near: positionParam.optional(), ...shape })
+    .refine(({ near, radiusKm, sort }) => near || !(radiusKm || sort === "distance"), {
+      path: ["near"],
+      error: "validation.required",
+    });
+
+export const listQuery = filteredQuery({
+  bbox: boxParam.default(WORLD),
+  sort: z.enum(SORTS).default("rating"),
+  ...pageQuery.shape,
+});
+
+export const mapQuery = filteredQuery({
+  bbox: boxParam,
+  zoom: numberParam(z.number().min(0).max(MAX_ZOOM)),
+});

@@ -1,0 +1,10 @@
+// Jest puts each file in __mocks__/ in the place of the package that it is named after.
+module.exports = {
+  preset: "jest-expo",
+  resolver: "react-native-reanimated/jest/resolver",
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/src/i18n/index.js"],
+  testMatch: ["<rootDir>/src/tests/**/*.test.js"],
+  testTimeout: 60_000,
+  clearMocks: true,
+};

@@ -5,6 +5,8 @@ import english from "@campfern/common/locales/en/index.js";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { loadCountryNames } from "./countries";
+
 i18next.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
@@ -12,5 +14,11 @@ i18next.use(initReactI18next).init({
   // React escapes what it draws.
   interpolation: { escapeValue: false },
 });
+
+/** Loads all that a language needs, then switches the app to it. */
+export async function applyLanguage(language) {
+  if (language !== DEFAULT_LANGUAGE) await loadCountryNames(language);
+  await i18next.changeLanguage(language);
+}
 
 export default i18next;

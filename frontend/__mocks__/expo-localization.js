@@ -1,0 +1,2 @@
+/* global jest */
+export const getLocales = jest.fn(() => [{ languageTag: "en-GB", regionCode: "GB" }]);

@@ -1,0 +1,8 @@
+/* global jest */
+const NOT_ASKED = { status: "undetermined", granted: false, canAskAgain: true };
+
+export const Accuracy = { Balanced: 3 };
+export const getForegroundPermissionsAsync = jest.fn(async () => NOT_ASKED);
+export const requestForegroundPermissionsAsync = jest.fn(async () => NOT_ASKED);
+export const getLastKnownPositionAsync = jest.fn(async () => null);
+export const getCurrentPositionAsync = jest.fn();

@@ -1,0 +1,5 @@
+import sqliteStorage from "expo-sqlite/kv-store";
+
+import { jsonStore } from "./jsonStore";
+
+export const keyValue = jsonStore(sqliteStorage);

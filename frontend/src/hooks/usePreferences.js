@@ -1,0 +1,7 @@
+import { useStore } from "zustand";
+
+import { preferencesStore } from "../services/preferences";
+
+export default function usePreferences() {
+  return useStore(preferencesStore);
+}

@@ -1,0 +1,18 @@
+import { restoreAccount } from "./account/accountStore";
+import { keepAccountFresh } from "./account/session";
+import { apiAddress, setServerOrigin } from "./api/client";
+import { watchConnection } from "./connection";
+import { onResume } from "./foreground";
+import { refreshLocation } from "./location";
+import { restorePreferences } from "./preferences";
+
+/** Resolves when the first screen can be drawn. It waits for the device's stores, never the server. */
+export async function startUp({ apiUrl }) {
+  setServerOrigin(apiUrl);
+  watchConnection(apiAddress("/health"));
+  refreshLocation();
+  onResume(refreshLocation);
+  // A store that cannot be read leaves the defaults, and the app still opens.
+  await Promise.allSettled([restorePreferences(), restoreAccount()]);
+  keepAccountFresh();
+}

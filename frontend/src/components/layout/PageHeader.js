@@ -1,0 +1,58 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { use } from "react";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import useScreenTitle from "../../hooks/useScreenTitle";
+import { themed } from "../../theme/themed";
+import { column, radius, space, TOUCH } from "../../theme/tokens";
+import Text from "../ui/Text";
+import BackButton from "./BackButton";
+
+export default function PageHeader({ title, subtitle, onBack, actions, children }) {
+  const styles = useStyles();
+  const focused = useIsFocused();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const hasBack = onBack === undefined ? !isTab : onBack !== null;
+  useScreenTitle(title);
+
+  return (
+    <SafeAreaView edges={["top", "left", "right"]} style={styles.header}>
+      {focused && <StatusBar style="light" />}
+      <View style={styles.content}>
+        <View style={styles.line}>
+          {hasBack && <BackButton variant="onBrand" onPress={onBack} />}
+          <View style={[styles.words, !hasBack && styles.inset]}>
+            <Text variant={hasBack ? "title" : "display"} color="onBrand" level={1}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="small" color="onBrandSoft">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions}
+        </View>
+        {children}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    header: {
+      zIndex: 1,
+      borderBottomStartRadius: radius.xl,
+      borderBottomEndRadius: radius.xl,
+      backgroundColor: colors.brand,
+    },
+    content: { ...column, gap: space.md, padding: space.md },
+    line: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: TOUCH },
+    words: { flex: 1 },
+    inset: { paddingStart: space.xxs },
+  }),
+);

@@ -1,0 +1,32 @@
+import { isRightToLeft } from "@campfern/common/languages";
+import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useColors } from "../../theme/themed";
+
+// Icons that point along the line of reading. A road's left turn is not one of them.
+const FOLLOWS_READING =
+  /^((arrow|chevron)-(left|right)|right-(to|from)-bracket|reply|paper-plane|star-half-stroke)$/;
+
+/** A FontAwesome 6 icon. It is decoration: the control around it carries the label. */
+export default function Icon({ name, size = 16, color = "text", outline, style }) {
+  const colors = useColors();
+  const Frame = FOLLOWS_READING.test(name) ? MirroredInArabic : View;
+  return (
+    // The fixed frame keeps the layout still while the font loads, and lines up wide and narrow glyphs.
+    <Frame aria-hidden style={[styles.frame, { width: size * 1.25, height: size * 1.25 }, style]}>
+      <FontAwesome6 name={name} size={size} color={colors[color]} solid={!outline} />
+    </Frame>
+  );
+}
+
+function MirroredInArabic({ style, ...props }) {
+  const { i18n } = useTranslation();
+  return <View style={[style, isRightToLeft(i18n.language) && styles.mirrored]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: "center", justifyContent: "center" },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

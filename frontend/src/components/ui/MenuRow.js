@@ -1,0 +1,40 @@
+import { StyleSheet } from "react-native";
+
+import Icon from "./Icon";
+import Row from "./Row";
+import Tappable from "./Tappable";
+import Text from "./Text";
+
+/** A row for `<Card rows>`. With `onPress` it ends in a chevron, or in `trailing` if given. */
+export default function MenuRow({
+  icon,
+  title,
+  subtitle,
+  value,
+  danger,
+  trailing,
+  onPress,
+  style,
+  ...props
+}) {
+  const row = (
+    <Row icon={icon} title={title} subtitle={subtitle} danger={danger} style={style}>
+      {value != null && (
+        <Text variant="small" color="textSoft" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing ?? (onPress && !danger && <Icon name="chevron-right" size={13} color="textSoft" />)}
+    </Row>
+  );
+  if (!onPress) return row;
+  return (
+    <Tappable onPress={onPress} {...props}>
+      {row}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: "40%", textAlign: "end" },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+
+import { space } from "../../theme/tokens";
+import IconWell from "./IconWell";
+import Text from "./Text";
+
+/** The layout that every row shares: an icon, two lines of words, and `children` at the end. */
+export default function Row({ icon, title, subtitle, danger, style, children }) {
+  return (
+    <View style={[styles.row, style]}>
+      {icon && <IconWell icon={icon} tone={danger ? "danger" : "accent"} />}
+      <View style={styles.words}>
+        <Text variant="strong" color={danger ? "danger" : "text"}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="textSoft">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    minHeight: 52,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+});

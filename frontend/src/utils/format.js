@@ -1,0 +1,65 @@
+import { isAllYear } from "@campfern/common/season";
+import { intlFormat } from "date-fns/intlFormat";
+
+const METRES_IN = { m: 1, km: 1000, ft: 0.3048, yd: 0.9144, mi: 1609.344 };
+
+const METRIC = { short: "m", long: "km" };
+const BRITISH = { short: "yd", long: "mi" };
+const AMERICAN = { short: "ft", long: "mi" };
+const ROAD_UNITS = { GB: BRITISH, GG: BRITISH, IM: BRITISH, JE: BRITISH, US: AMERICAN };
+
+const LEAP_YEAR = 2024;
+
+/**
+ * How figures and dates are written for a language and the device's region. Units are texts, not
+ * Intl's `unit` style, which Hermes does not give faithfully on every phone.
+ */
+export function createFormats({ t, language, region }) {
+  // Seasons are Gregorian dates, and counts inside texts use 0 to 9, whatever the region prefers.
+  const locale = `${[language, region].filter(Boolean).join("-")}-u-ca-gregory-nu-latn`;
+
+  // Making a NumberFormat is slow on phones, and a list asks for the same few again and again.
+  const numberFormats = {};
+  function number(value, maximumFractionDigits = 2, minimumFractionDigits = 0) {
+    const digits = `${minimumFractionDigits}-${maximumFractionDigits}`;
+    numberFormats[digits] ??= new Intl.NumberFormat(locale, {
+      minimumFractionDigits,
+      maximumFractionDigits,
+    });
+    return numberFormats[digits].format(value);
+  }
+
+  const measure = (value, unit, decimals) =>
+    t(`ui.units.${unit}`, { value: number(value, decimals) });
+
+  function distance(metres) {
+    const { short, long } = ROAD_UNITS[region] ?? METRIC;
+    const near = Math.round(metres / METRES_IN[short] / 10) * 10;
+    if (near < 1000) return measure(near, short);
+    const far = metres / METRES_IN[long];
+    return measure(far, long, far < 10 ? 1 : 0);
+  }
+
+  const dated = (moment, parts) => intlFormat(moment, parts, { locale });
+
+  function dayOfYear(monthDay) {
+    const [month, day] = monthDay.split("-").map(Number);
+    return dated(new Date(LEAP_YEAR, month - 1, day), { day: "numeric", month: "short" });
+  }
+
+  return {
+    number,
+    measure,
+    distance,
+    rating: (value) => number(value, 1, 1),
+    date: (moment) => dated(moment, { day: "numeric", month: "short", year: "numeric" }),
+    monthInitial: (index) => dated(new Date(LEAP_YEAR, index), { month: "narrow" }),
+    season: (start, end) =>
+      isAllYear({ seasonStart: start, seasonEnd: end })
+        ? t("ui.allYear")
+        : t("ui.range", { start: dayOfYear(start), end: dayOfYear(end) }),
+  };
+}
+
+/** Keeps a phone number's groups of digits in order inside right-to-left text. */
+export const leftToRight = (text) => `\u2066${text}\u2069`;

@@ -7,6 +7,8 @@ function requireUser(user) {
 }
 
 const GUARDS = {
+  // Like `anyone`, but the answer is the same for all, so the token is not even read.
+  public: () => {},
   anyone: () => {},
   signedIn: requireUser,
   moderator(user) {
@@ -27,13 +29,14 @@ export function guardRoutes(api, ctx) {
   });
 
   api.addHook("onRequest", async (request) => {
+    const { access } = request.routeOptions.config;
     const token = tokenOf(request.headers);
-    if (token) {
+    if (token && access !== "public") {
       request.user = await readToken(token);
       // Also on an open route: the app must learn that it was signed out.
       requireUser(request.user);
     }
-    GUARDS[request.routeOptions.config.access](request.user);
+    GUARDS[access](request.user);
     if (request.user && !["GET", "HEAD"].includes(request.method)) {
       await spendAllowance(ctx, "writes", request.user.id);
     }

@@ -40,6 +40,36 @@ CREATE TABLE "allowances" (
 	"refilled_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "place_terms" (
+	"place_id" uuid NOT NULL,
+	"lat" real NOT NULL,
+	"lon" real NOT NULL,
+	"weight" real NOT NULL,
+	"cell" integer NOT NULL,
+	"tier" smallint NOT NULL,
+	"country" text,
+	"term" text collate "C" NOT NULL,
+	"wording" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"names" jsonb,
+	"country" text,
+	"near_town" text,
+	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "place_terms_anywhere" ON "place_terms" USING btree ("term","cell","tier","place_id","lat","lon","weight","country","wording");--> statement-breakpoint
+CREATE INDEX "place_terms_large" ON "place_terms" USING btree ("tier","term","place_id","lat","lon","weight","country","wording") WHERE tier > 0;--> statement-breakpoint
+CREATE INDEX "place_terms_small" ON "place_terms" USING btree ("cell","term","place_id","lat","lon","weight","country","wording") WHERE tier = 0;--> statement-breakpoint
+CREATE INDEX "place_terms_place" ON "place_terms" USING btree ("place_id");--> statement-breakpoint
+CREATE INDEX "places_towns" ON "places" USING gist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town');--> statement-breakpoint
+CREATE INDEX "places_villages" ON "places" USING gist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town', 'village');

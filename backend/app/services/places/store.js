@@ -1,0 +1,84 @@
+import { sql } from "drizzle-orm";
+
+import { digest } from "../../core/digest.js";
+import { inTransaction } from "../../db/transaction.js";
+import { places, placeTerms } from "../../models/places.js";
+import { cellOf } from "./cells.js";
+import { tierOf, weightOf } from "./kinds.js";
+import { termsOfPlace } from "./terms.js";
+
+const BATCH_SIZE = 2000;
+const FINGERPRINT_LENGTH = 16;
+
+const isAnyOf = (column, ids) => sql`${column} = any(${sql.param(ids)}::uuid[])`;
+
+function toRecord(place) {
+  const { id, lat, lon, kind, name, names, country, nearTown } = place;
+  const weight = weightOf(place);
+  const record = {
+    ...{ id, lat, lon, kind, name, names, country, near_town: nearTown },
+    ...{ weight, tier: tierOf(weight), cell: cellOf(place), terms: termsOfPlace(place) },
+  };
+  return { ...record, fingerprint: digest(JSON.stringify(record)).slice(0, FINGERPRINT_LENGTH) };
+}
+
+async function readFingerprints(ctx, ids) {
+  const rows = await ctx.db
+    .select({ id: places.id, fingerprint: places.fingerprint })
+    .from(places)
+    .where(isAnyOf(places.id, ids));
+  return new Map(rows.map(({ id, fingerprint }) => [id, fingerprint]));
+}
+
+const idsOf = (records) => records.map(({ id }) => id);
+
+const deleteTerms = (ctx, ids) => ctx.db.delete(placeTerms).where(isAnyOf(placeTerms.placeId, ids));
+
+async function write(ctx, records) {
+  const json = JSON.stringify(records);
+  // The place's row comes first: its lock makes two writers of the same place take turns.
+  await ctx.db.execute(sql`
+    insert into ${places} select * from json_populate_recordset(null::${places}, ${json})
+    on conflict (id) do update set (lat, lon, kind, name, names, country, near_town, fingerprint) = (
+      excluded.lat, excluded.lon, excluded.kind, excluded.name, excluded.names, excluded.country,
+      excluded.near_town, excluded.fingerprint
+    )`);
+  await deleteTerms(ctx, idsOf(records));
+  await ctx.db.execute(sql`
+    insert into ${placeTerms} (place_id, lat, lon, weight, cell, tier, country, term, wording)
+    select id, lat, lon, weight, cell, tier, country, pair ->> 0, pair ->> 1
+    from jsonb_to_recordset(${json}) as place(
+      id uuid, lat numeric(8, 5), lon numeric(8, 5), weight real, cell integer, tier smallint,
+      country text, terms jsonb
+    ), jsonb_array_elements(terms) as pair`);
+}
+
+/**
+ * Makes places findable, and resolves to `{ added, updated, unchanged }`. It locks only the rows of
+ * the places that changed, so a user's edit never waits for an import of others.
+ */
+export function storePlaces(ctx, entries) {
+  const distinct = [...new Map(entries.map((entry) => [entry.id, entry])).values()];
+  return inTransaction(ctx, async (tx) => {
+    const counts = { added: 0, updated: 0, unchanged: 0 };
+    for (let start = 0; start < distinct.length; start += BATCH_SIZE) {
+      const records = distinct.slice(start, start + BATCH_SIZE).map(toRecord);
+      const known = await readFingerprints(tx, idsOf(records));
+      const changed = records.filter(({ id, fingerprint }) => known.get(id) !== fingerprint);
+      if (changed.length > 0) await write(tx, changed);
+      const added = records.length - known.size;
+      counts.added += added;
+      counts.updated += changed.length - added;
+      counts.unchanged += records.length - changed.length;
+    }
+    return counts;
+  });
+}
+
+export async function removePlaces(ctx, ids) {
+  if (ids.length === 0) return;
+  await inTransaction(ctx, async (tx) => {
+    await tx.db.delete(places).where(isAnyOf(places.id, ids));
+    await deleteTerms(tx, ids);
+  });
+}

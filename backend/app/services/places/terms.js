@@ -1,0 +1,57 @@
+import { foldedWords } from "@campfern/common/fold";
+import anyAscii from "any-ascii";
+
+// A term is a name from one of its words onwards, without spaces. "Pont de Mar", near Ordino, has
+// "pontdemar", "mar " and "#ordino". Both marks sort before every letter and digit.
+const INSIDE_NAME = " ";
+const OF_NEAR_TOWN = "#";
+const LAST_CHARACTER = "\u{10ffff}";
+
+// These keep a row well within what a PostgreSQL index can hold.
+const MAX_NAME_LETTERS = 100;
+const MAX_TERM_LETTERS = 32;
+
+const cut = (text, letters) =>
+  text.length > letters ? [...text].slice(0, letters).join("") : text;
+
+export const wordsOf = (text) =>
+  cut(foldedWords(text).join(" "), MAX_NAME_LETTERS).match(/[^ ]+/g) ?? [];
+
+/** The words in Latin letters, so that any keyboard can find them. */
+export const latinWordsOf = (text) => wordsOf(anyAscii(text.replace(/\p{S}/gu, " ")));
+
+export const termOf = (words) => cut(words.join(""), MAX_TERM_LETTERS);
+
+/** "de" and "la" are too common to look up. Counting bytes lets a single Han character through. */
+export const isTelling = (word) => Buffer.byteLength(word) >= 3;
+
+const innerTerms = (words) =>
+  words.flatMap((word, index) => (index > 0 && isTelling(word) ? termOf(words.slice(index)) : []));
+
+/** Each `[term, wording]` that a place is found by. A wording holds one name and the near town. */
+export function termsOfPlace({ name, otherNames, nearTown }) {
+  const town = wordsOf(nearTown ?? "");
+  const townTerms = town.length > 0 ? [termOf(town), ...innerTerms(town)] : [];
+  const spellings = [wordsOf(name), latinWordsOf(name), ...otherNames.map(wordsOf)]
+    .filter((words) => words.length > 0)
+    .map((words) => [` ${words.join(" ")}, ${town.join(" ")}`, words]);
+  return [...new Map(spellings)].flatMap(([wording, words]) =>
+    [
+      termOf(words),
+      ...innerTerms(words).map((term) => term + INSIDE_NAME),
+      ...townTerms.map((term) => OF_NEAR_TOWN + term),
+    ].map((term) => [term, wording]),
+  );
+}
+
+/** The words of a wording, as `[name, nearTown]`. */
+export const readWording = (wording) => wording.split(",").map((part) => part.trim().split(" "));
+
+/** A LIKE pattern for wordings in which a word starts so. Folding has removed every wildcard. */
+export const wordPattern = (start) => `% ${start}%`;
+
+// Ranges of terms, from `low` up to but not including `high`.
+export const wholeNames = (term) => ({ low: term, high: term + INSIDE_NAME });
+export const partsOfNames = (term) => ({ low: term + INSIDE_NAME, high: term + LAST_CHARACTER });
+export const startingWith = (term) => ({ low: term, high: term + LAST_CHARACTER });
+export const nearTownsStartingWith = (term) => startingWith(OF_NEAR_TOWN + term);

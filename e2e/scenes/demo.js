@@ -1,0 +1,3 @@
+export default {
+  notice: ({ openApp }) => openApp("/"),
+};

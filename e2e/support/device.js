@@ -1,0 +1,33 @@
+async function storedItems({ as: person, onboarded = true, language, homeCountry = "FR" }) {
+  return {
+    ...(onboarded && { preferences: JSON.stringify({ onboarded, language, homeCountry }) }),
+    ...(person && { token: person.token, user: JSON.stringify((await person.get("/me")).body) }),
+  };
+}
+
+/**
+ * Playwright's options for one device. It is a guest's unless it is signed in `as` a person, and it
+ * refuses to say where it is unless it has a `position`.
+ */
+export async function describeDevice(origin, { language, position, ...state }) {
+  const items = Object.entries(await storedItems({ language, ...state }));
+  const localStorage = items.map(([name, value]) => ({ name: `campfern.${name}`, value }));
+  return {
+    baseURL: origin,
+    locale: language,
+    storageState: { cookies: [], origins: [{ origin, localStorage }] },
+    permissions: position ? ["geolocation"] : [],
+    geolocation: position && { latitude: position.lat, longitude: position.lon },
+  };
+}
+
+/** Cuts the network, once the app has stored its own files. */
+export async function goOffline(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
+  await page.context().setOffline(true);
+}
+
+export const goOnline = (page) => page.context().setOffline(false);
+
+/** Starts the app afresh at `path`, with only what it has stored on the device. */
+export const restartApp = (page, path = "/") => page.goto(path);

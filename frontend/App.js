@@ -1,12 +1,37 @@
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { QueryClientProvider } from "@tanstack/react-query";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useState } from "react";
 
-import "./src/i18n";
+import AppFrame from "./src/components/layout/AppFrame";
+import { DialogProvider } from "./src/context/DialogContext";
+import { SignInExtrasContext } from "./src/context/SignInExtrasContext";
+import RootNavigator from "./src/navigation/RootNavigator";
+import { queryClient } from "./src/services/queryClient";
+import { startUp } from "./src/services/startUp";
 
-export default function App({ banner }) {
+SplashScreen.preventAutoHideAsync();
+
+/**
+ * `apiUrl` is the server's origin. Two optional elements let an entry point add to the app:
+ * `banner` goes above every screen, and `signInExtras` below the sign-in form.
+ */
+export default function App({ apiUrl, banner, signInExtras }) {
+  const [started, setStarted] = useState(false);
+
+  useEffect(() => {
+    startUp({ apiUrl }).then(() => setStarted(true));
+  }, [apiUrl]);
+
+  if (!started) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>{banner}</SafeAreaProvider>
-    </GestureHandlerRootView>
+    <QueryClientProvider client={queryClient}>
+      <AppFrame banner={banner}>
+        <DialogProvider>
+          <SignInExtrasContext value={signInExtras}>
+            <RootNavigator onReady={SplashScreen.hide} />
+          </SignInExtrasContext>
+        </DialogProvider>
+      </AppFrame>
+    </QueryClientProvider>
   );
 }

@@ -12,3 +12,5 @@ export async function applyDirection(language, { mayRestart }) {
   I18nManager.forceRTL(mirrored);
   if (mayRestart && I18nManager.isRTL !== mirrored) await reloadAppAsync();
 }
+
+export const layoutDirection = () => (I18nManager.isRTL ? "rtl" : "ltr");

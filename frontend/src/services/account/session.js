@@ -1,5 +1,6 @@
 import { endToken, fetchMe, patchMe } from "../api/account";
 import { ApiError } from "../api/ApiError";
+import { api } from "../api/client";
 import { onConnectionChange } from "../connection";
 import { onResume } from "../foreground";
 import { preferencesStore } from "../preferences";
@@ -39,6 +40,11 @@ export function keepAccountFresh() {
   onResume(refreshAccount);
   onConnectionChange((online) => online && refreshAccount());
   preferencesStore.subscribe(followDevice);
+  api.interceptors.response.use(null, (error) => {
+    // Plus has ended on the server, ahead of the cached expiry.
+    if (error.status === 402 && accountStore.getState().isPlus) refreshAccount();
+    throw error;
+  });
 }
 
 function followDevice() {

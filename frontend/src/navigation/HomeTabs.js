@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+
+import TabPill from "../components/navigation/TabPill";
+import { withScreens } from "./screenFor";
+import { TABS } from "./tabs";
+
+const Tab = createBottomTabNavigator();
+const SCREENS = withScreens(TABS);
+
+export default function HomeTabs() {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator tabBar={(bar) => <TabPill {...bar} />} screenOptions={{ headerShown: false }}>
+      {SCREENS.map(({ name, component, title, icon, useBadge }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title: t(title), tabBarLabel: t(title), icon, useBadge }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,53 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useTranslation } from "react-i18next";
+
+import usePreferences from "../hooks/usePreferences";
+import useSignedOutNotice from "../hooks/useSignedOutNotice";
+import { layoutDirection } from "../i18n/direction";
+import { useScheme } from "../theme/themed";
+import { palettes } from "../theme/tokens";
+import HomeTabs from "./HomeTabs";
+import { linking } from "./linking";
+import { ROUTES } from "./routes";
+import { withScreens } from "./screenFor";
+
+const Stack = createNativeStackNavigator();
+const SCREENS = withScreens(ROUTES);
+
+const inOurColors = (theme, { primary, background, surface, text, border }) => ({
+  ...theme,
+  colors: { ...theme.colors, primary, background, card: surface, text, border },
+});
+
+const THEMES = {
+  light: inOurColors(DefaultTheme, palettes.light),
+  dark: inOurColors(DarkTheme, palettes.dark),
+};
+
+export default function RootNavigator({ onReady }) {
+  const { t } = useTranslation();
+  const { language } = usePreferences();
+  const theme = THEMES[useScheme()];
+  useSignedOutNotice();
+
+  const pageTitle = (options) =>
+    options?.title ? t("tabs.pageTitle", { title: options.title }) : t("tabs.appName");
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      direction={layoutDirection(language)}
+      documentTitle={{ formatter: pageTitle }}
+      onReady={onReady}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={HomeTabs} />
+        {SCREENS.map(({ name, component, presentation }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ presentation }} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

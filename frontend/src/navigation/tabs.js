@@ -1,0 +1,10 @@
+/** A tab is a route with a `title` and an `icon`. A `useBadge` hook gives the count on its icon. */
+export const TABS = [
+  {
+    name: "Profile",
+    path: "profile",
+    title: "tabs.profile",
+    icon: "user",
+    load: () => import("../screens/profile/ProfileScreen"),
+  },
+];

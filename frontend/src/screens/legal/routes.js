@@ -1,0 +1,1 @@
+export default [{ name: "Terms", path: "terms", load: () => import("./TermsScreen") }];

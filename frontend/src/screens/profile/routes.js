@@ -1,0 +1,8 @@
+export default [
+  {
+    name: "DisplayName",
+    path: "profile/name",
+    load: () => import("./DisplayNameScreen"),
+    needsAccount: true,
+  },
+];

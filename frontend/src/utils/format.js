@@ -32,8 +32,9 @@ export function createFormats({ t, language, region }) {
   const measure = (value, unit, decimals) =>
     t(`ui.units.${unit}`, { value: number(value, decimals) });
 
+  const { short, long } = ROAD_UNITS[region] ?? METRIC;
+
   function distance(metres) {
-    const { short, long } = ROAD_UNITS[region] ?? METRIC;
     const near = Math.round(metres / METRES_IN[short] / 10) * 10;
     if (near < 1000) return measure(near, short);
     const far = metres / METRES_IN[long];
@@ -51,6 +52,7 @@ export function createFormats({ t, language, region }) {
     number,
     measure,
     distance,
+    longUnitM: METRES_IN[long],
     rating: (value) => number(value, 1, 1),
     date: (moment) => dated(moment, { day: "numeric", month: "short", year: "numeric" }),
     monthInitial: (index) => dated(new Date(LEAP_YEAR, index), { month: "narrow" }),
@@ -63,3 +65,6 @@ export function createFormats({ t, language, region }) {
 
 /** Keeps a phone number's groups of digits in order inside right-to-left text. */
 export const leftToRight = (text) => `\u2066${text}\u2069`;
+
+/** Short facts on one line, leaving out those that are missing. */
+export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

@@ -1,0 +1,101 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import useFormat from "../../hooks/useFormat";
+import { radius, space, TOUCH } from "../../theme/tokens";
+import { campsiteName } from "../../utils/campsiteName";
+import { dotted } from "../../utils/format";
+import Card from "../ui/Card";
+import Icon from "../ui/Icon";
+import Tappable from "../ui/Tappable";
+import Text from "../ui/Text";
+import CampsiteTags from "./CampsiteTags";
+import Cover from "./Cover";
+import { FACT_ICONS } from "./factIcons";
+
+const PADDING = 10;
+
+/** A campsite in a list or on the map. `trailing` is a round button, and `extra` one more line. */
+export default function CampsiteCard({ site, onPress, trailing, extra, style }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  // A site with no name has its town in its title already.
+  const whereabouts = dotted(
+    site.distanceM != null && format.distance(site.distanceM),
+    site.name && site.nearTown,
+  );
+
+  return (
+    <Card style={[styles.card, style]}>
+      <Tappable onPress={onPress} style={styles.main}>
+        <Cover site={site} thumbnail style={styles.cover} />
+        <View style={styles.details}>
+          <View style={trailing && styles.besideButton}>
+            <Text variant="heading" numberOfLines={2}>
+              {campsiteName(t, site)}
+            </Text>
+            <View style={styles.line}>
+              {site.ratingAvg > 0 && <Score site={site} />}
+              <Text variant="small" color="textSoft" numberOfLines={1} style={styles.whereabouts}>
+                {whereabouts}
+              </Text>
+            </View>
+          </View>
+          <CampsiteTags site={site} />
+          <Offer site={site} />
+          {extra}
+        </View>
+      </Tappable>
+      {/* Beside the card's own button, not inside it, so that a screen reader reaches both. */}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </Card>
+  );
+}
+
+function Score({ site }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const rating = format.rating(site.ratingAvg);
+  return (
+    <View role="img" aria-label={t("ui.rated", { rating })} style={styles.score}>
+      <Icon name="star" size={12} color="star" />
+      <Text variant="smallStrong">{rating}</Text>
+      {site.ratingCount > 0 && (
+        <Text variant="small" color="textSoft">
+          ({format.number(site.ratingCount)})
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Offer({ site: { priceBand, facilities } }) {
+  const { t } = useTranslation();
+  if (priceBand == null && facilities.length === 0) return null;
+  const named = facilities.map((facility) => t(`campsite.facts.${facility}`));
+  return (
+    <View style={styles.line}>
+      {priceBand != null && <Text variant="caption">{t(`campsite.priceBands.${priceBand}`)}</Text>}
+      {facilities.length > 0 && (
+        <View role="img" aria-label={named.join(", ")} style={styles.facilities}>
+          {facilities.map((facility) => (
+            <Icon key={facility} name={FACT_ICONS[facility]} size={12} color="textSoft" />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  main: { flexDirection: "row", gap: space.sm, padding: PADDING, borderRadius: radius.lg },
+  cover: { width: 88, height: 88, borderRadius: radius.sm },
+  details: { flex: 1, justifyContent: "center", gap: 5 },
+  besideButton: { minHeight: TOUCH, paddingEnd: TOUCH + space.xxs },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.xs },
+  whereabouts: { flexGrow: 1, flexShrink: 1, flexBasis: 70 },
+  score: { flexDirection: "row", alignItems: "center", gap: 3 },
+  facilities: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", gap: space.xxs },
+  trailing: { position: "absolute", top: space.xs, end: space.xs },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "../../theme/tokens";
+import Icon from "../ui/Icon";
+import Text from "../ui/Text";
+
+const MARKS = {
+  true: { icon: "circle-check", color: "success", word: "ui.yes", variant: "smallStrong" },
+  false: { icon: "xmark", color: "danger", word: "ui.no", variant: "smallStrong" },
+  null: { icon: "circle-question", color: "textSoft", word: "ui.notKnown", variant: "small" },
+};
+
+/** Yes, no or not known: each has its own shape, colour and word. */
+export default function FactMark({ value = null }) {
+  const { t } = useTranslation();
+  const { icon, color, word, variant } = MARKS[value];
+  return (
+    <View style={styles.mark}>
+      <Icon name={icon} size={13} color={color} outline={value === null} />
+      <Text variant={variant} color={color} style={styles.word}>
+        {t(word)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { flexDirection: "row", alignItems: "center", gap: space.xxs, maxWidth: "100%" },
+  word: { flexShrink: 1 },
+});

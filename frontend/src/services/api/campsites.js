@@ -1,0 +1,4 @@
+import { api } from "./client";
+
+export const fetchCampsite = (id, signal) =>
+  api.get(`/campsites/${encodeURIComponent(id)}`, { signal });

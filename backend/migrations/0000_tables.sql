@@ -40,6 +40,69 @@ CREATE TABLE "allowances" (
 	"refilled_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "campsite_owners" (
+	"campsite_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "campsite_owners_campsite_id_user_id_pk" PRIMARY KEY("campsite_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "campsite_ratings" (
+	"campsite_id" uuid PRIMARY KEY NOT NULL,
+	"sum" integer NOT NULL,
+	"count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "campsites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "campsites_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"osm_id" text,
+	"imported" jsonb NOT NULL,
+	"edited" jsonb NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"status" text NOT NULL,
+	"country" text,
+	"time_zone" text NOT NULL,
+	"near_town" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listing_counts" (
+	"lat_sum" double precision NOT NULL,
+	"lon_sum" double precision NOT NULL,
+	"number_sum" bigint NOT NULL,
+	"count" integer NOT NULL,
+	"zoom" smallint NOT NULL,
+	"half_stars" smallint NOT NULL,
+	"y" smallint NOT NULL,
+	"x" smallint NOT NULL,
+	"traits" smallint NOT NULL,
+	CONSTRAINT "listing_counts_cell" PRIMARY KEY("zoom","half_stars","y","x","traits")
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"number" integer PRIMARY KEY NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"strip" integer NOT NULL,
+	"traits" integer NOT NULL,
+	"rank" integer NOT NULL,
+	"season_start" smallint,
+	"season_end" smallint,
+	"time_zone" text,
+	"name" text
+);
+--> statement-breakpoint
+CREATE TABLE "stale_listings" (
+	"campsite_id" uuid NOT NULL,
+	"transaction_id" bigint NOT NULL,
+	"lat" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "place_terms" (
 	"place_id" uuid NOT NULL,
 	"lat" real NOT NULL,
@@ -66,7 +129,26 @@ CREATE TABLE "places" (
 --> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campsite_ratings" ADD CONSTRAINT "campsite_ratings_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "campsite_owners_user" ON "campsite_owners" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "campsites_osm_id" ON "campsites" USING btree ("osm_id") WHERE "campsites"."osm_id" is not null;--> statement-breakpoint
+CREATE INDEX "listings_all" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone");--> statement-breakpoint
+CREATE INDEX "listings_rated" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE rank >= 16777216;--> statement-breakpoint
+CREATE INDEX "listings_priced" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 3840 <> 0;--> statement-breakpoint
+CREATE INDEX "listings_water" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 4096 <> 0;--> statement-breakpoint
+CREATE INDEX "listings_toilets" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 8192 <> 0;--> statement-breakpoint
+CREATE INDEX "listings_showers" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 16384 <> 0;--> statement-breakpoint
+CREATE INDEX "listings_electricity" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 32768 <> 0;--> statement-breakpoint
+CREATE INDEX "listings_wifi" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 65536 <> 0;--> statement-breakpoint
+CREATE INDEX "listings_dogs" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 131072 <> 0;--> statement-breakpoint
+CREATE INDEX "listings_shop" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 262144 <> 0;--> statement-breakpoint
+CREATE INDEX "listings_laundry" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 524288 <> 0;--> statement-breakpoint
+CREATE INDEX "listings_disposal" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 1048576 <> 0;--> statement-breakpoint
+CREATE INDEX "listings_by_rank" ON "listings" USING btree ("rank","number","x","y","traits","lat","lon","season_start","season_end","time_zone");--> statement-breakpoint
+CREATE INDEX "stale_listings_order" ON "stale_listings" USING btree ("transaction_id","lat");--> statement-breakpoint
 CREATE INDEX "place_terms_anywhere" ON "place_terms" USING btree ("term","cell","tier","place_id","lat","lon","weight","country","wording");--> statement-breakpoint
 CREATE INDEX "place_terms_large" ON "place_terms" USING btree ("tier","term","place_id","lat","lon","weight","country","wording") WHERE tier > 0;--> statement-breakpoint
 CREATE INDEX "place_terms_small" ON "place_terms" USING btree ("cell","term","place_id","lat","lon","weight","country","wording") WHERE tier = 0;--> statement-breakpoint

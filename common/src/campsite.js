@@ -23,3 +23,10 @@ export function statedFact(campsite, name) {
   if (campsite.facilities.includes(name)) return true;
   return campsite.missingFacilities.includes(name) ? false : null;
 }
+
+export const PAID_FILTERS = ["facilities", "priceBands", "openNow", "radiusKm"];
+export const SORTS = ["rating", "distance"];
+
+export const isFilterOn = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
+
+export const usesPaidFilter = (filters) => PAID_FILTERS.some((name) => isFilterOn(filters[name]));

@@ -47,6 +47,21 @@ export const boxContains = (box, { lat, lon }) =>
     ([west, south, east, north]) => lon >= west && lon <= east && lat >= south && lat <= north,
   );
 
+/** To the nearest point of the box, which is 0 from inside it. */
+export function distanceToBoxM(position, [west, south, east, north]) {
+  const { lat, lon } = position;
+  const clamped = (degrees) => Math.max(south, Math.min(north, degrees));
+  if (boxContains([west, -90, east, 90], position)) {
+    return distanceM(position, { lat: clamped(lat), lon });
+  }
+  const closeness = (side) => Math.cos(toRadians(side - lon));
+  const side = closeness(west) > closeness(east) ? west : east;
+  // Meridians draw together, so the nearest point of one lies nearer the pole than we do.
+  const abeam = toDegrees(Math.atan2(Math.tan(toRadians(lat)), closeness(side)));
+  const lats = [south, clamped(abeam), north];
+  return Math.min(...lats.map((onSide) => distanceM(position, { lat: onSide, lon: side })));
+}
+
 /** The smallest box that holds everything within `radiusM` of a position. */
 export function boxAround({ lat, lon }, radiusM) {
   const angle = radiusM / EARTH_RADIUS_M;

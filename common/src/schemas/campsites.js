@@ -1,12 +1,10 @@
 import * as z from "zod";
 
-import { FACILITIES, PRICE_BANDS, SUITABILITY } from "../campsite.js";
+import { FACILITIES, PRICE_BANDS, SORTS, SUITABILITY } from "../campsite.js";
 import { WORLD } from "../geo.js";
 import { pageQuery } from "./fields.js";
 import { boxParam, flagParam, listParam, numberParam, positionParam } from "./params.js";
 
-export const PAID_FILTERS = ["facilities", "priceBands", "openNow", "radiusKm"];
-export const SORTS = ["rating", "distance"];
 export const MAX_RADIUS_KM = 20_000;
 export const MAX_ZOOM = 24;
 
@@ -23,13 +21,11 @@ export const campsiteFilters = z
   })
   .partial();
 
-export const isFilterOn = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
-
-export const usesPaidFilter = (filters) => PAID_FILTERS.some((name) => isFilterOn(filters[name]));
+export const detailQuery = z.object({ near: positionParam.optional() });
 
 const filteredQuery = (shape) =>
   campsiteFilters
-    .extend({ near: positionParam.optional(), ...shape })
+    .extend({ ...detailQuery.shape, ...shape })
     .refine(({ near, radiusKm, sort }) => near || !(radiusKm || sort === "distance"), {
       path: ["near"],
       error: "validation.required",

@@ -1,0 +1,97 @@
+import { boxContains } from "@campfern/common/geo";
+import { usesPaidFilter } from "@campfern/common/campsite";
+import { sql } from "drizzle-orm";
+
+import { listings } from "../../models/listings.js";
+import { requirePlus } from "../plus/entitlements.js";
+import { countedCells } from "./counts.js";
+import { matchingListings } from "./filters.js";
+import {
+  areaOfCell,
+  areasOfBox,
+  boxOfArea,
+  cellsOfArea,
+  LAST_COUNTED_ZOOM,
+  shiftAt,
+  sidesOf,
+} from "./grid.js";
+import { toPin } from "./listing.js";
+import { mergeOverlapping, toCluster } from "./markers.js";
+
+/** A large monitor shows about 1,000 cells, and a phone about 100. */
+const MAX_CELLS = 1200;
+/** Up to this many sites are read one by one, so that none from outside the box is counted. */
+const FEW_SITES = 120;
+/** From here on, zooming in would not part sites that share a spot. */
+const FIRST_UNMERGED_ZOOM = 16;
+
+/** A box too large for any screen at this zoom is answered as if from further out. */
+function zoomToFit(bbox, zoom) {
+  const cells = areasOfBox(bbox, zoom)
+    .map((area) => sidesOf(cellsOfArea(area, zoom)))
+    .reduce((sum, [across, down]) => sum + across * down, 0);
+  return cells > MAX_CELLS ? zoomToFit(bbox, zoom - 1) : zoom;
+}
+
+const LISTING_FOUND = sql`(
+  select row_to_json(pin) from (
+    select id, name, lat, lon, traits, rank from ${listings} where number = found.number
+  ) as pin
+)`;
+
+function siteMarker(listing) {
+  const { lat, lon } = listing;
+  return { lat, lon, count: 1, bbox: [lon, lat, lon, lat], listing };
+}
+
+/** A marker for each matching site, or nothing if there are more than a few. */
+async function readSites(ctx, query) {
+  const { rows } = await ctx.db.execute(sql`
+    with found as (${matchingListings(query)} limit ${FEW_SITES + 1})
+    select case when count(*) <= ${FEW_SITES} then
+      to_json(array(select ${LISTING_FOUND} from found))
+    end as few from found`);
+  return rows[0].few?.map(siteMarker);
+}
+
+async function readCells(ctx, cells, zoom) {
+  const { rows } = await ctx.db.execute(sql`
+    select x, y, count, lat, lon, case when count = 1 then ${LISTING_FOUND} end as listing
+    from (${cells}) as found`);
+  return rows.map((cell) =>
+    cell.listing ? siteMarker(cell.listing) : { ...cell, bbox: boxOfArea(areaOfCell(cell, zoom)) },
+  );
+}
+
+async function markersFromListings(ctx, query, zoom) {
+  const cells = sql`
+    select x >> ${shiftAt(zoom)} as x, y >> ${shiftAt(zoom)} as y,
+      count(*)::integer, avg(lat) as lat, avg(lon) as lon, min(number) as number
+    from (${matchingListings(query)}) as listing group by 1, 2`;
+  return (await readSites(ctx, query)) ?? readCells(ctx, cells, zoom);
+}
+
+async function markersFromCounts(ctx, query, zoom) {
+  const views = areasOfBox(query.bbox, zoom).map((area) => ({ area, zoom }));
+  const cells = await readCells(ctx, countedCells(views, query), zoom);
+  const markers = cells.filter((cell) => cell.count > 1 || boxContains(query.bbox, cell));
+  const total = markers.reduce((sum, { count }) => sum + count, 0);
+  // A high rating is rare: finding those few one by one could mean reading a continent.
+  if (total > FEW_SITES || total === markers.length || query.minRating) return markers;
+  return (await readSites(ctx, query)) ?? markers;
+}
+
+/** Each matching site in the box is one of `sites`, or is counted in exactly one of `clusters`. */
+export async function mapCampsites(ctx, user, query) {
+  const isPaid = usesPaidFilter(query);
+  if (isPaid) requirePlus(user);
+  const zoom = zoomToFit(query.bbox, Math.floor(query.zoom));
+  const findMarkers = isPaid || zoom > LAST_COUNTED_ZOOM ? markersFromListings : markersFromCounts;
+  const found = await findMarkers(ctx, query, zoom);
+  const staysApart = query.zoom >= FIRST_UNMERGED_ZOOM && found.every(({ listing }) => listing);
+  const markers = staysApart ? found : mergeOverlapping(found, zoom);
+  return {
+    clusters: markers.filter(({ listing }) => !listing).map((marker) => toCluster(marker, zoom)),
+    sites: markers.filter(({ listing }) => listing).map(({ listing }) => toPin(listing)),
+  };
+}

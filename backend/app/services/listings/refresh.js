@@ -1,0 +1,39 @@
+import { isDeepStrictEqual } from "node:util";
+
+import { insertAll, isAnyOf } from "../../db/bulk.js";
+import { campsites } from "../../models/campsites.js";
+import { listings } from "../../models/listings.js";
+import { deriveFacts } from "../campsites/facts.js";
+import { selectCampsites } from "../campsites/read.js";
+import { forgetNames, indexNames } from "../places/nameIndex.js";
+import { recount } from "./counts.js";
+import { toListing } from "./listing.js";
+
+function isListingOf(sites) {
+  const numbers = sites.map(({ number }) => number);
+  return isAnyOf(listings.number, numbers);
+}
+
+function without(some, others) {
+  const byNumber = new Map(others.map((listing) => [listing.number, listing]));
+  return some.filter((listing) => !isDeepStrictEqual(listing, byNumber.get(listing.number)));
+}
+
+/** Makes the listings, the counts and the name index say what these campsites say now. */
+export async function refreshListings(tx, ids) {
+  const rows = await selectCampsites(tx).where(isAnyOf(campsites.id, ids));
+  const hiddenIds = rows.filter(({ status }) => status !== "active").map(({ id }) => id);
+  const shown = rows
+    .filter(({ status }) => status === "active")
+    .map((row) => ({ ...row, ...deriveFacts(row) }));
+
+  const stored = await tx.db.select().from(listings).where(isListingOf(rows));
+  const wanted = shown.map(toListing);
+  const [removed, added] = [without(stored, wanted), without(wanted, stored)];
+  if (removed.length > 0) await tx.db.delete(listings).where(isListingOf(removed));
+  await insertAll(tx, listings, added);
+  await recount(tx, { removed, added });
+
+  await forgetNames(tx, hiddenIds);
+  await indexNames(tx, shown);
+}

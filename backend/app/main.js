@@ -9,6 +9,7 @@ import { SECOND } from "./core/time.js";
 import { migrateDatabase } from "./db/migrate.js";
 import { buildServer } from "./server.js";
 import { createSmtpMailer } from "./services/mail/smtpMailer.js";
+import { createUpstreamTiles } from "./services/tiles/upstreamTiles.js";
 
 const WEB_BUILD = fileURLToPath(new URL("../../frontend/dist", import.meta.url));
 
@@ -17,7 +18,7 @@ await runProgram(async () => {
   await migrateDatabase(settings.databaseUrl);
   const app = await buildServer({
     settings,
-    parts: { mailer: createSmtpMailer(settings) },
+    parts: { mailer: createSmtpMailer(settings), tileSource: createUpstreamTiles(settings) },
     webAppFolder: existsSync(WEB_BUILD) ? WEB_BUILD : undefined,
   });
 

@@ -1,0 +1,116 @@
+import { boundsOf } from "@campfern/backend/services/import/outlines";
+import { once } from "es-toolkit";
+
+import { createWorld } from "../../demo/world/createWorld.js";
+import { DISTRICT_KM } from "../../demo/world/ground.js";
+import { placeTags } from "../../demo/world/places.js";
+import { boxAround, boxesMeet, kmBetween, midpoint } from "../../demo/world/plane.js";
+import { layStreets } from "../../demo/world/streets.js";
+import { BLOCK_KM } from "../../demo/world/townPlan.js";
+import { placeNames, roadNames, shapeKind } from "../kinds.js";
+import { SHAPES } from "../style.js";
+import { countryNames, createBackdrop } from "./backdrop.js";
+import { indexByBox } from "./boxIndex.js";
+import { createLandCover } from "./landCover.js";
+
+// The world is held as a tree. A leaf is a shape or a place; a branch is opened, and what is in it
+// is made, only when a tile of its zoom reaches into its box.
+const leaf = (kind, points, name) => ({
+  box: boundsOf([points]),
+  minZoom: SHAPES[kind]?.minZoom ?? 0,
+  shape: { kind, points },
+  names: name ? roadNames(points, kind, name) : [],
+});
+const branch = (box, minZoom, open) => ({ box, minZoom, open: once(open) });
+const boxOfBlob = ({ centre, radiusKm }) => boxAround(centre, radiusKm);
+const blobBranch = (kind, blob) =>
+  branch(boxOfBlob(blob), SHAPES[kind]?.minZoom ?? 4, () => [leaf(kind, blob.ring())]);
+
+const wayLeaf = ({ tags, nodes }) => leaf(shapeKind(tags), nodes(), tags.name);
+
+const leavesIn = (items, box, z) =>
+  items
+    .filter((item) => z >= item.minZoom && boxesMeet(item.box, box))
+    .flatMap((item) => (item.open ? leavesIn(item.open(), box, z) : item));
+
+function streetItems({ dice, land }, settlement) {
+  const { ways, parks, blocks } = layStreets(dice.fork(`streets ${settlement.id}`), settlement);
+  const houseLeaves = (block) =>
+    block
+      .houses()
+      .filter((ring) => ring.every(land.holds))
+      .map((ring) => leaf("building", ring));
+  return [
+    ...ways.map(wayLeaf),
+    ...parks.map((ring) => leaf("park", ring)),
+    ...blocks.map((block) =>
+      branch(boxAround(block.centre, BLOCK_KM), SHAPES.building.minZoom, () => houseLeaves(block)),
+    ),
+  ];
+}
+
+const placeLeaf = (place) => ({
+  box: boxAround(place.centre, 0),
+  minZoom: 0,
+  names: placeNames(place.centre, placeTags(place)),
+});
+
+const builtItems = (world, { settlements, roads }) => [
+  ...roads.map(wayLeaf),
+  ...settlements.flatMap((settlement) => [
+    blobBranch("builtUp", settlement.outline),
+    ...settlement.mainStreets().map(wayLeaf),
+    branch(boxOfBlob(settlement.outline), SHAPES.street.minZoom, () =>
+      streetItems(world, settlement),
+    ),
+  ]),
+];
+
+const sceneryItems = (world, scenery) => [
+  ...builtItems(world, scenery),
+  ...scenery.brooks.map((brook) => leaf("stream", brook.nodes())),
+];
+
+function districtBranch(world, town) {
+  const box = boxAround(town.centre, DISTRICT_KM);
+  return branch(box, SHAPES.builtUp.minZoom, () => {
+    const district = town.district();
+    return [
+      ...builtItems(world, district),
+      ...district.settlements.filter((place) => place !== town).map(placeLeaf),
+      ...district.lakes.map(({ outline }) => blobBranch("water", outline)),
+      ...district.campsites.map((site) => blobBranch("campsite", site)),
+      branch(box, SHAPES.lane.minZoom, () => sceneryItems(world, district.scenery())),
+    ];
+  });
+}
+
+function highwayBranch({ from, to, way }) {
+  const box = boxAround(midpoint(from.centre, to.centre), kmBetween(from.centre, to.centre));
+  return branch(box, SHAPES.trunk.minZoom, () => (way() ? [wayLeaf(way())] : []));
+}
+
+export function openDemoMap() {
+  const world = createWorld();
+  const backdrop = createBackdrop();
+  const rootsIn = indexByBox(
+    [
+      ...world.land.islets.map((islet) => blobBranch("land", islet)),
+      ...world.highways.map(highwayBranch),
+      ...world.towns.flatMap((town) => [placeLeaf(town), districtBranch(world, town)]),
+    ],
+    (item) => item.box,
+  );
+  const find = (box, z) => leavesIn(rootsIn(box), box, z);
+
+  return {
+    coverIn: createLandCover(world.dice.fork("cover")),
+    shapesIn: (tile) => [
+      ...backdrop(tile),
+      ...find(tile.boxWith(32), tile.z)
+        .filter(({ shape }) => shape)
+        .map(({ shape }) => ({ kind: shape.kind, parts: [shape.points.map(tile.pixelOf)] })),
+    ],
+    namesIn: (box, z) => [...countryNames(z), ...find(box, z).flatMap(({ names }) => names)],
+  };
+}

@@ -103,6 +103,12 @@ CREATE TABLE "stale_listings" (
 	"lat" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "campsite_outlines" (
+	"campsite_id" uuid PRIMARY KEY NOT NULL,
+	"outline" jsonb NOT NULL,
+	"facilities_inside" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "place_terms" (
 	"place_id" uuid NOT NULL,
 	"lat" real NOT NULL,
@@ -132,6 +138,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_ratings" ADD CONSTRAINT "campsite_ratings_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campsite_outlines" ADD CONSTRAINT "campsite_outlines_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "campsite_owners_user" ON "campsite_owners" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "campsites_osm_id" ON "campsites" USING btree ("osm_id") WHERE "campsites"."osm_id" is not null;--> statement-breakpoint

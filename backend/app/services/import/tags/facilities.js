@@ -50,10 +50,10 @@ export function facilitiesOf(tags) {
 
 const IN_A_BLOCK = ["water", "toilets", "showers", "shop", "laundry", "disposal"];
 
-/** What a toilet block, a tap or a shop gives the campsite that it stands in. */
+/** What a toilet block, a tap or a shop gives the campsite that it stands in, if anything. */
 export function facilitiesGivenBy(tags) {
-  if (facilitiesItIs(tags).length === 0) return [];
-  if (/^(private|no)$/.test(tags.access) || answer(tags.disused ?? tags.abandoned)) return [];
+  if (facilitiesItIs(tags).length === 0) return undefined;
+  const isUnusable = /^(private|no)$/.test(tags.access) || answer(tags.disused ?? tags.abandoned);
   const facilities = facilitiesOf(tags);
-  return IN_A_BLOCK.filter((name) => facilities[name]);
+  return isUnusable ? undefined : IN_A_BLOCK.filter((name) => facilities[name]);
 }

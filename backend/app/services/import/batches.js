@@ -1,0 +1,10 @@
+const BATCH_SIZE = 2000;
+
+/** Awaits `work(batch)` for one part of `items` after another, and reports each as progress. */
+export async function inBatches(items, { step, onProgress }, work) {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    const batch = items.slice(start, start + BATCH_SIZE);
+    await work(batch);
+    onProgress({ step, done: start + batch.length, total: items.length });
+  }
+}

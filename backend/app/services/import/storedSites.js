@@ -1,0 +1,56 @@
+import { eq, sql } from "drizzle-orm";
+
+import { insertAll, isAnyOf } from "../../db/bulk.js";
+import { campsiteOwners, campsiteRatings, campsites } from "../../models/campsites.js";
+import { campsiteOutlines } from "../../models/outlines.js";
+
+const PAGE_SIZE = 10_000;
+
+const { id, osmId, imported, edited } = campsites;
+const { outline, facilitiesInside } = campsiteOutlines;
+const ITS_OUTLINE = eq(campsiteOutlines.campsiteId, id);
+
+/** The campsites that came from these objects, with their outlines. */
+export const findByOsmIds = (ctx, osmIds) =>
+  ctx.db
+    .select({ id, osmId, outline, facilitiesInside })
+    .from(campsites)
+    .leftJoin(campsiteOutlines, ITS_OUTLINE)
+    .where(isAnyOf(osmId, osmIds));
+
+/** Resolves to a map by id. `uses` counts what people have put into a campsite here. */
+export async function readStoredSites(ctx, ids) {
+  const uses = sql`coalesce(${campsiteRatings.count}, 0) + (${edited} <> '{}')::integer
+    + ${ctx.db.$count(campsiteOwners, eq(campsiteOwners.campsiteId, id))}`.mapWith(Number);
+  const rows = await ctx.db
+    .select({ id, osmId, imported, edited, outline, uses })
+    .from(campsites)
+    .leftJoin(campsiteOutlines, ITS_OUTLINE)
+    .leftJoin(campsiteRatings, eq(campsiteRatings.campsiteId, id))
+    .where(isAnyOf(id, ids));
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Yields `{ id, osmId, lat, lon }` of the campsites between two latitudes, a page at a time. */
+export async function* scanPins(tx, south, north) {
+  await tx.db.execute(sql`
+    declare pins cursor for
+    select id, osm_id as "osmId", lat, lon from ${campsites} where lat between ${south} and ${north}`);
+  let page;
+  do {
+    page = await tx.db.execute(sql.raw(`fetch ${PAGE_SIZE} from pins`));
+    yield page.rows;
+  } while (page.rowCount === PAGE_SIZE);
+  await tx.db.execute(sql`close pins`);
+}
+
+/** Stores the outline, or the lack of one, of each `{ campsiteId, outline?, facilitiesInside? }`. */
+export async function saveOutlines(ctx, rows) {
+  const ids = rows.map(({ campsiteId }) => campsiteId);
+  await ctx.db.delete(campsiteOutlines).where(isAnyOf(campsiteOutlines.campsiteId, ids));
+  await insertAll(
+    ctx,
+    campsiteOutlines,
+    rows.filter((row) => row.outline),
+  );
+}

@@ -1,7 +1,7 @@
 import { foldedWords } from "./fold.js";
 
 /** What each flaw in a match costs. In place search, 1 is as bad as lying ten times as far away. */
-const COST = { leftOut: 1, unfinished: 0.5, inside: 0.5, scattered: 0.8, nearby: 0.5, typo: 2.5 };
+const COST = { leftOut: 1, unfinished: 0.5, inside: 0.5, scattered: 0.4, nearby: 0.5, typo: 2.5 };
 
 /** With fewer letters, nearly everything is one typo from a whole word, or from a word's start. */
 export const MIN_LETTERS_FOR_TYPO = { whole: 3, unfinished: 5 };

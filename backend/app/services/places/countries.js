@@ -4,6 +4,9 @@ import { feature } from "@rapideditor/country-coder";
 const OFFSHORE_DEGREES = [0.02, 0.1, 0.3];
 const DIRECTIONS = Array.from({ length: 8 }, (_, eighth) => (eighth * Math.PI) / 4);
 
+/** By Wikidata id: Crimea and the island of Cyprus, where the library departs from ISO 3166. */
+const AS_IN_ISO = { Q7835: "UA", Q644636: "CY" };
+
 const codes = new Map();
 
 /**
@@ -11,9 +14,10 @@ const codes = new Map();
  * list of countries shows, so they count as Spain.
  */
 function countryOf({ id, groups, country }) {
+  const codeOf = ({ wikidata, iso1A2, isoStatus }) =>
+    AS_IN_ISO[wikidata] ?? (isoStatus === "excRes" ? null : iso1A2);
   const holders = [id, ...groups, country].filter(Boolean).map((key) => feature(key).properties);
-  const listed = holders.find(({ iso1A2, isoStatus }) => iso1A2 && isoStatus !== "excRes");
-  return listed?.iso1A2 ?? null;
+  return holders.map(codeOf).find(Boolean) ?? null;
 }
 
 function countryExactlyAt(lat, lon) {

@@ -50,3 +50,7 @@ export const TOP_TIER = TIER_WEIGHTS.length;
 
 /** Each tier is searched by itself, so that a crowd of small places cannot hide a large one. */
 export const tierOf = (weight) => TIER_WEIGHTS.filter((least) => weight >= least).length;
+
+/** Whether a place of this kind needs no nearby town to say where it is. */
+export const isKnownByItself = (kind) =>
+  ["country", "state", "region", "province", "county", "city"].includes(kind);

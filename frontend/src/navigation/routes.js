@@ -1,3 +1,4 @@
+import campsite from "../screens/campsite/routes";
 import legal from "../screens/legal/routes";
 import profile from "../screens/profile/routes";
 import signIn from "../screens/signIn/routes";
@@ -8,4 +9,4 @@ const notFound = { name: "NotFound", path: "*", load: () => import("../screens/N
  * Every screen that opens over the tabs, as `{ name, path, load }` and optionally `needsAccount`,
  * `presentation` and `parse` (for a link's parameters).
  */
-export const ROUTES = [...signIn, ...profile, ...legal, notFound];
+export const ROUTES = [...campsite, ...signIn, ...profile, ...legal, notFound];

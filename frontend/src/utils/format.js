@@ -10,6 +10,12 @@ const ROAD_UNITS = { GB: BRITISH, GG: BRITISH, IM: BRITISH, JE: BRITISH, US: AME
 
 const LEAP_YEAR = 2024;
 
+/** A season's MM-DD as a date. The year is one in which 02-29 exists. */
+export function dateInAnyYear(monthDay) {
+  const [month, day] = monthDay.split("-").map(Number);
+  return new Date(LEAP_YEAR, month - 1, day);
+}
+
 /**
  * How figures and dates are written for a language and the device's region. Units are texts, not
  * Intl's `unit` style, which Hermes does not give faithfully on every phone.
@@ -43,10 +49,8 @@ export function createFormats({ t, language, region }) {
 
   const dated = (moment, parts) => intlFormat(moment, parts, { locale });
 
-  function dayOfYear(monthDay) {
-    const [month, day] = monthDay.split("-").map(Number);
-    return dated(new Date(LEAP_YEAR, month - 1, day), { day: "numeric", month: "short" });
-  }
+  const dayOfYear = (monthDay) =>
+    dated(dateInAnyYear(monthDay), { day: "numeric", month: "short" });
 
   return {
     number,
@@ -68,3 +72,6 @@ export const leftToRight = (text) => `\u2066${text}\u2069`;
 
 /** Short facts on one line, leaving out those that are missing. */
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** With a decimal point in every language, which is what a satnav or a search box takes. */
+export const coordinates = ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

@@ -11,15 +11,17 @@ const MARKS = {
   null: { icon: "circle-question", color: "textSoft", word: "ui.notKnown", variant: "small" },
 };
 
+export const factWord = (t, value) => t(MARKS[value].word);
+
 /** Yes, no or not known: each has its own shape, colour and word. */
-export default function FactMark({ value = null }) {
+export default function FactMark({ value, small }) {
   const { t } = useTranslation();
-  const { icon, color, word, variant } = MARKS[value];
+  const { icon, color, variant } = MARKS[value];
   return (
     <View style={styles.mark}>
-      <Icon name={icon} size={13} color={color} outline={value === null} />
-      <Text variant={variant} color={color} style={styles.word}>
-        {t(word)}
+      <Icon name={icon} size={small ? 11 : 13} color={color} outline={value === null} />
+      <Text variant={small ? "caption" : variant} color={color} style={styles.word}>
+        {factWord(t, value)}
       </Text>
     </View>
   );

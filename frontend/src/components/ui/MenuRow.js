@@ -8,6 +8,7 @@ import Text from "./Text";
 /** A row for `<Card rows>`. With `onPress` it ends in a chevron, or in `trailing` if given. */
 export default function MenuRow({
   icon,
+  overline,
   title,
   subtitle,
   value,
@@ -18,7 +19,7 @@ export default function MenuRow({
   ...props
 }) {
   const row = (
-    <Row icon={icon} title={title} subtitle={subtitle} danger={danger} style={style}>
+    <Row {...{ icon, overline, title, subtitle, danger, style }}>
       {value != null && (
         <Text variant="small" color="textSoft" style={styles.value}>
           {value}

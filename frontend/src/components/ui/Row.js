@@ -4,12 +4,17 @@ import { space } from "../../theme/tokens";
 import IconWell from "./IconWell";
 import Text from "./Text";
 
-/** The layout that every row shares: an icon, two lines of words, and `children` at the end. */
-export default function Row({ icon, title, subtitle, danger, style, children }) {
+/** The layout that every row shares: an icon, a title with its small print, and `children` at the end. */
+export default function Row({ icon, overline, title, subtitle, danger, style, children }) {
   return (
     <View style={[styles.row, style]}>
       {icon && <IconWell icon={icon} tone={danger ? "danger" : "accent"} />}
       <View style={styles.words}>
+        {overline && (
+          <Text variant="small" color="textSoft">
+            {overline}
+          </Text>
+        )}
         <Text variant="strong" color={danger ? "danger" : "text"}>
           {title}
         </Text>

@@ -31,7 +31,7 @@ const domeTent = (mood, [paint, shade]) => [
   { d: "M-29 0.3C-27 -19 -18 -31 -10 -31S3 -18 4 0.7Z", fill: mood.lamplit ? LAMP : "#47301f" },
 ];
 
-const caravan = (mood, [paint, shade]) => [
+export const caravan = (mood, [paint, shade]) => [
   shadow(56),
   { d: "M40 -13h22v3h-5v10h-2.5v-10H40Z", fill: DARK },
   {
@@ -72,7 +72,7 @@ const signpost = (mood, [paint]) => [
   { d: "M18 -38H-18l-8 7l8 7H18Z", fill: bodywork(mood) },
 ];
 
-const campfire = () => [
+export const campfire = () => [
   { d: oval(0, -8, 20), fill: LAMP, opacity: 0.16 },
   {
     d: "M0 -25C4 -18 9 -15 8 -8Q7 -2 0 -2T-8 -9Q-8 -13 -5 -16L-3 -13Q-3 -20 0 -25Z",

@@ -5,7 +5,7 @@ import { oval, path } from "./paths";
 const trunk = (x, y, h, reach) =>
   path`M${x - h * 0.028} ${y}L${x - h * 0.014} ${y - h * reach}h${h * 0.028}L${x + h * 0.028} ${y}Z`;
 
-function fir(x, y, h) {
+export function fir(x, y, h) {
   const half = (w) =>
     path`M${x} ${y - h}l${w * 0.5} ${h * 0.3}h${-w * 0.2}l${w * 0.46} ${h * 0.28}h${-w * 0.24}l${w * 0.48} ${h * 0.3}H${x}Z`;
   const w = h * 0.26;

@@ -1,0 +1,65 @@
+import { statedFact } from "@campfern/common/campsite";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { themed } from "../../../theme/themed";
+import { radius, shadow, space } from "../../../theme/tokens";
+import Icon from "../../ui/Icon";
+import Text from "../../ui/Text";
+import { FACT_ICONS } from "../factIcons";
+import FactMark from "../FactMark";
+
+const NARROWEST_TILE = 100;
+
+/** A tile for each of `facts`: raised for yes, sunken for no, and only an outline for not known. */
+export default function FactGrid({ site, facts }) {
+  const styles = useStyles();
+  return (
+    <View role="list" style={styles.grid}>
+      {facts.map((fact) => (
+        <Tile key={fact} fact={fact} value={statedFact(site, fact)} />
+      ))}
+    </View>
+  );
+}
+
+function Tile({ fact, value }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const minWidth = NARROWEST_TILE * Math.min(2, useWindowDimensions().fontScale);
+  const ground = { true: styles.yes, false: styles.no, null: styles.notKnown }[value];
+  return (
+    <View accessible role="listitem" style={[styles.tile, ground, { minWidth }]}>
+      <Icon
+        name={FACT_ICONS[fact]}
+        size={20}
+        color={value ? "primary" : "outline"}
+        style={styles.icon}
+      />
+      <Text variant="smallStrong" color={value ? "text" : "textSoft"} center style={styles.name}>
+        {t(`campsite.facts.${fact}`)}
+      </Text>
+      <FactMark value={value} small />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    grid: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+    tile: {
+      flexBasis: "30%",
+      flexGrow: 1,
+      alignItems: "center",
+      paddingHorizontal: space.xxs,
+      paddingVertical: space.sm,
+      borderRadius: radius.md,
+      borderWidth: 1,
+    },
+    yes: { borderColor: colors.border, backgroundColor: colors.surface, ...shadow.card },
+    no: { borderColor: colors.surfaceSunken, backgroundColor: colors.surfaceSunken },
+    notKnown: { borderColor: colors.borderStrong, borderStyle: "dashed" },
+    icon: { marginBottom: space.xxs },
+    name: { maxWidth: "100%" },
+  }),
+);

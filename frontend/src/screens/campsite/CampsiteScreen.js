@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import Cover from "../../components/campsite/Cover";
+import ContactSection from "../../components/campsite/detail/ContactSection";
+import Description from "../../components/campsite/detail/Description";
+import FacilitiesSection from "../../components/campsite/detail/FacilitiesSection";
+import Overview from "../../components/campsite/detail/Overview";
+import QuickActions from "../../components/campsite/detail/QuickActions";
+import ShareButton from "../../components/campsite/detail/ShareButton";
+import SourceNote from "../../components/campsite/detail/SourceNote";
+import StaySection from "../../components/campsite/detail/StaySection";
+import SuitabilitySection from "../../components/campsite/detail/SuitabilitySection";
+import CompareTray from "../../components/compare/CompareTray";
+import HeroPage from "../../components/layout/HeroPage";
+import Page from "../../components/layout/Page";
+import BlankState from "../../components/ui/BlankState";
+import QueryState from "../../components/ui/QueryState";
+import useCampsite, { isUnlisted } from "../../hooks/useCampsite";
+import { campsiteName } from "../../utils/campsiteName";
+
+export default function CampsiteScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useCampsite(route.params.id);
+  const site = query.data;
+
+  if (isUnlisted(query)) {
+    const openMap = () => navigation.popTo("Tabs", { screen: "Explore" });
+    return (
+      <Page title={t("campsite.unnamed")}>
+        <BlankState
+          icon="signs-post"
+          title={t("campsite.gone.title")}
+          text={t("campsite.gone.text")}
+          action={{ label: t("errors.noPage.action"), onPress: openMap }}
+        />
+      </Page>
+    );
+  }
+
+  if (!site) {
+    return (
+      <Page title={t("campsite.unnamed")}>
+        <QueryState query={query} />
+      </Page>
+    );
+  }
+
+  return (
+    <HeroPage
+      key={site.id}
+      title={campsiteName(t, site)}
+      picture={<Cover site={site} style={StyleSheet.absoluteFill} />}
+      actions={<ShareButton site={site} />}
+      floating={<CompareTray />}
+    >
+      <Overview site={site} />
+      <QuickActions site={site} />
+      <Description site={site} />
+      <SuitabilitySection site={site} />
+      <FacilitiesSection site={site} />
+      <StaySection site={site} />
+      <ContactSection site={site} />
+      <SourceNote site={site} />
+    </HeroPage>
+  );
+}

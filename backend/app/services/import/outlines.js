@@ -29,9 +29,13 @@ export function joinRings(lines) {
 
 export function boundsOf(lines) {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lon, lat] of lines.flat()) {
-    [west, east] = [Math.min(west, lon), Math.max(east, lon)];
-    [south, north] = [Math.min(south, lat), Math.max(north, lat)];
+  for (const line of lines) {
+    for (const [lon, lat] of line) {
+      west = Math.min(west, lon);
+      south = Math.min(south, lat);
+      east = Math.max(east, lon);
+      north = Math.max(north, lat);
+    }
   }
   return [west, south, east, north];
 }

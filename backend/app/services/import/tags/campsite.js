@@ -16,9 +16,9 @@ const FORMER_KEYS = ["disused", "abandoned", "closed", "was", "demolished", "raz
 
 const kindIn = (value) => value && KINDS.find((kind) => partsOf(value.trim()).includes(kind));
 
-function factsOf(tags) {
+function basicsOf(tags) {
   const { name, names, otherNames } = namesOf(tags);
-  const facts = {
+  return {
     name,
     otherNames: namesBeside(name, [...Object.values(names), ...otherNames]),
     description: tags.description ?? tags["description:en"],
@@ -26,8 +26,17 @@ function factsOf(tags) {
     stars: /^[1-5] ?(S|\*|stars?)?$/i.test(tags.stars) ? parseInt(tags.stars) : undefined,
     restrictions: restrictionsOf(tags),
   };
-  const readers = [statedSuitability, facilitiesOf, priceOf, seasonOf, contactOf, limitsOf];
-  return Object.assign(facts, ...readers.map((read) => read(tags)));
+}
+
+const READERS = [basicsOf, statedSuitability, facilitiesOf, priceOf, seasonOf, contactOf, limitsOf];
+
+function factsOf(tags) {
+  const facts = {};
+  for (const read of READERS) {
+    const found = read(tags);
+    for (const name in found) if (found[name] !== undefined) facts[name] = found[name];
+  }
+  return facts;
 }
 
 /**

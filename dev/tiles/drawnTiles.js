@@ -1,7 +1,7 @@
+import { DAY, SECOND } from "@campfern/backend/core/time";
 import { Piscina } from "piscina";
 
-// Short, so that a change to the style or to the world soon shows.
-const MAX_AGE_S = 60 * 60;
+const MAX_AGE_S = (7 * DAY) / SECOND;
 
 /**
  * Stands in for a tile server: draws the demo's world, or the extract `osmFile`. The drawing is
@@ -16,6 +16,8 @@ export function createDrawnTiles({ osmFile } = {}) {
         workerData: { osmFile },
         minThreads: 1,
         maxThreads: 1,
+        // Nearly all that a map loads is kept, so frequent collections only slow its start.
+        resourceLimits: { maxYoungGenerationSizeMb: 192 },
         // One tile is drawn while the last is being packed.
         concurrentTasksPerWorker: 2,
       });

@@ -31,6 +31,8 @@ const TAGS_OF_KINDS = {
   works: { landuse: "industrial commercial retail", amenity: "parking", aeroway: "apron" },
 };
 
+const MAIN_ROADS = ["trunk", "primary", "secondary"];
+
 const RULES = Object.entries(TAGS_OF_KINDS).flatMap(([kind, tags]) =>
   Object.entries(tags).map(([key, values]) => ({ kind, key, values: new Set(values.split(" ")) })),
 );
@@ -39,7 +41,8 @@ const RULES = Object.entries(TAGS_OF_KINDS).flatMap(([kind, tags]) =>
 export function shapeKind(tags) {
   if (tags.building && tags.building !== "no") return "building";
   if (tags.boundary === "administrative" && tags.admin_level === "2") return "border";
-  return RULES.find(({ key, values }) => values.has(tags[key]))?.kind;
+  const kind = RULES.find(({ key, values }) => values.has(tags[key]))?.kind;
+  return tags.tunnel === "yes" && MAIN_ROADS.includes(kind) ? "tunnel" : kind;
 }
 
 const PLACES = new Map([

@@ -19,25 +19,31 @@ export const SHAPES = {
   rock: area(10, "#ebe7df"),
   sand: area(11, "#f5ebcb"),
   wood: area(4, "#dce7cd"),
-  builtUp: area(8, "#ebe5d9"),
+  builtUp: area(8, "#ede8dc"),
   works: area(11, "#e7e1dc"),
   park: area(12, "#d8e7c6"),
   campsite: area(12, "#cfe4ba", { edge: "#aac795" }),
   stream: line(WATER, { 11: 0.7, 15: 2, 19: 7 }),
   river: line(WATER, { 8: 0.8, 12: 1.8, 15: 4, 19: 16 }),
   water: area(8, WATER),
-  building: area(15, "#ded6c7", { edge: "#d0c7b5" }),
+  building: area(15, "#e2dacb", { edge: "#d0c7b5" }),
   runway: line("#dcd9d6", { 10: 1.5, 14: 8, 19: 60 }),
   border: line("#b7a6b3", { 1: 0.4, 5: 0.9, 10: 1.4, 19: 2.5 }),
   path: line("#bfae92", { 14: 0.7, 19: 1.8 }, { dashes: [3, 2.5] }),
   railway: line("#bdb9b3", { 10: 0.6, 15: 1.4, 19: 3 }),
+  tunnel: line("#dfd8c3", { 9: 1, 13: 2.5, 16: 6, 19: 22 }),
   service: road("#ffffff", "#d9d2c2", 17, { 14: 0.8, 16: 2.6, 19: 13 }),
   street: road("#ffffff", "#d9d2c2", 16, { 12: 0.4, 13: 0.9, 14: 2, 16: 6, 19: 26 }),
-  lane: road("#ffffff", "#d3cbb8", 15, { 11: 0.6, 13: 2, 16: 7.5, 19: 30 }),
-  secondary: road("#fffdf2", "#d2c7a9", 14, { 9: 0.6, 11: 1.8, 13: 3.2, 16: 9, 19: 34 }),
-  primary: road("#fcf0c2", "#dcc890", 13, { 6: 0.4, 8: 0.9, 9: 1.6, 13: 4, 16: 10, 19: 38 }),
-  trunk: road("#f9dfa4", "#dcb877", 13, { 6: 0.5, 8: 1.2, 9: 2, 13: 4.8, 16: 12, 19: 42 }),
+  lane: road("#ffffff", "#d3cbb8", 15, { 11: 0.8, 12: 1.5, 13: 2.2, 16: 7.5, 19: 30 }),
+  secondary: road("#fffdf2", "#d2c7a9", 14, { 9: 0.8, 11: 1.8, 13: 3.2, 16: 9, 19: 34 }),
+  primary: road("#fcf0c2", "#dcc890", 13, { 6: 0.55, 8: 1.1, 9: 1.6, 13: 4, 16: 10, 19: 38 }),
+  trunk: road("#f9dfa4", "#dcb877", 13, { 6: 0.7, 8: 1.4, 9: 2, 13: 4.8, 16: 12, 19: 42 }),
 };
+
+export const minZoomOf = (kind) => (kind === "land" ? 0 : SHAPES[kind].minZoom);
+
+/** Over half the widest line, which must show even when its middle is outside the tile. */
+export const OVERHANG_PX = 24;
 
 const FACES =
   '"Noto Sans", "Helvetica Neue", "Segoe UI", "Liberation Sans", "DejaVu Sans", sans-serif';

@@ -3,6 +3,8 @@ import { wind } from "./winding.js";
 
 export const DISTRICT_KM = 42;
 
+const BEND_KM = { secondary: 0.6, tertiary: 0.3, unclassified: 0.2 };
+
 /**
  * The country around `town` while it is being built on: what stands there so far, and where there
  * is room for more. It ends halfway to the next town, so districts need not know of each other.
@@ -65,9 +67,8 @@ export function surveyGround(dice, town, land) {
 
     /** Builds a road between two nodes if it can get through, and says whether it did. */
     addRoad(from, to, tags) {
-      const isAccess = tags.highway === "unclassified";
       const line = wind(dice, from, to, {
-        bendKm: isAccess ? 0.25 : 0.6,
+        bendKm: BEND_KM[tags.highway],
         // Gates lie just inside a town's outline.
         isOpen: (point) => isFree(point, -0.2) && land.holds(point),
       });

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { memoize } from "es-toolkit";
 
+const NAMING_TRIES = 6;
 const VOCABULARIES = JSON.parse(readFileSync(new URL("vocabularies.json", import.meta.url)));
 
 const BY_COUNTRY = new Map(
@@ -29,3 +30,14 @@ export const expand = (dice, template, place) =>
  */
 export const makeName = (dice, kind, place) =>
   expand(dice, (BY_COUNTRY.get(place.country) ?? VOCABULARIES.travellers)[kind], place);
+
+/** Gives a function for street names in `place` that, while there are others, repeats none. */
+export function streetNamer(dice, place, taken = []) {
+  const used = new Set(taken);
+  return () => {
+    const ideas = Array.from({ length: NAMING_TRIES }, () => makeName(dice, "street", place));
+    const name = ideas.find((idea) => !used.has(idea)) ?? ideas[0];
+    used.add(name);
+    return name;
+  };
+}

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 
-import { makeName } from "./names.js";
+import { streetNamer } from "./names.js";
 import { angleTo, kmBetween, walk } from "./plane.js";
 
 const EAST = { di: 1, dj: 0 };
@@ -8,14 +8,14 @@ const NORTH = { di: 0, dj: 1 };
 const PARK_SHARE = 0.06;
 
 /** Spreads from the main streets, so that every stretch of one block is joined to them. */
-function growStretches(dice, town) {
+function growStretches(dice, town, onMainStreet) {
   const corners = new Map();
   const stretches = new Map();
   const arriveAt = (i, j) => corners.set(town.node(i, j), { i, j });
   for (const { spoke } of town.mainStreets()) {
     for (const k of range(spoke.blocks + 1)) arriveAt(spoke.di * k, spoke.dj * k);
   }
-  const settled = new Set(town.mainStreets().flatMap((way) => way.nodes()));
+  const settled = new Set(onMainStreet);
 
   for (const { i, j } of corners.values()) {
     for (const { di, dj } of [EAST, NORTH]) {
@@ -36,13 +36,15 @@ function growStretches(dice, town) {
 
 /** Stretches that follow one another make one street. */
 function joinStretches(dice, town, stretches) {
+  const taken = town.mainStreets().map((way) => way.tags.name);
+  const nextName = streetNamer(dice, town, taken);
   return [...stretches.values()].flatMap(({ i, j, di, dj }) => {
     const goesOn = (k) => stretches.has(town.node(i + (k + 0.5) * di, j + (k + 0.5) * dj));
     if (goesOn(-1)) return [];
     let blocks = 1;
     while (goesOn(blocks)) blocks++;
     const highway = blocks > 11 ? "tertiary" : "residential";
-    const tags = { highway, name: makeName(dice, "street", town) };
+    const tags = { highway, name: nextName() };
     return { tags, nodes: () => town.street({ i, j, di, dj, blocks }) };
   });
 }
@@ -72,8 +74,8 @@ function buildHouses(dice, town, { i, j }, isStreet) {
 
 /** The side streets of a town or village, and the blocks between them: `{ ways, parks, blocks }`. */
 export function layStreets(dice, town) {
-  const { corners, stretches } = growStretches(dice, town);
   const onMainStreet = new Set(town.mainStreets().flatMap((way) => way.nodes()));
+  const { corners, stretches } = growStretches(dice, town, onMainStreet);
   const isStreet = (node) => stretches.has(node) || onMainStreet.has(node);
 
   const parks = [];

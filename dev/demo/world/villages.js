@@ -1,6 +1,6 @@
 import { once, range } from "es-toolkit";
 
-import { makeName } from "./names.js";
+import { makeName, streetNamer } from "./names.js";
 import { angleTo, isWithin } from "./plane.js";
 import { planTown } from "./townPlan.js";
 
@@ -34,13 +34,14 @@ export function addVillage(dice, ground, place, { radiusKm, gapKm, highway }) {
 }
 
 function layMainStreets(dice, settlement, roads) {
+  const nextName = streetNamer(dice, settlement);
   return range(8).flatMap((eighth) => {
     const spoke = settlement.spoke(eighth);
     const road = roads.find(({ stops }) => stops?.includes(spoke.gate));
     if (!road && eighth % 4) return [];
     const tags = {
       highway: road?.tags.highway ?? "tertiary",
-      name: makeName(dice, "street", settlement),
+      name: nextName(),
     };
     return { tags, nodes: () => settlement.street(spoke), spoke };
   });

@@ -1,6 +1,7 @@
 import { angleTo, kmBetween, midpoint, walk } from "./plane.js";
 
-const SWAY = 0.17;
+const SWAY = 0.2;
+const TRIES = 4;
 // Wider and wider swings to either side, for getting round a bay.
 const DETOURS = [0.2, -0.2, 0.35, -0.35, 0.5, -0.5];
 // Far from both its ends few people zoom in on a road, so its bends grow longer.
@@ -42,7 +43,10 @@ export function wind(dice, start, end, { bendKm, isOpen }) {
     return false;
   }
 
-  if (!reach(start, end)) return null;
+  for (let tried = 1; !reach(start, end); tried++) {
+    if (tried === TRIES) return null;
+    bends.length = 0;
+  }
   const stops = [start, ...bends.slice(1).map((bend, i) => midpoint(bends[i], bend)), end];
   return { stops, nodes: () => trace(stops, bends) };
 }

@@ -1,7 +1,10 @@
+import { boundsOf } from "@campfern/backend/services/import/outlines";
 import { maxBy, memoize, once } from "es-toolkit";
 import polylabel from "polylabel";
 
 import { borderLines, countries, landPolygons } from "../../demo/world/atlas.js";
+import { OVERHANG_PX } from "../style.js";
+import { indexByBox } from "./boxIndex.js";
 import { createSlicer } from "./slicer.js";
 
 const FINE_FROM_ZOOM = 6;
@@ -32,15 +35,26 @@ const allCountryNames = once(() =>
 /** Each country's name, in the middle of its mainland, from the zoom at which it about fits. */
 export const countryNames = (z) => (z <= LAST_COUNTRY_ZOOM ? allCountryNames() : []);
 
-/** The atlas's land and borders for a tile, less the polygons that `isSurveyed` better elsewhere. */
+/** Each piece is sliced by itself, so that the first tile need not wait for the whole world. */
+function piece(kind, lines) {
+  const [west, south, east, north] = boundsOf(lines);
+  const slicer = once(() => createSlicer([{ kind, parts: lines.map(unwrap) }]));
+  // One that crosses the date line may also be the one that closes over the South Pole.
+  return { box: east - west > 180 ? [-180, -90, 180, north] : [west, south, east, north], slicer };
+}
+
+/** The atlas's land and borders for a tile, less each island whose box `isSurveyed` better. */
 export function createBackdrop({ isSurveyed = () => false } = {}) {
-  const slicerAt = memoize((scale) =>
-    createSlicer([
-      ...landPolygons(scale)
-        .filter((rings) => !isSurveyed(rings))
-        .map((rings) => ({ kind: "land", parts: rings.map(unwrap) })),
-      ...borderLines(scale).map((line) => ({ kind: "border", parts: [line] })),
-    ]),
-  );
-  return (tile) => slicerAt(tile.z < FINE_FROM_ZOOM ? "50m" : "10m")(tile);
+  const piecesAt = memoize((scale) => {
+    const land = landPolygons(scale).map((rings) => piece("land", rings));
+    const borders = borderLines(scale).map((line) => piece("border", [line]));
+    return indexByBox(
+      [...land.filter(({ box }) => !isSurveyed(box)), ...borders],
+      ({ box }) => box,
+    );
+  });
+  return (tile) => {
+    const piecesIn = piecesAt(tile.z < FINE_FROM_ZOOM ? "50m" : "10m");
+    return piecesIn(tile.boxWith(OVERHANG_PX)).flatMap(({ slicer }) => slicer()(tile));
+  };
 }

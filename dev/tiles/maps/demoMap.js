@@ -8,23 +8,25 @@ import { boxAround, boxesMeet, kmBetween, midpoint } from "../../demo/world/plan
 import { layStreets } from "../../demo/world/streets.js";
 import { BLOCK_KM } from "../../demo/world/townPlan.js";
 import { placeNames, roadNames, shapeKind } from "../kinds.js";
-import { SHAPES } from "../style.js";
+import { minZoomOf, OVERHANG_PX, SHAPES } from "../style.js";
 import { countryNames, createBackdrop } from "./backdrop.js";
 import { indexByBox } from "./boxIndex.js";
 import { createLandCover } from "./landCover.js";
 
-// The world is held as a tree. A leaf is a shape or a place; a branch is opened, and what is in it
-// is made, only when a tile of its zoom reaches into its box.
+// The world is held as a tree. A leaf is a shape; a branch is opened, and what is in it is made,
+// only when a tile of its zoom reaches into its box.
 const leaf = (kind, points, name) => ({
   box: boundsOf([points]),
-  minZoom: SHAPES[kind]?.minZoom ?? 0,
-  shape: { kind, points },
+  minZoom: minZoomOf(kind),
+  kind,
+  points,
   names: name ? roadNames(points, kind, name) : [],
 });
 const branch = (box, minZoom, open) => ({ box, minZoom, open: once(open) });
 const boxOfBlob = ({ centre, radiusKm }) => boxAround(centre, radiusKm);
+const boxOfDistrict = (town) => boxAround(town.centre, DISTRICT_KM);
 const blobBranch = (kind, blob) =>
-  branch(boxOfBlob(blob), SHAPES[kind]?.minZoom ?? 4, () => [leaf(kind, blob.ring())]);
+  branch(boxOfBlob(blob), minZoomOf(kind), () => [leaf(kind, blob.ring())]);
 
 const wayLeaf = ({ tags, nodes }) => leaf(shapeKind(tags), nodes(), tags.name);
 
@@ -49,11 +51,7 @@ function streetItems({ dice, land }, settlement) {
   ];
 }
 
-const placeLeaf = (place) => ({
-  box: boxAround(place.centre, 0),
-  minZoom: 0,
-  names: placeNames(place.centre, placeTags(place)),
-});
+const namesOf = (place) => placeNames(place.centre, placeTags(place));
 
 const builtItems = (world, { settlements, roads }) => [
   ...roads.map(wayLeaf),
@@ -72,12 +70,11 @@ const sceneryItems = (world, scenery) => [
 ];
 
 function districtBranch(world, town) {
-  const box = boxAround(town.centre, DISTRICT_KM);
+  const box = boxOfDistrict(town);
   return branch(box, SHAPES.builtUp.minZoom, () => {
     const district = town.district();
     return [
       ...builtItems(world, district),
-      ...district.settlements.filter((place) => place !== town).map(placeLeaf),
       ...district.lakes.map(({ outline }) => blobBranch("water", outline)),
       ...district.campsites.map((site) => blobBranch("campsite", site)),
       branch(box, SHAPES.lane.minZoom, () => sceneryItems(world, district.scenery())),
@@ -86,7 +83,7 @@ function districtBranch(world, town) {
 }
 
 function highwayBranch({ from, to, way }) {
-  const box = boxAround(midpoint(from.centre, to.centre), kmBetween(from.centre, to.centre));
+  const box = boxAround(midpoint(from.centre, to.centre), 0.7 * kmBetween(from.centre, to.centre));
   return branch(box, SHAPES.trunk.minZoom, () => (way() ? [wayLeaf(way())] : []));
 }
 
@@ -97,20 +94,27 @@ export function openDemoMap() {
     [
       ...world.land.islets.map((islet) => blobBranch("land", islet)),
       ...world.highways.map(highwayBranch),
-      ...world.towns.flatMap((town) => [placeLeaf(town), districtBranch(world, town)]),
+      ...world.towns.map((town) => districtBranch(world, town)),
     ],
     (item) => item.box,
   );
+  const townsIn = indexByBox(world.towns, boxOfDistrict);
   const find = (box, z) => leavesIn(rootsIn(box), box, z);
 
   return {
     coverIn: createLandCover(world.dice.fork("cover")),
     shapesIn: (tile) => [
       ...backdrop(tile),
-      ...find(tile.boxWith(32), tile.z)
-        .filter(({ shape }) => shape)
-        .map(({ shape }) => ({ kind: shape.kind, parts: [shape.points.map(tile.pixelOf)] })),
+      ...find(tile.boxWith(OVERHANG_PX), tile.z).map(({ kind, points }) => {
+        return { kind, parts: [points.map(tile.pixelOf)] };
+      }),
     ],
-    namesIn: (box, z) => [...countryNames(z), ...find(box, z).flatMap(({ names }) => names)],
+    namesIn: (box, z) => [
+      ...countryNames(z),
+      ...townsIn(box)
+        .flatMap((town) => (z < SHAPES.secondary.minZoom ? town : town.district().settlements))
+        .flatMap(namesOf),
+      ...(z < SHAPES.trunk.nameZoom ? [] : find(box, z).flatMap(({ names }) => names)),
+    ],
   };
 }

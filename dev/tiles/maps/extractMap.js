@@ -7,18 +7,16 @@ import { createSlicer } from "./slicer.js";
 
 const SAME_ISLAND_DEGREES = 0.05;
 // From here on the atlas's rough borders would show beside the extract's own.
-const OWN_BORDERS_FROM_ZOOM = 8;
+const OWN_BORDERS_FROM_ZOOM = 10;
 
 export async function openExtractMap(file) {
   const { shapes, names, islands } = await readExtract(file);
   const islandBoxes = islands.map((ring) => boundsOf([ring]));
   const backdrop = createBackdrop({
-    isSurveyed(rings) {
-      const box = islandBoxes.length && boundsOf(rings);
-      return islandBoxes.some((island) =>
+    isSurveyed: (box) =>
+      islandBoxes.some((island) =>
         island.every((side, i) => Math.abs(side - box[i]) < SAME_ISLAND_DEGREES),
-      );
-    },
+      ),
   });
   const slice = createSlicer([
     ...shapes,

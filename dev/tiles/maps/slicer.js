@@ -1,7 +1,7 @@
 import { groupBy, once } from "es-toolkit";
 import GeoJSONVT from "geojson-vt";
 
-import { SHAPES } from "../style.js";
+import { minZoomOf, OVERHANG_PX, SHAPES } from "../style.js";
 import { TILE_PX } from "../tile.js";
 
 const UNITS_PER_PX = 16;
@@ -10,8 +10,7 @@ const OPTIONS = {
   indexMaxZoom: 0,
   extent: TILE_PX * UNITS_PER_PX,
   tolerance: UNITS_PER_PX / 4,
-  // Over half the widest line, which must show even when its middle is outside the tile.
-  buffer: 32 * UNITS_PER_PX,
+  buffer: OVERHANG_PX * UNITS_PER_PX,
 };
 
 const asFeature = ({ kind, parts }) => ({
@@ -30,7 +29,7 @@ const asShape = ({ tags, geometry }) => ({
  * indexed until someone zooms in that far.
  */
 export function createSlicer(shapes) {
-  const byZoom = groupBy(shapes, ({ kind }) => SHAPES[kind]?.minZoom ?? 0);
+  const byZoom = groupBy(shapes, ({ kind }) => minZoomOf(kind));
   const layers = Object.entries(byZoom).map(([minZoom, group]) => ({
     minZoom: Number(minZoom),
     index: once(

@@ -10,10 +10,17 @@ import { palettes } from "../theme/tokens";
 import HomeTabs from "./HomeTabs";
 import { linking } from "./linking";
 import { ROUTES } from "./routes";
-import { withScreens } from "./screenFor";
+import { screenFor, withScreens } from "./screenFor";
 
 const Stack = createNativeStackNavigator();
 const SCREENS = withScreens(ROUTES);
+const Onboarding = screenFor({ load: () => import("../screens/onboarding/OnboardingScreen") });
+
+/** Onboarding stands in for the tabs only, so a shared link opens at once on a first visit too. */
+function Home() {
+  const { onboarded } = usePreferences();
+  return onboarded ? <HomeTabs /> : <Onboarding />;
+}
 
 const inOurColors = (theme, { primary, background, surface, text, border }) => ({
   ...theme,
@@ -43,7 +50,7 @@ export default function RootNavigator({ onReady }) {
       onReady={onReady}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={HomeTabs} />
+        <Stack.Screen name="Tabs" component={Home} />
         {SCREENS.map(({ name, component, presentation }) => (
           <Stack.Screen key={name} name={name} component={component} options={{ presentation }} />
         ))}

@@ -1,6 +1,7 @@
 import { restoreAccount } from "./account/accountStore";
 import { keepAccountFresh } from "./account/session";
 import { apiAddress, setServerOrigin } from "./api/client";
+import { restoreComparison } from "./comparison";
 import { watchConnection } from "./connection";
 import { onResume } from "./foreground";
 import { refreshLocation } from "./location";
@@ -13,6 +14,6 @@ export async function startUp({ apiUrl }) {
   refreshLocation();
   onResume(refreshLocation);
   // A store that cannot be read leaves the defaults, and the app still opens.
-  await Promise.allSettled([restorePreferences(), restoreAccount()]);
+  await Promise.allSettled([restorePreferences(), restoreAccount(), restoreComparison()]);
   keepAccountFresh();
 }

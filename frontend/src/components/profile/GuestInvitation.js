@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { space } from "../../theme/tokens";
+import { radius, space } from "../../theme/tokens";
+import EveningScene from "../onboarding/EveningScene";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Text from "../ui/Text";
@@ -14,16 +15,23 @@ export default function GuestInvitation() {
 
   return (
     <Card style={styles.card}>
-      <Text variant="title" level={2}>
-        {t("profile.guest.title")}
-      </Text>
-      <Text color="textSoft">{t("profile.guest.text")}</Text>
-      <Button label={t("signIn.title")} onPress={signIn} style={styles.button} />
+      <View style={styles.picture}>
+        <EveningScene viewBox="0 258 600 286" />
+      </View>
+      <View style={styles.words}>
+        <Text variant="title" level={2}>
+          {t("profile.guest.title")}
+        </Text>
+        <Text color="textSoft">{t("profile.guest.text")}</Text>
+        <Button label={t("signIn.title")} onPress={signIn} style={styles.button} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, padding: space.lg },
+  card: { gap: 0, padding: space.xs },
+  picture: { aspectRatio: 2.1, overflow: "hidden", borderRadius: radius.lg - space.xs },
+  words: { gap: space.xs, padding: space.sm, paddingTop: space.md },
   button: { marginTop: space.xs },
 });

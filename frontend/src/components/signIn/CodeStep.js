@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import { leftToRight } from "../../utils/format";
 import TextField from "../form/TextField";
+import Notice from "../ui/Notice";
 import ResendButton from "./ResendButton";
 import StepPage from "./StepPage";
 
@@ -25,12 +26,18 @@ export default function CodeStep({ email, onSubmit, onResend, onBack }) {
     <StepPage
       icon="envelope-open-text"
       title={t("signIn.code.title")}
-      text={t("signIn.code.text", { email: leftToRight(email) })}
+      text={t("signIn.code.text")}
       form={form}
       submitLabel={t("ui.continue")}
       onBack={onBack}
       below={<ResendButton onResend={resend} />}
     >
+      <Notice
+        tone="neutral"
+        icon="at"
+        text={leftToRight(email)}
+        action={{ label: t("signIn.code.change"), onPress: onBack }}
+      />
       <TextField
         form={form}
         name="code"

@@ -1,3 +1,5 @@
+import HomeCountryRow from "../../components/profile/HomeCountryRow";
+import LanguageRow from "../../components/profile/LanguageRow";
 import SignOutRow from "../../components/profile/SignOutRow";
 
 const signedIn = ({ user }) => user !== null;
@@ -7,6 +9,7 @@ const signedIn = ({ user }) => user !== null;
  * `Row` component of its own. `shownTo` is given `{ user, isPlus }`. An empty section is left out.
  */
 export const PROFILE_MENU = [
+  { title: "profile.preferences", rows: [{ Row: LanguageRow }, { Row: HomeCountryRow }] },
   {
     title: "profile.about",
     rows: [{ icon: "file-lines", title: "legal.terms.title", screen: "Terms" }],

@@ -34,7 +34,10 @@ function addToken(request) {
 }
 
 function unwrapBody(response) {
-  reportContact(true);
+  // The API never sends a page, but a campsite's Wi-Fi does until one has logged in to it.
+  const intercepted = /^text\/html/.test(response.headers["content-type"]);
+  reportContact(!intercepted);
+  if (intercepted) throw new ApiError({ code: "offline" });
   return response.data;
 }
 

@@ -1,0 +1,114 @@
+import { goOffline, restartApp } from "../support/device.js";
+import { expect, test } from "../support/fixtures.js";
+import { askForCode, enterMailedCode, newAddress } from "../support/signIn.js";
+
+const press = (scope, name) => scope.getByRole("button", { name }).click();
+
+test("a newcomer signs in with a mailed code, stays signed in offline, and signs out", async ({
+  server,
+  openApp,
+  t,
+}) => {
+  const email = newAddress();
+  const { displayName: takenName } = await server.addPerson();
+  const page = await openApp("/profile", {
+    homeCountry: "AD",
+    beforeLoad: (page) => page.clock.install(),
+  });
+  await press(page, "Sign in");
+  await press(page, "Send code");
+  await expect(page.getByText(t("validation.email"))).toBeVisible();
+  await askForCode({ page, t }, ` ${email.toUpperCase()} `);
+
+  await test.step("a new code takes the place of the first", async () => {
+    const firstCode = server.mailbox.codeFor(email);
+    await page.clock.fastForward(30_000);
+    await press(page, "Send a new code");
+    await expect(page.getByText("A new code is on its way")).toBeVisible();
+    const code = page.getByRole("textbox", { name: "Code" });
+    await code.fill(firstCode);
+    await expect(page.getByText(t("validation.wrongCode"))).toBeVisible();
+    await code.fill(server.mailbox.codeFor(email).replace(/^\d{3}/, "$& "));
+  });
+
+  await test.step("the name must be free and the terms accepted", async () => {
+    const name = page.getByRole("textbox", { name: "Display name" });
+    await name.fill(takenName);
+    await press(page, "Create account");
+    await expect(page.getByText(t("validation.terms"))).toBeVisible();
+    await press(page, "Read the terms");
+    await expect(page.getByRole("heading", { name: "Your data" })).toBeVisible();
+    await expect(page.getByRole("link")).toHaveAttribute("href", /openstreetmap\.org/);
+    await press(page, "Back");
+    await page.getByRole("checkbox").click();
+    await press(page, "Create account");
+    await expect(page.getByText(t("validation.nameTaken"))).toBeVisible();
+    await name.fill(`New ${takenName}`);
+    const saving = page.waitForResponse("**/api/v1/me");
+    await press(page, "Create account");
+    expect(await (await saving).json()).toMatchObject({ email, language: "en", homeCountry: "AD" });
+  });
+
+  await expect(page).toHaveURL("/profile");
+  await goOffline(page);
+  await restartApp(page, "/profile");
+  await expect(page.getByText(`New ${takenName}`)).toBeVisible();
+
+  await press(page, "Sign out");
+  await press(page.getByRole("dialog"), "Sign out");
+  await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(["campfern.preferences"]);
+});
+
+test("a guest's link to a screen that needs an account lands there after signing in", async ({
+  server,
+  openApp,
+  t,
+}) => {
+  const camper = await server.addPerson();
+  const page = await openApp("/profile/name");
+  await enterMailedCode({ page, t, server }, camper.email);
+  await expect(page).toHaveTitle("Change name · Campfern");
+
+  const newName = `${camper.displayName} II`;
+  await page.getByRole("textbox", { name: "Display name" }).fill(newName);
+  await press(page, "Back");
+  await press(page, "Keep editing");
+  await press(page, "Save");
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await expect(page.getByText(newName)).toBeVisible();
+
+  await press(page, "Home country");
+  await page.getByRole("radio", { name: "Andorra" }).click();
+  await expect
+    .poll(async () => (await camper.get("/me")).body)
+    .toMatchObject({ displayName: newName, homeCountry: "AD" });
+
+  await press(page, "Sign out");
+  await press(page.getByRole("dialog"), "Sign out");
+  await expect.poll(async () => (await camper.get("/me")).status).toBe(401);
+});
+
+test("a slow call ends in a retry control, and a 401 signs the user out", async ({
+  server,
+  openApp,
+  t,
+}) => {
+  const camper = await server.addPerson();
+  const page = await openApp("/profile/name", { as: camper });
+  const name = page.getByRole("textbox", { name: "Display name" });
+  await name.fill("Patient camper");
+
+  await page.route("**/api/v1/me", () => {}, { times: 1 });
+  await press(page, "Save");
+  await expect(page.getByRole("button", { name: "Save" })).toHaveAttribute("aria-busy", "true");
+  await expect(page.getByText(t("errors.timeout"))).toBeVisible({ timeout: 40_000 });
+  await expect(name).toHaveValue("Patient camper");
+
+  await camper.post("/auth/sign-out");
+  await press(page, "Try again");
+  await expect(page.getByText(t("errors.unauthenticated"))).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "E-mail address" })).toBeVisible();
+  await restartApp(page, "/profile");
+  await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
+});

@@ -160,5 +160,5 @@ CREATE INDEX "place_terms_anywhere" ON "place_terms" USING btree ("term","cell",
 CREATE INDEX "place_terms_large" ON "place_terms" USING btree ("tier","term","place_id","lat","lon","weight","country","wording") WHERE tier > 0;--> statement-breakpoint
 CREATE INDEX "place_terms_small" ON "place_terms" USING btree ("cell","term","place_id","lat","lon","weight","country","wording") WHERE tier = 0;--> statement-breakpoint
 CREATE INDEX "place_terms_place" ON "place_terms" USING btree ("place_id");--> statement-breakpoint
-CREATE INDEX "places_towns" ON "places" USING gist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town');--> statement-breakpoint
-CREATE INDEX "places_villages" ON "places" USING gist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town', 'village');
+CREATE INDEX "places_towns" ON "places" USING spgist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town');--> statement-breakpoint
+CREATE INDEX "places_villages" ON "places" USING spgist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town', 'village');

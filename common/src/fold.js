@@ -34,7 +34,7 @@ const WORD = /[\u3400-\u9fff]|[^ \u3400-\u9fff]+/g;
 
 /**
  * Text as search compares it: no case, accents or punctuation, and one space between words.
- * The search index stores its results, so a change here needs the names to be imported again.
+ * The search index stores its results, so a change here needs every name to be indexed again.
  */
 export function foldText(text) {
   return asciiDigits(withoutInvisibles(text))

@@ -36,8 +36,8 @@ export const places = pgTable(
     fingerprint: text().notNull(),
   },
   (table) => [
-    index("places_towns").using("gist", mercatorPoint(table)).where(IS_TOWN),
-    index("places_villages").using("gist", mercatorPoint(table)).where(IS_TOWN_OR_VILLAGE),
+    index("places_towns").using("spgist", mercatorPoint(table)).where(IS_TOWN),
+    index("places_villages").using("spgist", mercatorPoint(table)).where(IS_TOWN_OR_VILLAGE),
   ],
 );
 

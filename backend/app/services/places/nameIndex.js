@@ -1,5 +1,9 @@
 import { removePlaces, storePlaces } from "./store.js";
 
+function toEntry({ id, name, otherNames = [], lat, lon, country, nearTown }) {
+  return { id, kind: "campsite", name, otherNames, lat, lon, country, nearTown };
+}
+
 /** Takes campsites out of search, by their ids. */
 export const forgetNames = removePlaces;
 
@@ -9,9 +13,7 @@ export const forgetNames = removePlaces;
  */
 export async function indexNames(ctx, sites) {
   const nameless = sites.filter(({ name }) => !name).map(({ id }) => id);
-  const named = sites
-    .filter(({ name }) => name)
-    .map((site) => ({ ...site, kind: "campsite", otherNames: site.otherNames ?? [] }));
+  const named = sites.filter(({ name }) => name).map(toEntry);
   await forgetNames(ctx, nameless);
   await storePlaces(ctx, named);
 }

@@ -8,16 +8,20 @@ import { storePlaces } from "./store.js";
 const idOf = (osmId) =>
   hash("sha256", osmId).replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, "$1-$2-$3-$4-$5");
 
-function toEntry({ osmId, names = {}, otherNames = [], ...place }) {
-  const shown = Object.entries(names).filter(
-    ([language, name]) => LANGUAGES.includes(language) && name !== place.name,
+function toEntry({ osmId, name, names = {}, otherNames = [], kind, population, lat, lon }) {
+  const translations = Object.entries(names).filter(
+    ([language, translation]) => LANGUAGES.includes(language) && translation !== name,
   );
   return {
-    ...place,
     id: idOf(osmId),
-    names: Object.fromEntries(shown),
+    kind,
+    name,
+    names: Object.fromEntries(translations),
     otherNames: [...Object.values(names), ...otherNames],
-    country: countryAt(place),
+    population,
+    lat,
+    lon,
+    country: countryAt({ lat, lon }),
   };
 }
 

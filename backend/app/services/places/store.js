@@ -1,25 +1,24 @@
 import { sql } from "drizzle-orm";
 
 import { digest } from "../../core/digest.js";
+import { isAnyOf } from "../../db/bulk.js";
 import { inTransaction } from "../../db/transaction.js";
 import { places, placeTerms } from "../../models/places.js";
-import { cellOf } from "./cells.js";
 import { tierOf, weightOf } from "./kinds.js";
+import { calculable, cellOf } from "./positions.js";
 import { termsOfPlace } from "./terms.js";
 
 const BATCH_SIZE = 2000;
 const FINGERPRINT_LENGTH = 16;
 
-const isAnyOf = (column, ids) => sql`${column} = any(${sql.param(ids)}::uuid[])`;
-
 function toRecord(place) {
-  const { id, lat, lon, kind, name, names, country, nearTown } = place;
+  const { id, kind, name, names, country, nearTown } = place;
+  const { lat, lon } = calculable(place);
   const weight = weightOf(place);
-  const record = {
-    ...{ id, lat, lon, kind, name, names, country, near_town: nearTown },
-    ...{ weight, tier: tierOf(weight), cell: cellOf(place), terms: termsOfPlace(place) },
-  };
-  return { ...record, fingerprint: digest(JSON.stringify(record)).slice(0, FINGERPRINT_LENGTH) };
+  const [tier, cell, terms] = [tierOf(weight), cellOf(place), termsOfPlace(place)];
+  const record = { id, lat, lon, kind, name, names, country, nearTown, weight, tier, cell, terms };
+  record.fingerprint = digest(JSON.stringify(record)).slice(0, FINGERPRINT_LENGTH);
+  return record;
 }
 
 async function readFingerprints(ctx, ids) {
@@ -37,19 +36,23 @@ const deleteTerms = (ctx, ids) => ctx.db.delete(placeTerms).where(isAnyOf(placeT
 async function write(ctx, records) {
   const json = JSON.stringify(records);
   // The place's row comes first: its lock makes two writers of the same place take turns.
-  await ctx.db.execute(sql`
-    insert into ${places} select * from json_populate_recordset(null::${places}, ${json})
+  const { rows } = await ctx.db.execute(sql`
+    insert into ${places} (id, lat, lon, kind, name, names, country, near_town, fingerprint)
+    select * from json_to_recordset(${json}) as place(
+      id uuid, lat float8, lon float8, kind text, name text, names jsonb, country text,
+      "nearTown" text, fingerprint text
+    )
     on conflict (id) do update set (lat, lon, kind, name, names, country, near_town, fingerprint) = (
       excluded.lat, excluded.lon, excluded.kind, excluded.name, excluded.names, excluded.country,
       excluded.near_town, excluded.fingerprint
-    )`);
-  await deleteTerms(ctx, idsOf(records));
+    )
+    returning id, xmax <> 0 as existed`);
+  await deleteTerms(ctx, idsOf(rows.filter(({ existed }) => existed)));
   await ctx.db.execute(sql`
     insert into ${placeTerms} (place_id, lat, lon, weight, cell, tier, country, term, wording)
     select id, lat, lon, weight, cell, tier, country, pair ->> 0, pair ->> 1
     from jsonb_to_recordset(${json}) as place(
-      id uuid, lat numeric(8, 5), lon numeric(8, 5), weight real, cell integer, tier smallint,
-      country text, terms jsonb
+      id uuid, lat real, lon real, weight real, cell int, tier smallint, country text, terms jsonb
     ), jsonb_array_elements(terms) as pair`);
 }
 

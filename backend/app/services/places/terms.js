@@ -17,30 +17,32 @@ const cut = (text, letters) =>
 export const wordsOf = (text) =>
   cut(foldedWords(text).join(" "), MAX_NAME_LETTERS).match(/[^ ]+/g) ?? [];
 
-/** The words in Latin letters, so that any keyboard can find them. */
-export const latinWordsOf = (text) => wordsOf(anyAscii(text.replace(/\p{S}/gu, " ")));
+/** The text in Latin letters, so that any keyboard can find it. Emoji would be spelt out. */
+export const romanise = (text) => anyAscii(text.replace(/\p{S}/gu, " "));
 
 export const termOf = (words) => cut(words.join(""), MAX_TERM_LETTERS);
 
 /** "de" and "la" are too common to look up. Counting bytes lets a single Han character through. */
 export const isTelling = (word) => Buffer.byteLength(word) >= 3;
 
-const innerTerms = (words) =>
-  words.flatMap((word, index) => (index > 0 && isTelling(word) ? termOf(words.slice(index)) : []));
+const termsFromEachWord = (words) =>
+  words
+    .map((_, index) => termOf(words.slice(index)))
+    .filter((_, index) => index === 0 || isTelling(words[index]));
 
 /** Each `[term, wording]` that a place is found by. A wording holds one name and the near town. */
 export function termsOfPlace({ name, otherNames, nearTown }) {
-  const town = wordsOf(nearTown ?? "");
-  const townTerms = town.length > 0 ? [termOf(town), ...innerTerms(town)] : [];
-  const spellings = [wordsOf(name), latinWordsOf(name), ...otherNames.map(wordsOf)]
+  const town = nearTown ? wordsOf(nearTown) : [];
+  const townTerms = termsFromEachWord(town).map((term) => OF_NEAR_TOWN + term);
+  const spellings = [...new Set([name, romanise(name), ...otherNames])]
+    .map(wordsOf)
     .filter((words) => words.length > 0)
     .map((words) => [` ${words.join(" ")}, ${town.join(" ")}`, words]);
   return [...new Map(spellings)].flatMap(([wording, words]) =>
-    [
-      termOf(words),
-      ...innerTerms(words).map((term) => term + INSIDE_NAME),
-      ...townTerms.map((term) => OF_NEAR_TOWN + term),
-    ].map((term) => [term, wording]),
+    termsFromEachWord(words)
+      .map((term, index) => (index === 0 ? term : term + INSIDE_NAME))
+      .concat(townTerms)
+      .map((term) => [term, wording]),
   );
 }
 

@@ -2,21 +2,22 @@ import { EARTH_RADIUS_M, toDegrees } from "@campfern/common/geo";
 import { sql } from "drizzle-orm";
 
 import { IS_TOWN, IS_TOWN_OR_VILLAGE, mercatorPoint, places } from "../../models/places.js";
+import { calculable } from "./positions.js";
 
 const NEAR_DEGREES = toDegrees(30_000 / EARTH_RADIUS_M);
 
 const SPOT = mercatorPoint({ lat: sql`spot.lat`, lon: sql`spot.lon` });
 
 /** The name of a row of `places`, in the language if it has one in it. */
-export const nameIn = (language) => sql`coalesce(${places.names} ->> ${language}, ${places.name})`;
+const nameIn = (language) => sql`coalesce(${places.names} ->> ${language}, ${places.name})`;
 
 /** A subquery for the `name` of the place that is nearest to `spot` and meets the condition. */
 const nearest = (name, condition) => sql`(
   select name from (
-    select ${name} as name, ${mercatorPoint(places)} <-> ${SPOT} as gap
+    select ${name} as name, lat, ${mercatorPoint(places)} <-> ${SPOT} as gap
     from ${places} where ${condition} order by gap limit 1
   ) as nearest
-  where gap * cos(radians(spot.lat)) <= ${NEAR_DEGREES}
+  where gap * cos(radians((lat + spot.lat) / 2)) <= ${NEAR_DEGREES}
 )`;
 
 async function readAtEach(ctx, spots, town) {
@@ -32,13 +33,12 @@ async function readAtEach(ctx, spots, town) {
 
 /** For each position, the name of the nearest city, town or village within 30 km, or else null. */
 export function nearestTowns(ctx, positions) {
-  const spots = positions.map(({ lat, lon }) => ({ lat, lon }));
-  return readAtEach(ctx, spots, nearest(places.name, IS_TOWN_OR_VILLAGE));
+  return readAtEach(ctx, positions.map(calculable), nearest(places.name, IS_TOWN_OR_VILLAGE));
 }
 
 /** For each place, what tells it from its namesakes: another town nearby, or else a village. */
 export function neighbouringTowns(ctx, found, language) {
-  const spots = found.map(({ lat, lon, name }) => ({ lat, lon, name }));
+  const spots = found.map((place) => ({ ...calculable(place), name: place.name }));
   const name = nameIn(language);
   const [town, village] = [IS_TOWN, IS_TOWN_OR_VILLAGE].map((isOfKind) =>
     nearest(name, sql`${isOfKind} and ${name} <> spot.name`),

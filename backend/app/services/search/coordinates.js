@@ -5,7 +5,7 @@ const DECIMAL = String.raw`(-?\d+(?:\.\d+)?)`;
 
 /** Where links to maps hold a position. A link's pin comes before the middle of its view. */
 const IN_LINKS = [
-  `^GEO:${DECIMAL},${DECIMAL}(?!.*[?&]Q=)`,
+  `^GEO:(?!0,0\\?)${DECIMAL},${DECIMAL}`,
   `!3D${DECIMAL}!4D${DECIMAL}`,
   `[?&]MLAT=${DECIMAL}&MLON=${DECIMAL}`,
   `[?&](?:Q|QUERY|LL|COORDINATE|DESTINATION)=${DECIMAL}(?:,|%2C)(?:\\+|%20)?${DECIMAL}`,

@@ -5,7 +5,13 @@ import { isKnownByItself } from "../places/kinds.js";
 import { neighbouringTowns } from "../places/towns.js";
 import { findCandidates } from "./candidates.js";
 import { readCoordinates } from "./coordinates.js";
-import { asSpelt, thoroughly, withTypoInPhrase, withTypoInWords } from "./lookups.js";
+import {
+  asSpelt,
+  nearestNamesakes,
+  thoroughly,
+  withTypoInPhrase,
+  withTypoInWords,
+} from "./lookups.js";
 import { rank, scoreCandidates } from "./ranking.js";
 import { looseReadings, plainReadings } from "./readings.js";
 
@@ -26,7 +32,7 @@ async function findByName(ctx, { q, near, language, limit }) {
     found = rank([...found, ...scoreCandidates(candidates, readings)], near);
   }
 
-  await lookUp(plain, plain.flatMap(asSpelt));
+  await lookUp(plain, [...plain.flatMap(asSpelt), ...(near ? [nearestNamesakes(plain)] : [])]);
   if (found.filter(({ isVisibleMatch }) => isVisibleMatch).length >= ENOUGH) return found;
 
   const [typed] = plain;

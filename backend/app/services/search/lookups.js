@@ -17,7 +17,7 @@ const MAX_WORDS_LOOKED_UP = 3;
 const within = ({ country }, range, otherWords = []) => ({
   ...range,
   patterns: otherWords.map(wordPattern),
-  only_in: country,
+  onlyIn: country,
 });
 
 const longestWords = ({ words }) =>
@@ -35,14 +35,21 @@ function byWords(reading, depth) {
   return { depth, ranges: ranges.map((range) => within(reading, range, reading.words)) };
 }
 
-export function asSpelt(reading) {
-  const term = termOf(reading.words);
-  return [
-    { depth: DEPTH.wholeName, ranges: [within(reading, wholeNames(term))] },
-    { depth: DEPTH.phrase, ranges: [within(reading, partsOfNames(term))] },
-    byWords(reading, DEPTH.words),
-  ];
-}
+const byPhrase = (readings, rangeOf, depth) => ({
+  depth,
+  ranges: readings.map((reading) => within(reading, rangeOf(termOf(reading.words)))),
+});
+
+export const asSpelt = (reading) => [
+  byPhrase([reading], wholeNames, DEPTH.wholeName),
+  byPhrase([reading], partsOfNames, DEPTH.phrase),
+  byWords(reading, DEPTH.words),
+];
+
+export const nearestNamesakes = (readings) => ({
+  ...byPhrase(readings, wholeNames, DEPTH.wholeName),
+  ignoreSize: true,
+});
 
 /** For words that are all common, and seldom together. */
 export const thoroughly = (reading) => byWords(reading, DEPTH.wordsThoroughly);

@@ -2,13 +2,13 @@ import { foldedWords } from "@campfern/common/fold";
 import { LANGUAGES } from "@campfern/common/languages";
 import countries from "i18n-iso-countries";
 
-import { latinWordsOf, wordsOf } from "../places/terms.js";
+import { romanise, wordsOf } from "../places/terms.js";
 
 // A reading is one way to take what was typed: `{ words, country?, cost }`. Its cost adds to that
 // of every match found through it.
 
 const MAX_WORDS = 16;
-const COST = { inLatinLetters: 0.3, withoutCountry: 0.1, withoutCampingWord: 1.2 };
+const COST = { inLatinLetters: 0.3, withoutCountry: 0.1, withoutCampingWord: 2 };
 
 const WRITTEN_IN_FULL = new Map([
   ["st", ["saint", "sankt", "sant", "sint"]],
@@ -65,7 +65,7 @@ export function looseReadings(text) {
   const bare = inCountry.words.filter((word) => !CAMPING_WORDS.has(word));
   const seen = new Set(["", words.join()]);
   return [
-    { words: latinWordsOf(text), cost: COST.inLatinLetters },
+    { words: wordsOf(romanise(text)), cost: COST.inLatinLetters },
     { ...inCountry, cost: COST.withoutCountry },
     { ...inCountry, words: bare, cost: COST.withoutCampingWord },
   ]

@@ -35,6 +35,13 @@ program
   .action(onDatabase("import"));
 
 program
+  .command("grant-moderator")
+  .description("make a user a moderator")
+  .argument("<email>")
+  .option("--revoke", "make them an ordinary user again")
+  .action(onDatabase("grantModerator"));
+
+program
   .command("grant-plan")
   .description("give a user Campfern Plus")
   .argument("<email>")

@@ -30,6 +30,7 @@ CREATE TABLE "users" (
 	"home_country" text,
 	"role" text DEFAULT 'user' NOT NULL,
 	"terms_accepted_at" timestamp (3) with time zone,
+	"suspended_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email" UNIQUE("email"),
 	CONSTRAINT "users_display_name" UNIQUE("display_name_key")
@@ -68,6 +69,19 @@ CREATE TABLE "campsites" (
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"actor_id" uuid,
+	"campsite_id" uuid,
+	"post_type" text,
+	"post_id" uuid,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "listing_counts" (
 	"lat_sum" double precision NOT NULL,
 	"lon_sum" double precision NOT NULL,
@@ -103,6 +117,36 @@ CREATE TABLE "stale_listings" (
 	"lat" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"actor_id" uuid,
+	"action" text NOT NULL,
+	"user_id" uuid,
+	"campsite_id" uuid,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"undone_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"note" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "campsite_outlines" (
 	"campsite_id" uuid PRIMARY KEY NOT NULL,
 	"outline" jsonb NOT NULL,
@@ -133,15 +177,135 @@ CREATE TABLE "places" (
 	"fingerprint" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "loose_files" (
+	"storage_key" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"hidden_as" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"campsite_id" uuid,
+	"storage_key" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "replies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"hidden_as" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"campsite_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"language" text NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"review_id" uuid NOT NULL,
+	CONSTRAINT "replies_one_each" UNIQUE("review_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"hidden_as" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"campsite_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"language" text NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"rating" smallint NOT NULL,
+	CONSTRAINT "reviews_one_each" UNIQUE("user_id","campsite_id")
+);
+--> statement-breakpoint
+CREATE TABLE "withdrawn_posts" (
+	"user_id" uuid NOT NULL,
+	"parent_id" uuid NOT NULL,
+	CONSTRAINT "withdrawn_posts_user_id_parent_id_pk" PRIMARY KEY("user_id","parent_id")
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"campsite_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"evidence_note" text NOT NULL,
+	"evidence_photo_id" uuid NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"decision_note" text,
+	"decided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "corrections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"campsite_id" uuid NOT NULL,
+	"change" jsonb,
+	"note" text,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"decision_note" text,
+	"decided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "suggestions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"name" text NOT NULL,
+	"tents" boolean,
+	"caravans" boolean,
+	"motorhomes" boolean,
+	"facilities" text[] NOT NULL,
+	"missing_facilities" text[] NOT NULL,
+	"note" text,
+	"campsite_id" uuid,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"decision_note" text,
+	"decided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_ratings" ADD CONSTRAINT "campsite_ratings_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_outlines" ADD CONSTRAINT "campsite_outlines_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replies" ADD CONSTRAINT "replies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replies" ADD CONSTRAINT "replies_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replies" ADD CONSTRAINT "replies_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "withdrawn_posts" ADD CONSTRAINT "withdrawn_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_evidence_photo_id_photos_id_fk" FOREIGN KEY ("evidence_photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrections" ADD CONSTRAINT "corrections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrections" ADD CONSTRAINT "corrections_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "campsite_owners_user" ON "campsite_owners" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "campsites_osm_id" ON "campsites" USING btree ("osm_id") WHERE "campsites"."osm_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_actor" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "notifications_post" ON "notifications" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "listings_all" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone");--> statement-breakpoint
 CREATE INDEX "listings_rated" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE rank >= 16777216;--> statement-breakpoint
 CREATE INDEX "listings_priced" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 3840 <> 0;--> statement-breakpoint
@@ -156,9 +320,30 @@ CREATE INDEX "listings_laundry" ON "listings" USING btree ("strip","x","y","rank
 CREATE INDEX "listings_disposal" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 1048576 <> 0;--> statement-breakpoint
 CREATE INDEX "listings_by_rank" ON "listings" USING btree ("rank","number","x","y","traits","lat","lon","season_start","season_end","time_zone");--> statement-breakpoint
 CREATE INDEX "stale_listings_order" ON "stale_listings" USING btree ("transaction_id","lat");--> statement-breakpoint
+CREATE INDEX "audit_time" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_campsite" ON "audit_entries" USING btree ("campsite_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_actor" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "audit_user" ON "audit_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "reports_queue" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_target" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "place_terms_anywhere" ON "place_terms" USING btree ("term","cell","tier","place_id","lat","lon","weight","country","wording");--> statement-breakpoint
 CREATE INDEX "place_terms_large" ON "place_terms" USING btree ("tier","term","place_id","lat","lon","weight","country","wording") WHERE tier > 0;--> statement-breakpoint
 CREATE INDEX "place_terms_small" ON "place_terms" USING btree ("cell","term","place_id","lat","lon","weight","country","wording") WHERE tier = 0;--> statement-breakpoint
 CREATE INDEX "place_terms_place" ON "place_terms" USING btree ("place_id");--> statement-breakpoint
 CREATE INDEX "places_towns" ON "places" USING spgist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town');--> statement-breakpoint
-CREATE INDEX "places_villages" ON "places" USING spgist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town', 'village');
+CREATE INDEX "places_villages" ON "places" USING spgist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town', 'village');--> statement-breakpoint
+CREATE INDEX "photos_campsite" ON "photos" USING btree ("campsite_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "photos_user" ON "photos" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "replies_user" ON "replies" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reviews_campsite" ON "reviews" USING btree ("campsite_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "claims_queue" ON "claims" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "claims_user" ON "claims" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "claims_evidence" ON "claims" USING btree ("evidence_photo_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "claims_one_pending" ON "claims" USING btree ("user_id","campsite_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "corrections_queue" ON "corrections" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "corrections_user" ON "corrections" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "suggestions_queue" ON "suggestions" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "suggestions_user" ON "suggestions" USING btree ("user_id","created_at","id");

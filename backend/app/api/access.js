@@ -1,5 +1,6 @@
 import { forbidden, unauthenticated } from "../core/errors.js";
 import { createTokenReader } from "../services/accounts/sessions.js";
+import { isModerator, requirePoster } from "../services/accounts/roles.js";
 import { spendAllowance } from "../services/limits/allowances.js";
 
 function requireUser(user) {
@@ -11,9 +12,13 @@ const GUARDS = {
   public: () => {},
   anyone: () => {},
   signedIn: requireUser,
+  poster(user) {
+    requireUser(user);
+    requirePoster(user);
+  },
   moderator(user) {
     requireUser(user);
-    if (user.role !== "moderator") throw forbidden("This is for moderators.");
+    if (!isModerator(user)) throw forbidden("This is for moderators.");
   },
 };
 
@@ -28,8 +33,8 @@ export function guardRoutes(api, ctx) {
     if (!GUARDS[config?.access]) throw new Error(`${method} ${url} must say who may call it`);
   });
 
-  api.addHook("onRequest", async (request) => {
-    const { access } = request.routeOptions.config;
+  api.addHook("onRequest", async (request, reply) => {
+    const { access, creates } = request.routeOptions.config;
     const token = tokenOf(request.headers);
     if (token && access !== "public") {
       request.user = await readToken(token);
@@ -37,7 +42,10 @@ export function guardRoutes(api, ctx) {
       requireUser(request.user);
     }
     GUARDS[access](request.user);
-    if (request.user && !["GET", "HEAD"].includes(request.method)) {
+    if (creates) {
+      // `createOnce` spends the allowance itself, once it knows that this is not a resend.
+      reply.code(201);
+    } else if (request.user && !["GET", "HEAD"].includes(request.method)) {
       await spendAllowance(ctx, "writes", request.user.id);
     }
   });

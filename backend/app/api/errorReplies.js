@@ -18,6 +18,9 @@ export function asRefusal(error) {
   // Fastify and its plugins refuse malformed and oversized requests before a route sees them.
   if (error.statusCode === 413) return tooLarge("The request is too large.");
   if (error.statusCode < 500) return invalid(undefined, error.message);
+  if (["ENOSPC", "EDQUOT"].includes(error.code)) {
+    return unavailable("storage_full", "The server has no room for this now. Try again later.");
+  }
   if (isDatabaseOutage(error)) {
     return unavailable("database_unavailable", "The database does not answer. Try again soon.");
   }

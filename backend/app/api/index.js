@@ -3,7 +3,7 @@ import autoload from "@fastify/autoload";
 
 import { guardRoutes } from "./access.js";
 
-export const API_PREFIX = "/api/v1";
+export { API_PREFIX } from "../core/apiPrefix.js";
 
 /** Serves every file in routes/. Each is a Fastify plugin that is given `{ ctx }`. */
 export async function serveApi(api, { ctx }) {

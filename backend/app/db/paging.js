@@ -23,22 +23,21 @@ export function toPage(rows, limit, placeOf) {
 const timeAndId = z.tuple([z.int().min(0).max(Date.UTC(9999)), id]);
 
 /**
- * A page of a Drizzle select by `table.createdAt`, newest first unless told otherwise. Its rows
- * must hold `id` and `createdAt`.
+ * A page of a table's rows by `createdAt`, newest first unless told otherwise. `present(rows)` turns
+ * them into its items, and `idKey` names the column that breaks ties.
  */
-export async function readPage(select, { table, where, oldestFirst = false }, { limit, cursor }) {
+export async function readPage(ctx, source, { limit, cursor }, present) {
+  const { table, where, oldestFirst = false, idKey = "id" } = source;
   const [direction, beyond] = oldestFirst ? [asc, sql`>`] : [desc, sql`<`];
   const [time, lastId] = cursor ? readCursor(cursor, timeAndId) : [];
   const afterCursor =
-    lastId && sql`(${table.createdAt}, ${table.id}) ${beyond} (${new Date(time)}, ${lastId})`;
-  const rows = await select
+    lastId && sql`(${table.createdAt}, ${table[idKey]}) ${beyond} (${new Date(time)}, ${lastId})`;
+  const rows = await ctx.db
+    .select()
+    .from(table)
     .where(and(where, afterCursor))
-    .orderBy(direction(table.createdAt), direction(table.id))
+    .orderBy(direction(table.createdAt), direction(table[idKey]))
     .limit(limit + 1);
-  return toPage(rows, limit, (row) => [row.createdAt.getTime(), row.id]);
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.createdAt.getTime(), row[idKey]]);
+  return { items: await present(items), nextCursor };
 }
-
-export const mapPage = (page, present) => ({
-  ...page,
-  items: page.items.map((item) => present(item)),
-});

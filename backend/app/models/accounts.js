@@ -11,14 +11,17 @@ export const users = pgTable("users", {
   homeCountry: text(),
   role: text().notNull().default("user"),
   termsAcceptedAt: moment(),
+  suspendedAt: moment(),
   createdAt: momentNow(),
 });
 
 /** A column for a row that goes when its user's account does. */
-export const ownedByUser = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: "cascade" });
+export const goesWithUser = () => uuid().references(() => users.id, { onDelete: "cascade" });
+
+export const ownedByUser = () => goesWithUser().notNull();
+
+/** A column for a row that stays, without its user, when the account is deleted. */
+export const outlivesUser = () => uuid().references(() => users.id, { onDelete: "set null" });
 
 export const signInCodes = pgTable("sign_in_codes", {
   email: text().primaryKey(),

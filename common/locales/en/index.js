@@ -8,6 +8,7 @@ import mail from "./mail.json" with { type: "json" };
 import map from "./map.json" with { type: "json" };
 import onboarding from "./onboarding.json" with { type: "json" };
 import profile from "./profile.json" with { type: "json" };
+import rules from "./rules.json" with { type: "json" };
 import signIn from "./signIn.json" with { type: "json" };
 import tabs from "./tabs.json" with { type: "json" };
 import ui from "./ui.json" with { type: "json" };
@@ -24,6 +25,7 @@ export default {
   map,
   onboarding,
   profile,
+  rules,
   signIn,
   tabs,
   ui,

@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { COUNTRIES } from "../countries.js";
 import { LANGUAGES } from "../languages.js";
-import { tidyLine, tidyText, withoutInvisibles } from "../text.js";
+import { asciiDigits, tidyLine, tidyText, withoutInvisibles } from "../text.js";
 
 // Every message is a text key, so that a form and the server's answer read the same in any language.
 z.config({
@@ -24,6 +24,18 @@ export const line = (rule) => writtenText(tidyLine, rule);
 /** Text that may hold line breaks. */
 export const prose = (rule) => writtenText(tidyText, rule);
 
+function readNumber(typed) {
+  const text = asciiDigits(withoutInvisibles(typed)).trim().replace(/[,٫]/, ".");
+  return /^\d+(\.\d*)?$/.test(text) ? Number(text) : typed;
+}
+
+/** A number, or one as people type it: "3,2" and "٣٫٢" are 3.2. */
+export const typedNumber = ({ min, max, error }) =>
+  z.preprocess(
+    (value) => (typeof value === "string" ? readNumber(value) : value),
+    z.number({ error }).min(min, error).max(max, error),
+  );
+
 // PostgreSQL gives ids back in lower case, and code compares them as strings.
 export const id = z.guid().toLowerCase();
 export const latitude = z.number().min(-90).max(90);
@@ -33,6 +45,9 @@ export const language = z.enum(LANGUAGES);
 export const country = z.string().toUpperCase().pipe(z.enum(COUNTRIES));
 
 export const idParams = z.object({ id });
+
+/** The body of a create. A client that makes the `id` itself can safely send it twice. */
+export const newRecord = (shape) => z.object({ id: id.optional(), ...shape });
 
 export const MAX_PAGE_SIZE = 100;
 

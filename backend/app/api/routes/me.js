@@ -1,6 +1,8 @@
 import { profileChanges } from "@campfern/common/schemas/account";
 
+import { deleteAccount } from "../../services/accounts/deleteAccount.js";
 import { presentAccount, updateProfile } from "../../services/accounts/users.js";
+import { noContent } from "../noContent.js";
 
 export default async function meRoutes(api, { ctx }) {
   api.get("/me", {
@@ -13,5 +15,11 @@ export default async function meRoutes(api, { ctx }) {
     config: { access: "signedIn" },
     schema: { summary: "Change the profile", body: profileChanges },
     handler: ({ user, body }) => updateProfile(ctx, user, body),
+  });
+
+  api.delete("/me", {
+    config: { access: "signedIn" },
+    schema: { summary: "Delete the account and all that it posted" },
+    handler: noContent(({ user }) => deleteAccount(ctx, user)),
   });
 }

@@ -6,6 +6,7 @@ import { conflict } from "../../core/errors.js";
 import { breaksUnique } from "../../db/failures.js";
 import { entitlements, users } from "../../models/accounts.js";
 import { presentEntitlement } from "../plus/entitlements.js";
+import { refuseSuspended } from "./roles.js";
 
 /** A user as services know one: the row, with its `entitlement` or null. */
 export const selectUsers = (ctx, moreColumns) =>
@@ -33,12 +34,17 @@ export const presentAccount = (user) => ({
   homeCountry: user.homeCountry,
   role: user.role,
   termsAcceptedAt: user.termsAcceptedAt,
+  suspended: Boolean(user.suspendedAt),
   createdAt: user.createdAt,
   entitlement: presentEntitlement(user.id, user.entitlement),
 });
 
 export async function updateProfile(ctx, user, { acceptTerms, ...changes }) {
-  if (changes.displayName) changes.displayNameKey = displayNameKey(changes.displayName);
+  if (changes.displayName) {
+    // The name shows on everything they have posted.
+    refuseSuspended(user);
+    changes.displayNameKey = displayNameKey(changes.displayName);
+  }
   if (acceptTerms) changes.termsAcceptedAt = user.termsAcceptedAt ?? new Date();
   if (Object.keys(changes).length === 0) return presentAccount(user);
   try {

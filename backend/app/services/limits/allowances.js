@@ -14,7 +14,8 @@ export const ALLOWANCES = {
   triesPerNetwork: { count: 1200, perMs: HOUR },
   // These are per user, and leave room for an outbox that empties after a week away.
   writes: { count: 3000, perMs: HOUR },
-  posts: { count: 300, perMs: 6 * HOUR },
+  creates: { count: 1000, perMs: 12 * HOUR },
+  photos: { count: 500, perMs: 24 * HOUR },
 };
 
 const keyOf = (name, who) => `${name}:${digest(who)}`;

@@ -1,0 +1,22 @@
+import { eq } from "drizzle-orm";
+
+import { inTransaction } from "../../db/transaction.js";
+import { signInCodes, users } from "../../models/accounts.js";
+import { reports } from "../../models/moderation.js";
+import { deletePosts } from "../posts/deletion.js";
+import { POST_KINDS } from "../posts/kinds.js";
+import { holdCreatesOf } from "../records/createOnce.js";
+
+/** Posts have effects to undo, such as ratings and files. The other rows go with the user's own. */
+export function deleteAccount(ctx, user) {
+  return inTransaction(ctx, async (tx) => {
+    // So that a post on its way in is either deleted here or refused.
+    await holdCreatesOf(tx, user);
+    for (const [type, { table }] of Object.entries(POST_KINDS)) {
+      await deletePosts(tx, type, eq(table.userId, user.id));
+    }
+    await tx.db.update(reports).set({ note: null }).where(eq(reports.reporterId, user.id));
+    await tx.db.delete(signInCodes).where(eq(signInCodes.email, user.email));
+    await tx.db.delete(users).where(eq(users.id, user.id));
+  });
+}

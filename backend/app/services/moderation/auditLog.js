@@ -1,0 +1,60 @@
+import { and, eq, inArray } from "drizzle-orm";
+
+import { impossible, notFound } from "../../core/errors.js";
+import { readPage } from "../../db/paging.js";
+import { lockRow, updateRow } from "../../db/rows.js";
+import { inTransaction } from "../../db/transaction.js";
+import { auditEntries } from "../../models/moderation.js";
+import { isModerator } from "../accounts/roles.js";
+import { revertEdit } from "../owners/edits.js";
+import { addOwner, requireOwner } from "../owners/ownership.js";
+import { withPosts } from "../posts/reading.js";
+import { withCampsites, withPeople } from "../records/names.js";
+import { alreadyDecided, auditAndTell, changedSince } from "./audit.js";
+import { restorePost } from "./reportDecisions.js";
+import { setSuspended } from "./suspensions.js";
+
+async function restoreOwner(tx, moderator, { userId, campsiteId }) {
+  if (!userId) throw changedSince();
+  await addOwner(tx, { userId, campsiteId });
+  await auditAndTell(tx, moderator, { action: "owner_restored", userId, campsiteId });
+}
+
+/** The actions that can be undone. Each undo is logged as an action of its own. */
+const UNDO = {
+  campsite_edited: revertEdit,
+  content_hidden: (tx, moderator, { details }) => restorePost(tx, moderator, details),
+  owner_removed: restoreOwner,
+  user_suspended: (tx, moderator, { userId }) => setSuspended(tx, moderator, userId, false),
+};
+
+async function presentEntries(ctx, rows) {
+  const entries = rows.map(({ details: { undo, ...details }, ...entry }) => ({
+    ...entry,
+    ...details,
+    canUndo: entry.action in UNDO && !entry.undoneAt,
+  }));
+  const named = await withPeople(ctx, entries, { actor: "actorId", user: "userId" });
+  return withPosts(ctx, await withCampsites(ctx, named), "targetType", "targetId");
+}
+
+export const listAuditLog = (ctx, query, where) =>
+  readPage(ctx, { table: auditEntries, where }, query, (rows) => presentEntries(ctx, rows));
+
+/** One campsite's edits, for its owners and for moderators. */
+export async function listEdits(ctx, user, campsiteId, query) {
+  if (!isModerator(user)) await requireOwner(ctx, user, campsiteId);
+  const isEdit = inArray(auditEntries.action, ["campsite_edited", "edit_reverted"]);
+  return listAuditLog(ctx, query, and(eq(auditEntries.campsiteId, campsiteId), isEdit));
+}
+
+export function undoEntry(ctx, moderator, id) {
+  return inTransaction(ctx, async (tx) => {
+    const entry = await lockRow(tx, auditEntries, eq(auditEntries.id, id));
+    if (!entry) throw notFound("log entry");
+    if (!UNDO[entry.action]) throw impossible("no_undo", "This kind of entry cannot be undone.");
+    if (entry.undoneAt) throw alreadyDecided();
+    await UNDO[entry.action](tx, moderator, entry);
+    await updateRow(tx, auditEntries, id, { undoneAt: new Date() });
+  });
+}

@@ -1,0 +1,43 @@
+import { invalid } from "../../core/errors.js";
+import { readPage } from "../../db/paging.js";
+import { inTransaction } from "../../db/transaction.js";
+import { users } from "../../models/accounts.js";
+import { claimQueue } from "../proposals/claims.js";
+import { correctionQueue } from "../proposals/corrections.js";
+import { suggestionQueue } from "../proposals/suggestions.js";
+import { PERSON, withPeople } from "../records/names.js";
+import { reportQueue } from "./reportQueue.js";
+
+const QUEUES = {
+  reports: reportQueue,
+  suggestions: suggestionQueue,
+  corrections: correctionQueue,
+  claims: claimQueue,
+};
+
+const { role, suspendedAt, createdAt } = users;
+const AUTHOR = { ...PERSON, role, suspendedAt, createdAt };
+
+export async function countQueues(ctx) {
+  const counts = {};
+  for (const [name, { table, waiting }] of Object.entries(QUEUES)) {
+    counts[name] = await ctx.db.$count(table, waiting);
+  }
+  return counts;
+}
+
+/** Oldest first, each with its author and what a moderator needs in order to decide. */
+export function listQueue(ctx, moderator, name, query) {
+  const { table, waiting, authorKey, withContext } = QUEUES[name];
+  return readPage(ctx, { table, where: waiting, oldestFirst: true }, query, async (rows) =>
+    withContext(ctx, moderator, await withPeople(ctx, rows, { author: authorKey }, AUTHOR)),
+  );
+}
+
+export function decide(ctx, moderator, { queue: name, id }, decision) {
+  const queue = QUEUES[name];
+  if (!queue.actions.includes(decision.action)) {
+    throw invalid({ action: "validation.invalid" }, `Choose ${queue.actions.join(" or ")}.`);
+  }
+  return inTransaction(ctx, (tx) => queue.decide(tx, moderator, id, decision));
+}

@@ -1,0 +1,59 @@
+import { and, eq } from "drizzle-orm";
+
+import { notFound } from "../../core/errors.js";
+import { findRow } from "../../db/rows.js";
+import { reports } from "../../models/moderation.js";
+import { setHidden } from "../posts/hiding.js";
+import { alreadyDecided, audit, auditAndTell, changedSince } from "./audit.js";
+import { lockTarget, onTarget } from "./reports.js";
+import { setSuspended } from "./suspensions.js";
+
+const moveReports = (tx, target, from, to) =>
+  tx.db
+    .update(reports)
+    .set({ status: to })
+    .where(and(onTarget(target), eq(reports.status, from)))
+    .returning();
+
+async function hideOrShow(tx, moderator, { targetType, targetId }, hiddenAs) {
+  const { userId, campsiteId } = await setHidden(tx, targetType, targetId, hiddenAs);
+  const action = hiddenAs ? "content_hidden" : "content_restored";
+  const entry = { action, userId, campsiteId, details: { targetType, targetId } };
+  await auditAndTell(tx, moderator, entry, { postType: targetType, postId: targetId });
+}
+
+function uphold(tx, moderator, report) {
+  if (report.targetType === "user") return setSuspended(tx, moderator, report.targetId, true);
+  return hideOrShow(tx, moderator, report, "removed");
+}
+
+/** Someone whose post was never hidden does not learn that it was reported. */
+function dismiss(tx, moderator, { targetType, targetId }, { userId, campsiteId, hiddenAs }) {
+  const details = { targetType, targetId };
+  if (hiddenAs) return hideOrShow(tx, moderator, details, null);
+  return audit(tx, moderator, { action: "reports_dismissed", userId, campsiteId, details });
+}
+
+/** Decides all open reports of one target. Hiding a reported user suspends them. */
+export async function decideReport(tx, moderator, id, { action }) {
+  const report = await findRow(tx, reports, eq(reports.id, id));
+  if (!report) throw notFound("report");
+  const target = await lockTarget(tx, report);
+  const closed = await moveReports(
+    tx,
+    report,
+    "open",
+    action === "hide" ? "actioned" : "dismissed",
+  );
+  const decided = closed.find((row) => row.id === id);
+  if (!decided) throw alreadyDecided();
+  await (action === "hide" ? uphold : dismiss)(tx, moderator, report, target);
+  return decided;
+}
+
+/** Undoes a removal, as if its reports had been dismissed. */
+export async function restorePost(tx, moderator, target) {
+  if ((await lockTarget(tx, target)).hiddenAs !== "removed") throw changedSince();
+  await moveReports(tx, target, "actioned", "dismissed");
+  await hideOrShow(tx, moderator, target, null);
+}

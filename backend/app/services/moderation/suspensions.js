@@ -1,0 +1,26 @@
+import { eq, isNotNull } from "drizzle-orm";
+
+import { forbidden, notFound } from "../../core/errors.js";
+import { readPage } from "../../db/paging.js";
+import { lockRow, updateRow } from "../../db/rows.js";
+import { inTransaction } from "../../db/transaction.js";
+import { users } from "../../models/accounts.js";
+import { isModerator } from "../accounts/roles.js";
+import { auditAndTell } from "./audit.js";
+
+export function setSuspended(ctx, moderator, userId, suspended) {
+  return inTransaction(ctx, async (tx) => {
+    const user = await lockRow(tx, users, eq(users.id, userId));
+    if (!user) throw notFound("user");
+    if (suspended && isModerator(user)) throw forbidden("A moderator cannot be suspended.");
+    if (suspended === Boolean(user.suspendedAt)) return;
+    await updateRow(tx, users, userId, { suspendedAt: suspended ? new Date() : null });
+    const action = suspended ? "user_suspended" : "user_unsuspended";
+    await auditAndTell(tx, moderator, { action, userId });
+  });
+}
+
+export const listSuspended = (ctx, query) =>
+  readPage(ctx, { table: users, where: isNotNull(users.suspendedAt) }, query, (rows) =>
+    rows.map(({ id, displayName, suspendedAt }) => ({ id, displayName, suspendedAt })),
+  );

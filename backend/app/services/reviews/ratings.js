@@ -1,0 +1,41 @@
+import { RATINGS } from "@campfern/common/community";
+import { and, count, eq, sql } from "drizzle-orm";
+
+import { isAnyOf } from "../../db/bulk.js";
+import { distinctValues } from "../../db/rows.js";
+import { campsiteRatings } from "../../models/campsites.js";
+import { reviews } from "../../models/posts.js";
+import { campsitesChanged } from "../campsites/store.js";
+import { visibleTo } from "../posts/visibility.js";
+
+const countedFor = (campsiteId) =>
+  and(eq(reviews.campsiteId, campsiteId), visibleTo(null, reviews));
+
+/** Counts the ratings of the campsites of `changedReviews` afresh. */
+export async function recountRatings(tx, changedReviews) {
+  const ids = distinctValues(changedReviews, "campsiteId").sort();
+  // This locks the totals, in one order for everyone. The count is a statement of its own so that
+  // it sees the reviews of whoever held them before.
+  await tx.db
+    .insert(campsiteRatings)
+    .values(ids.map((campsiteId) => ({ campsiteId, sum: 0, count: 0 })))
+    .onConflictDoUpdate({ target: campsiteRatings.campsiteId, set: { count: 0 } });
+  await tx.db.execute(sql`
+    update ${campsiteRatings} set (sum, count) = (
+      select coalesce(sum(rating), 0), count(*) from ${reviews}
+      where ${countedFor(campsiteRatings.campsiteId)}
+    )
+    where ${isAnyOf(campsiteRatings.campsiteId, ids)}`);
+  await campsitesChanged(tx, ids);
+}
+
+/** How many reviews gave each rating: `{ 1: 0, …, 5: 12 }`. */
+export async function ratingSpread(ctx, campsiteId) {
+  const rows = await ctx.db
+    .select({ rating: reviews.rating, given: count() })
+    .from(reviews)
+    .where(countedFor(campsiteId))
+    .groupBy(reviews.rating);
+  const givenFor = (rating) => rows.find((row) => row.rating === rating)?.given ?? 0;
+  return Object.fromEntries(RATINGS.map((rating) => [rating, givenFor(rating)]));
+}

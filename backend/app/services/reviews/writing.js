@@ -1,0 +1,97 @@
+import { and, eq } from "drizzle-orm";
+
+import { conflict, forbidden, notFound } from "../../core/errors.js";
+import { insertRow, lockRow, updateRow } from "../../db/rows.js";
+import { inTransaction } from "../../db/transaction.js";
+import { replies, reviews } from "../../models/posts.js";
+import { getCampsite } from "../campsites/read.js";
+import { notify } from "../inbox/notify.js";
+import { ownerIdsOf, requireOwner } from "../owners/ownership.js";
+import { deleteOwnPost } from "../posts/deletion.js";
+import { holdIfReposted, noteWithdrawal } from "../posts/hiding.js";
+import { POST_KINDS } from "../posts/kinds.js";
+import { lockOwnPost } from "../posts/reading.js";
+import { visibleTo } from "../posts/visibility.js";
+import { createOnce } from "../records/createOnce.js";
+import { languageOf } from "../translation/languageOf.js";
+import { recountRatings } from "./ratings.js";
+import { presentReviews, presentWritten } from "./reading.js";
+
+/** A campsite takes one review from each user, and a review takes one reply. */
+const PLACES = {
+  review: { parentKey: "campsiteId", code: "already_reviewed", reason: "rules.alreadyReviewed" },
+  reply: { parentKey: "reviewId", code: "already_replied", reason: "rules.alreadyReplied" },
+};
+
+async function publish(tx, user, type, values, readerIds) {
+  const { parentKey, code, reason } = PLACES[type];
+  const written = { ...values, userId: user.id, language: languageOf(values.text, user) };
+  const post = await insertRow(tx, POST_KINDS[type].table, written);
+  if (!post) throw conflict(code, `There is a ${type} here already.`, { reason });
+  const about = { actorId: user.id, campsiteId: post.campsiteId, postType: type, postId: post.id };
+  await notify(tx, readerIds, { type: `${type}_received`, ...about });
+  return holdIfReposted(tx, type, post, post[parentKey]);
+}
+
+async function rewrite(tx, user, type, id, changes) {
+  const post = await lockOwnPost(tx, user, type, id);
+  if (Object.keys(changes).every((key) => changes[key] === post[key])) return post;
+  const edit = { language: languageOf(changes.text ?? post.text, user), editedAt: new Date() };
+  return updateRow(tx, POST_KINDS[type].table, id, { ...changes, ...edit });
+}
+
+/** Deletes one's own review or reply. */
+export function withdraw(ctx, user, type, id) {
+  return inTransaction(ctx, async (tx) => {
+    const post = await deleteOwnPost(tx, user, type, id);
+    await noteWithdrawal(tx, post, post[PLACES[type].parentKey]);
+  });
+}
+
+async function presentReview(ctx, user, review) {
+  const ownerUserIds = await ownerIdsOf(ctx, review.campsiteId);
+  return (await presentReviews(ctx, user, { ownerUserIds }, [review]))[0];
+}
+
+export async function createReview(ctx, user, campsiteId, input) {
+  const review = await createOnce(ctx, user, { table: reviews, id: input.id }, async (tx, id) => {
+    const { ownerUserIds } = await getCampsite(tx, user, { id: campsiteId });
+    if (ownerUserIds.includes(user.id)) {
+      throw forbidden("An owner cannot review their own campsite.", "rules.ownSite");
+    }
+    const created = await publish(tx, user, "review", { ...input, id, campsiteId }, ownerUserIds);
+    await recountRatings(tx, [created]);
+    return created;
+  });
+  return presentReview(ctx, user, review);
+}
+
+export async function editReview(ctx, user, id, changes) {
+  const review = await inTransaction(ctx, async (tx) => {
+    const edited = await rewrite(tx, user, "review", id, changes);
+    await recountRatings(tx, [edited]);
+    return edited;
+  });
+  return presentReview(ctx, user, review);
+}
+
+export async function createReply(ctx, user, reviewId, input) {
+  const reply = await createOnce(ctx, user, { table: replies, id: input.id }, async (tx, id) => {
+    const isAnswered = and(eq(reviews.id, reviewId), visibleTo(user, reviews));
+    const review = await lockRow(tx, reviews, isAnswered);
+    if (!review) throw notFound("review");
+    const { campsiteId, userId: reviewerId } = review;
+    await requireOwner(tx, user, campsiteId);
+    return publish(tx, user, "reply", { ...input, id, reviewId, campsiteId }, [reviewerId]);
+  });
+  return (await presentWritten(ctx, [reply]))[0];
+}
+
+export async function editReply(ctx, user, id, changes) {
+  const reply = await inTransaction(ctx, async (tx) => {
+    const edited = await rewrite(tx, user, "reply", id, changes);
+    await requireOwner(tx, user, edited.campsiteId);
+    return edited;
+  });
+  return (await presentWritten(ctx, [reply]))[0];
+}

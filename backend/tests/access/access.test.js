@@ -1,0 +1,33 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+
+import { plainImage } from "../support/community.js";
+import { startServer } from "../support/server.js";
+import { goodRequest, listingRoutes, ROUTE_TABLE, send } from "./routeTable.js";
+
+const served = [];
+const tileSource = { fetchTile: async () => ({ png: await plainImage().png().toBuffer() }) };
+const server = await startServer({ parts: { tileSource }, plugins: [listingRoutes(served)] });
+after(server.stop);
+
+const CALLERS = [
+  () => server.guest,
+  () => server.addPerson(),
+  (author) => author,
+  () => server.addPerson({ role: "moderator" }),
+];
+
+test("the table names every route, and no other", () => {
+  assert.deepEqual(Object.keys(ROUTE_TABLE).sort(), served.sort());
+});
+
+for (const [route, [expected]] of Object.entries(ROUTE_TABLE)) {
+  test(`${route} answers a guest, a stranger, the author and a moderator: ${expected}`, async () => {
+    const statuses = CALLERS.map(async (chooseCaller) => {
+      const author = await server.addPerson();
+      const request = await goodRequest(server, route, author);
+      return (await send(await chooseCaller(author), request)).status;
+    });
+    assert.deepEqual(await Promise.all(statuses), expected);
+  });
+}

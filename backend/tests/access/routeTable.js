@@ -1,0 +1,35 @@
+import { readdir } from "node:fs/promises";
+
+import { API_PREFIX } from "../../app/core/apiPrefix.js";
+import { addSite } from "../support/campsites.js";
+
+const FOLDER = new URL("table/", import.meta.url);
+const files = await Promise.all(
+  (await readdir(FOLDER)).map((file) => import(new URL(file, FOLDER))),
+);
+
+/**
+ * Every route, as `"METHOD /path": [statuses, prepare?]`. The statuses are what a guest, a stranger,
+ * the author and a moderator get. `prepare({ server, site, author })` makes what the route acts on,
+ * as the author, and resolves to a good request for it: `{ params?, query?, body? }`.
+ */
+export const ROUTE_TABLE = Object.assign({}, ...files.map((file) => file.default));
+
+/** A plugin for `startServer` that adds the name of each API route to `names`. */
+export const listingRoutes = (names) => (app) =>
+  app.addHook("onRoute", ({ method, url }) => {
+    if (method !== "HEAD" && url.startsWith(API_PREFIX)) {
+      names.push(`${method} ${url.slice(API_PREFIX.length)}`);
+    }
+  });
+
+export async function goodRequest(server, route, author) {
+  const [method, pattern] = route.split(" ");
+  const prepare = ROUTE_TABLE[route][1];
+  return { method, pattern, ...(await prepare?.({ server, author, site: await addSite(server) })) };
+}
+
+export function send(person, { method, pattern, params, query, body }) {
+  const path = pattern.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
+  return person.call(method, `${path}?${new URLSearchParams(query)}`, body);
+}

@@ -1,0 +1,61 @@
+import assert from "node:assert/strict";
+import { readdir } from "node:fs/promises";
+import { after, test } from "node:test";
+import { sql } from "drizzle-orm";
+
+import { addSite } from "../support/campsites.js";
+import {
+  addClaim,
+  addPeople,
+  addPhoto,
+  addReply,
+  addReport,
+  addReview,
+  addSuggestion,
+  decide,
+  ok,
+} from "../support/community.js";
+import { startServer } from "../support/server.js";
+
+const server = await startServer();
+const { guest, ctx } = server;
+after(server.stop);
+
+async function tablesHolding(text) {
+  const { rows } = await ctx.db.execute(sql`
+    select tablename from pg_tables where schemaname = 'public' and tablename <> 'spatial_ref_sys'
+      and query_to_xml(format('table %I.%I', schemaname, tablename), false, false, '')::text like ${`%${text}%`}`);
+  return rows.map(({ tablename }) => tablename);
+}
+
+test("deleting an account leaves no trace of it but the campsites that it suggested", async () => {
+  const [leaver, other] = await addPeople(server, 2, { plus: true });
+  const moderator = await server.addPerson({ role: "moderator" });
+  const site = await addSite(server);
+  const ownReview = await addReview(leaver, site, { rating: 1, text: "Words of the leaver" });
+  const otherReview = await addReview(other, site, { rating: 5 });
+  await addPhoto(leaver, site);
+  await ok(decide(moderator, "claims", await addClaim(leaver, site), "approve"));
+  await addReply(leaver, otherReview, "Words of the leaver");
+  await ok(leaver.patch(`/campsites/${site.id}`, { dogs: true }));
+  await addReport(leaver, "review", otherReview, { note: "Words of the leaver" });
+  await addReport(other, "review", ownReview);
+  await ok(other.put(`/me/blocks/${leaver.id}`));
+  await ok(guest.post("/auth/code", { email: leaver.email }));
+  const approved = await ok(
+    decide(moderator, "suggestions", await addSuggestion(leaver), "approve"),
+  );
+  assert.ok((await tablesHolding(leaver.id)).length > 10);
+
+  await ok(leaver.delete("/me"));
+
+  for (const trace of [leaver.id, leaver.email, leaver.displayName, "Words of the leaver"]) {
+    assert.deepEqual(await tablesHolding(trace), []);
+  }
+  const files = await readdir(ctx.settings.dataDir, { recursive: true });
+  assert.ok(!files.some((file) => file.endsWith(".jpg")));
+  const { ratingAvg, ownerUserIds } = await ok(guest.get(`/campsites/${site.id}`));
+  assert.deepEqual([ratingAvg, ownerUserIds], [5, []]);
+  assert.equal((await guest.get(`/campsites/${approved.campsiteId}`)).status, 200);
+  assert.equal((await leaver.get("/me")).status, 401);
+});

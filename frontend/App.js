@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 
 import AppFrame from "./src/components/layout/AppFrame";
 import { DialogProvider } from "./src/context/DialogContext";
+import { FiltersProvider } from "./src/context/FiltersContext";
 import { SignInExtrasContext } from "./src/context/SignInExtrasContext";
 import RootNavigator from "./src/navigation/RootNavigator";
 import { queryClient } from "./src/services/queryClient";
@@ -28,7 +29,9 @@ export default function App({ apiUrl, banner, signInExtras }) {
       <AppFrame banner={banner}>
         <DialogProvider>
           <SignInExtrasContext value={signInExtras}>
-            <RootNavigator onReady={SplashScreen.hide} />
+            <FiltersProvider>
+              <RootNavigator onReady={SplashScreen.hide} />
+            </FiltersProvider>
           </SignInExtrasContext>
         </DialogProvider>
       </AppFrame>

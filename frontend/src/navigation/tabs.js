@@ -1,6 +1,13 @@
 /** A tab is a route with a `title` and an `icon`. A `useBadge` hook gives the count on its icon. */
 export const TABS = [
   {
+    name: "Explore",
+    path: "",
+    title: "tabs.explore",
+    icon: "compass",
+    load: () => import("../screens/explore/ExploreScreen"),
+  },
+  {
     name: "Profile",
     path: "profile",
     title: "tabs.profile",

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useFilters } from "../../context/FiltersContext";
+import { space } from "../../theme/tokens";
+import Button from "../ui/Button";
+import LoadFailure from "../ui/LoadFailure";
+import ResultsCount from "./ResultsCount";
+
+/** How many campsites are in view, with `children` beside it, and a way on when there are none. */
+export default function ResultsHeader({ results, children }) {
+  const { t } = useTranslation();
+  const { filterCount, clearFilters } = useFilters();
+  const { query, count } = results;
+  return (
+    <>
+      <View style={styles.line}>
+        <ResultsCount results={results} />
+        {children}
+      </View>
+      {query.isError && <LoadFailure inline error={query.error} onRetry={query.refetch} />}
+      {query.isSuccess && count === 0 && filterCount > 0 && (
+        <Button variant="secondary" compact label={t("filters.clear")} onPress={clearFilters} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+});

@@ -1,0 +1,55 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import useCampsiteList from "../../hooks/useCampsiteList";
+import useLocation from "../../hooks/useLocation";
+import { space } from "../../theme/tokens";
+import LocationPrompt from "../filters/LocationPrompt";
+import BlankState from "../ui/BlankState";
+import PagedList from "../ui/PagedList";
+import Segments from "../ui/Segments";
+import ResultCard from "./ResultCard";
+
+const renderItem = ({ item }) => <ResultCard site={item} />;
+
+function ResultsList({ box, sort: wantedSort, onSortChange }) {
+  const { t } = useTranslation();
+  const { position } = useLocation();
+  const { query, sort } = useCampsiteList(box, wantedSort);
+  const sorts = [
+    { value: "distance", icon: "location-arrow", disabled: !position },
+    { value: "rating", icon: "star" },
+  ].map((option) => ({ ...option, label: t(`explore.sort.${option.value}`) }));
+
+  return (
+    <PagedList
+      role="region"
+      aria-label={t("explore.list")}
+      query={query}
+      renderItem={renderItem}
+      initialNumToRender={4}
+      maxToRenderPerBatch={3}
+      ListHeaderComponent={
+        <View style={styles.head}>
+          <Segments
+            label={t("explore.sort.label")}
+            options={sorts}
+            value={sort}
+            onChange={onSortChange}
+          />
+          <LocationPrompt />
+        </View>
+      }
+      empty={<BlankState icon="binoculars" title={t("explore.emptyHint")} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+export default memo(ResultsList);
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.xxs },
+  head: { gap: space.xs, paddingBottom: space.sm },
+});

@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import useBottomClearance from "../../hooks/useBottomClearance";
+import useSheetDrag from "../../hooks/useSheetDrag";
+import { themed } from "../../theme/themed";
+import { radius, shadow, space } from "../../theme/tokens";
+
+/** What a lowered sheet shows above the tab bar, with one line of normal text in its header. */
+export const SHEET_PEEK = 76;
+
+const SPLIT_SHARE = 0.62;
+
+/**
+ * Rests at one of three stops: "map" shows only the `header`, "list" takes all the room there is,
+ * and "split" lies between. It keeps the shared value `height` up to date as it moves.
+ */
+export default function ResultsSheet({ stop, onStopChange, height, header, gapAbove, children }) {
+  const styles = useStyles();
+  const clearance = useBottomClearance();
+  const [room, setRoom] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(SHEET_PEEK);
+
+  const map = headerHeight + clearance;
+  const heights = { map, split: Math.max(map, room * SPLIT_SHARE), list: Math.max(map, room) };
+  const { drag, raised } = useSheetDrag({ height, heights, stop, onStopChange });
+  const sized = useAnimatedStyle(() => ({ height: height.get() }));
+
+  return (
+    <View style={[styles.room, { marginTop: gapAbove }]} onLayout={measured(setRoom)}>
+      <Animated.View style={[styles.sheet, sized]}>
+        <GestureDetector gesture={drag}>
+          <View collapsable={false} style={styles.header} onLayout={measured(setHeaderHeight)}>
+            <View style={styles.grip} />
+            {header}
+          </View>
+        </GestureDetector>
+        {raised && children}
+      </Animated.View>
+    </View>
+  );
+}
+
+/** What is hidden measures nothing, and keeps its last height. */
+const measured =
+  (setHeight) =>
+  ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setHeight(layout.height);
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    room: { flex: 1, pointerEvents: "box-none" },
+    sheet: {
+      position: "absolute",
+      start: 0,
+      end: 0,
+      bottom: 0,
+      borderTopStartRadius: radius.xl,
+      borderTopEndRadius: radius.xl,
+      backgroundColor: colors.background,
+      ...shadow.floating,
+    },
+    header: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
+    grip: {
+      alignSelf: "center",
+      width: 40,
+      height: 4,
+      borderRadius: radius.pill,
+      backgroundColor: colors.outline,
+      opacity: 0.5,
+    },
+  }),
+);

@@ -1,0 +1,69 @@
+import { distanceM } from "@campfern/common/geo";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import useAnnouncement from "../../hooks/useAnnouncement";
+import useCampsite from "../../hooks/useCampsite";
+import useLocation from "../../hooks/useLocation";
+import { space } from "../../theme/tokens";
+import { campsiteName } from "../../utils/campsiteName";
+import CampsiteCard from "../campsite/CampsiteCard";
+import CompareToggle from "../compare/CompareToggle";
+import Button from "../ui/Button";
+import RoundButton from "../ui/RoundButton";
+import Text from "../ui/Text";
+
+const NOTHING_KNOWN = { facilities: [], missingFacilities: [], restrictions: [] };
+
+/** The chosen one of the pins at a `spot`. What the pin knows shows at once; the rest follows. */
+export default function SitePreview({ spot: { pins, index }, onNext, onClose, style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { position } = useLocation();
+  const pin = pins[index];
+  const site = {
+    ...(useCampsite(pin.id).data ?? { ...NOTHING_KNOWN, ...pin }),
+    distanceM: position && distanceM(position, pin),
+  };
+  const open = () => navigation.navigate("Campsite", { id: pin.id });
+  useAnnouncement(campsiteName(t, pin));
+
+  return (
+    <View role="region" aria-label={t("explore.preview.label")} style={[styles.preview, style]}>
+      {pins.length > 1 && (
+        <View style={styles.line}>
+          <Text variant="smallStrong" color="textSoft" style={styles.place}>
+            {t("explore.preview.place", { number: index + 1, total: pins.length })}
+          </Text>
+          <RoundButton
+            icon="chevron-right"
+            variant="sunken"
+            label={t("explore.preview.next")}
+            onPress={onNext}
+            style={styles.next}
+          />
+        </View>
+      )}
+      <CampsiteCard
+        site={site}
+        onPress={open}
+        trailing={
+          <RoundButton icon="xmark" variant="sunken" label={t("ui.close")} onPress={onClose} />
+        }
+      />
+      <View style={styles.line}>
+        <CompareToggle site={site} worded compact style={styles.action} />
+        <Button label={t("explore.preview.open")} compact onPress={open} style={styles.action} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: space.xs },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+  place: { flex: 1, paddingStart: space.xxs },
+  next: { marginEnd: space.xs },
+  action: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,11 @@
+import { StyleSheet, View } from "react-native";
+
+import { space } from "../../theme/tokens";
+
+export default function ChipRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+});

@@ -1,0 +1,21 @@
+import { SUITABILITY } from "@campfern/common/campsite";
+import { useTranslation } from "react-i18next";
+
+import { useFilters } from "../../context/FiltersContext";
+import { FACT_ICONS } from "../campsite/factIcons";
+import Chip from "../ui/Chip";
+
+export default function SuitabilityChips({ floating }) {
+  const { t } = useTranslation();
+  const { filters, setFilter } = useFilters();
+  return SUITABILITY.map((name) => (
+    <Chip
+      key={name}
+      label={t(`campsite.facts.${name}`)}
+      icon={FACT_ICONS[name]}
+      floating={floating}
+      selected={Boolean(filters[name])}
+      onPress={() => setFilter(name, !filters[name])}
+    />
+  ));
+}

@@ -1,0 +1,77 @@
+import "leaflet/dist/leaflet.css";
+
+import { map as createMap } from "leaflet";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { MAX_ZOOM, MIN_ZOOM, nearestLongitude } from "../../utils/map/camera";
+import { LeafletContext } from "./leafletContext";
+
+/** The map stops at the poles, and goes round and round from east to west. */
+const BOUNDS = [
+  [-90, -1e5],
+  [90, 1e5],
+];
+
+function positionOf(latLng) {
+  const { lat, lng } = latLng.wrap();
+  return { lat, lon: lng };
+}
+
+export default function MapSurface({
+  size,
+  goal,
+  still,
+  animated,
+  onCameraChange,
+  onPress,
+  children,
+}) {
+  const element = useRef(null);
+  const [map, setMap] = useState(null);
+
+  const rest = useEffectEvent(({ target }) =>
+    onCameraChange({ ...positionOf(target.getCenter()), zoom: target.getZoom() }),
+  );
+  const press = useEffectEvent(({ latlng }) => onPress?.(positionOf(latlng)));
+
+  const create = useEffectEvent(() =>
+    createMap(element.current, {
+      center: [goal.lat, goal.lon],
+      zoom: goal.zoom,
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      maxBounds: BOUNDS,
+      maxBoundsViscosity: 1,
+      attributionControl: false,
+      zoomControl: false,
+      trackResize: false,
+      zoomAnimation: animated,
+      inertia: animated,
+    }),
+  );
+
+  useEffect(() => {
+    const made = create().on({ moveend: (event) => rest(event), click: (event) => press(event) });
+    made.whenReady(() => setMap(made));
+    return () => made.remove();
+  }, []);
+
+  useEffect(() => {
+    map?.invalidateSize();
+  }, [map, size]);
+
+  useEffect(() => {
+    if (!map) return;
+    const centre = [goal.lat, nearestLongitude(goal.lon, map.getCenter().lng)];
+    map.setView(centre, goal.zoom, animated ? {} : { animate: false });
+  }, [map, goal, animated]);
+
+  return (
+    <>
+      <div ref={element} inert={still} style={surface} />
+      <LeafletContext value={map}>{map && children}</LeafletContext>
+    </>
+  );
+}
+
+const surface = { position: "absolute", inset: 0, zIndex: 0, background: "none" };

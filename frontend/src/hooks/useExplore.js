@@ -1,0 +1,74 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useState } from "react";
+
+import { MAX_ZOOM } from "../utils/map/camera";
+import { pinsAtSpot, tally } from "../utils/map/markers";
+import { clusterTarget, placeTarget } from "../utils/map/targets";
+import useBackPress from "./useBackPress";
+import useExploreCamera from "./useExploreCamera";
+import useMapMarkers from "./useMapMarkers";
+
+/** A pin in this lowest share of the view would end up under its own preview. */
+const PREVIEW_SHARE = 0.3;
+
+const liesLow = ({ lat }, [, south, , north]) => lat < south + (north - south) * PREVIEW_SHARE;
+
+/** The Explore screen's state. What is open (`view`, `filters`) lives in its link. */
+export default function useExplore(mapRef) {
+  const navigation = useNavigation();
+  const { params = {} } = useRoute();
+  const camera = useExploreCamera(mapRef, params);
+  const { view } = camera;
+  const { query, markers } = useMapMarkers(view);
+  const [spot, setSpot] = useState(null);
+  const [typedPosition, setTypedPosition] = useState(null);
+
+  const stop = ["split", "list"].includes(params.view) ? params.view : "map";
+  function setStop(next) {
+    if (next === stop) return;
+    if (next !== "map") setSpot(null);
+    navigation.setParams({ view: next === "map" ? undefined : next });
+  }
+
+  const closePreview = () => setSpot(null);
+  useBackPress(Boolean(spot) || stop !== "map", () => (spot ? closePreview() : setStop("map")));
+
+  function pressPin(pin) {
+    setSpot({ pins: pinsAtSpot(pin, markers?.sites ?? [], view.zoom), index: 0 });
+    setStop("map");
+    if (liesLow(pin, view.box))
+      mapRef.current.show({ lat: pin.lat, lon: view.lon, zoom: view.zoom });
+  }
+
+  function pressCluster(cluster) {
+    closePreview();
+    mapRef.current.show(clusterTarget(cluster, view.zoom));
+    // What no zoom takes apart can still be read in the list.
+    setStop(Math.round(view.zoom) >= MAX_ZOOM ? "list" : "map");
+  }
+
+  function pickPlace(place) {
+    const { campsiteId: id, name, lat, lon } = place;
+    setSpot(id ? { pins: [{ id, name, lat, lon }], index: 0 } : null);
+    setTypedPosition(place.kind === "position" ? place : null);
+    setStop("map");
+    mapRef.current.show(placeTarget(place));
+  }
+
+  return {
+    ...camera,
+    markers,
+    results: { query, ...(markers && tally(markers, view.box)) },
+    stop,
+    setStop,
+    filtersOpen: params.filters === "open",
+    setFiltersOpen: (open) => navigation.setParams({ filters: open ? "open" : undefined }),
+    spot,
+    nextAtSpot: () => setSpot({ ...spot, index: (spot.index + 1) % spot.pins.length }),
+    closePreview,
+    typedPosition,
+    pressPin,
+    pressCluster,
+    pickPlace,
+  };
+}

@@ -1,0 +1,87 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import ExploreMap from "../../components/explore/ExploreMap";
+import Results from "../../components/explore/Results";
+import ResultsCount from "../../components/explore/ResultsCount";
+import { SHEET_PEEK } from "../../components/explore/ResultsSheet";
+import UnderCompareTray from "../../components/explore/UnderCompareTray";
+import FilterChips from "../../components/filters/FilterChips";
+import FiltersSheet from "../../components/filters/FiltersSheet";
+import OfflineBanner from "../../components/map/OfflineBanner";
+import PlaceSearch from "../../components/search/PlaceSearch";
+import useBottomClearance from "../../hooks/useBottomClearance";
+import useExplore from "../../hooks/useExplore";
+import useLocation from "../../hooks/useLocation";
+import useWideScreen from "../../hooks/useWideScreen";
+import { themed } from "../../theme/themed";
+import { shadow, space } from "../../theme/tokens";
+
+const PANEL_WIDTH = 400;
+const SEARCH_AND_CHIPS_HEIGHT = 116;
+
+export default function ExploreScreen() {
+  const styles = useStyles();
+  const wide = useWideScreen();
+  const safeArea = useSafeAreaInsets();
+  const tabBar = useBottomClearance();
+  const { position } = useLocation();
+  const map = useRef(null);
+  const explore = useExplore(map);
+  const sheetHeight = useSharedValue(tabBar + SHEET_PEEK);
+  const [searching, setSearching] = useState(false);
+  const tilesUnderStatusBar = useIsFocused() && !searching && !wide;
+
+  // Not measured: a notice that made the sheet taller would change the results that it is about.
+  const insets = wide
+    ? { start: PANEL_WIDTH, bottom: tabBar }
+    : { top: safeArea.top + SEARCH_AND_CHIPS_HEIGHT, bottom: tabBar + SHEET_PEEK };
+
+  // The map comes last, so that a keyboard reaches the search and the List before a hundred pins.
+  return (
+    <View role="main" style={styles.fill}>
+      {tilesUnderStatusBar && <StatusBar style="dark" />}
+      <View style={[styles.fill, styles.overMap, wide && styles.panel]}>
+        <PlaceSearch
+          open={searching}
+          onOpenChange={setSearching}
+          near={position ?? explore.view}
+          onPick={explore.pickPlace}
+          style={{ paddingTop: safeArea.top + space.sm }}
+        />
+        <View style={[styles.fill, searching && styles.hidden]}>
+          <FilterChips onOpenAll={() => explore.setFiltersOpen(true)} />
+          <OfflineBanner style={styles.banner} />
+          <UnderCompareTray>
+            <Results explore={explore} sheetHeight={sheetHeight} />
+          </UnderCompareTray>
+        </View>
+      </View>
+      <ExploreMap ref={map} explore={explore} insets={insets} cover={wide ? null : sheetHeight} />
+      <FiltersSheet
+        visible={explore.filtersOpen}
+        onClose={() => explore.setFiltersOpen(false)}
+        summary={<ResultsCount results={explore.results} />}
+      />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    fill: { flex: 1, pointerEvents: "box-none" },
+    overMap: { zIndex: 1 },
+    panel: {
+      width: PANEL_WIDTH,
+      pointerEvents: "auto",
+      backgroundColor: colors.background,
+      ...shadow.floating,
+    },
+    hidden: { display: "none" },
+    banner: { marginHorizontal: space.md },
+  }),
+);

@@ -19,5 +19,6 @@ test("the phone apps ask for no permission that they do not use", () => {
   expect(android.permissions.map((name) => name.split(".").pop()).sort()).toEqual([
     "ACCESS_COARSE_LOCATION",
     "ACCESS_FINE_LOCATION",
+    "INTERNET",
   ]);
 });

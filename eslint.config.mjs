@@ -52,7 +52,7 @@ export default defineConfig([
     rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
   },
   {
-    files: ["frontend/src/tests/**", "frontend/jest.*"],
+    files: ["frontend/src/tests/**", "frontend/__mocks__/**", "frontend/jest.*"],
     languageOptions: { globals: globals.jest },
   },
   {

@@ -1,0 +1,1 @@
+export const getRandomValues = (bytes) => require("node:crypto").randomFillSync(bytes);

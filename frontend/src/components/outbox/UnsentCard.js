@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { KINDS } from "../../services/outbox/kinds";
+import Card from "../ui/Card";
+import Row from "../ui/Row";
+import DiscardButton from "./DiscardButton";
+import PendingMark from "./PendingMark";
+
+export default function UnsentCard({ row }) {
+  const { t } = useTranslation();
+  const { icon, title } = KINDS[row.kind];
+  return (
+    <Card>
+      <Row icon={icon} title={t(title)} subtitle={row.label} style={styles.heading} />
+      {row.state === "waiting" ? (
+        <View style={styles.waiting}>
+          <View>
+            <PendingMark row={row} />
+          </View>
+          <DiscardButton row={row} />
+        </View>
+      ) : (
+        <PendingMark row={row} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: 0, paddingVertical: 0 },
+  waiting: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+});

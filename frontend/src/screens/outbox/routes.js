@@ -1,0 +1,8 @@
+export default [
+  {
+    name: "Unsent",
+    path: "profile/unsent",
+    load: () => import("./UnsentScreen"),
+    needsAccount: true,
+  },
+];

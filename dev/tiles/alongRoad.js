@@ -1,10 +1,9 @@
 import { midpoint } from "../demo/world/plane.js";
+import { pixelsBetween } from "./tile.js";
 
 const REPEAT_PX = 280;
 const SHIFTS_PX = [0, 20, -20, 40, -40, 60, -60];
 const MOST_BOW_PX = 2.5;
-
-const gap = (a, b) => Math.hypot(b[0] - a[0], b[1] - a[1]);
 
 /**
  * Where a name `width` long can be written along a line of `pixels`: `{ x, y, angle }` for straight
@@ -14,7 +13,7 @@ const gap = (a, b) => Math.hypot(b[0] - a[0], b[1] - a[1]);
 export function spotsAlong(pixels, width, isWanted) {
   const distances = [0];
   for (let i = 1; i < pixels.length; i++) {
-    distances.push(distances[i - 1] + gap(pixels[i - 1], pixels[i]));
+    distances.push(distances[i - 1] + pixelsBetween(pixels[i - 1], pixels[i]));
   }
   const length = distances.at(-1);
   if (length <= width) return [];
@@ -29,7 +28,7 @@ export function spotsAlong(pixels, width, isWanted) {
     const start = middle - width / 2;
     if (start <= 0 || start + width >= length) return [];
     const [from, to] = [pixelAt(start), pixelAt(start + width)];
-    const bow = (share) => gap(pixelAt(start + share * width), midpoint(from, to, share));
+    const bow = (share) => pixelsBetween(pixelAt(start + share * width), midpoint(from, to, share));
     if ([0.25, 0.5, 0.75].some((share) => bow(share) > MOST_BOW_PX)) return [];
     const [x, y] = midpoint(midpoint(from, to), pixelAt(middle));
     return { x, y, angle: Math.atan((to[1] - from[1]) / (to[0] - from[0])) };

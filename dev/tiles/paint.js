@@ -89,8 +89,8 @@ function paintLabel(pen, { style, rows, x, y, angle }) {
 }
 
 /**
- * Resolves to a PNG of `tile`. A map is `{ shapesIn(tile), coverIn(tile), namesIn(box, z) }`, and a
- * shape is `{ kind, parts }`: its lines or rings, in the tile's pixels.
+ * Resolves to a PNG of `tile`. A map is `{ shapesIn(tile), namesIn(box, z) }`. A shape has a `kind`
+ * and `parts`, its lines or rings in the tile's pixels; one that `isCover` stops at the coast.
  */
 export function paintTile(map, tile) {
   const canvas = createCanvas(TILE_PX * SHARPNESS, TILE_PX * SHARPNESS);
@@ -102,8 +102,9 @@ export function paintTile(map, tile) {
     textAlign: "center",
     textBaseline: "middle",
   });
-  const { land, ...byKind } = groupBy(map.shapesIn(tile), (shape) => shape.kind);
-  if (land) paintLand(pen, land, map.coverIn(tile), tile.z);
+  const layerOf = ({ kind, isCover }) => (isCover ? "cover" : kind);
+  const { land = [], cover = [], ...byKind } = groupBy(map.shapesIn(tile), layerOf);
+  paintLand(pen, land, cover, tile.z);
   paintShapes(pen, byKind, tile.z);
   for (const label of placeLabels(map, tile)) paintLabel(pen, label);
   paintSea(pen);

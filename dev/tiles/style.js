@@ -22,7 +22,7 @@ export const SHAPES = {
   builtUp: area(8, "#ede8dc"),
   works: area(11, "#e7e1dc"),
   park: area(12, "#d8e7c6"),
-  campsite: area(12, "#cfe4ba", { edge: "#aac795" }),
+  campsite: area(12, "#edebc0", { edge: "#c4c088" }),
   stream: line(WATER, { 11: 0.7, 15: 2, 19: 7 }),
   river: line(WATER, { 8: 0.8, 12: 1.8, 15: 4, 19: 16 }),
   water: area(8, WATER),

@@ -2,6 +2,8 @@ import { toDegrees, toRadians } from "@campfern/common/geo";
 
 export const TILE_PX = 256;
 
+export const pixelsBetween = (a, b) => Math.hypot(b[0] - a[0], b[1] - a[1]);
+
 /** A tile's address, with the ways between [lon, lat] and pixels from its top left corner. */
 export function frameTile({ z, x, y }) {
   const worldPx = TILE_PX * 2 ** z;

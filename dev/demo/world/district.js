@@ -29,7 +29,7 @@ function brooksOf(dice, ground, { outline }) {
   const flow = dice.angle();
   return [flow, flow + Math.PI].flatMap((angle) => {
     const spring = outline.edge(angle, dice.between(4, 12));
-    const isOpen = (point) => outline.holds(point) || ground.isWild(point);
+    const isOpen = (point) => outline.holds(point, 0.4) || ground.isWild(point);
     return (
       (isOpen(spring) && wind(dice, outline.edge(angle, -0.1), spring, { bendKm: 0.2, isOpen })) ||
       []

@@ -1,3 +1,4 @@
+import { toRadians } from "@campfern/common/geo";
 import Delaunator from "delaunator";
 
 import { makeName } from "./names.js";
@@ -8,14 +9,14 @@ const LONGEST_KM = 650;
 const BEND_KM = 0.8;
 const TRUNK_POPULATION = 60_000;
 // A town that sees two others further apart than this angle is on the way between them.
-const ON_THE_WAY = (80 * Math.PI) / 180;
+const ON_THE_WAY = toRadians(80);
 
 /** For each of `places`, the indexes of those around it. */
 export function findNeighbours(places) {
   const { triangles } = Delaunator.from(
     places,
-    ({ centre }) => (centre[0] * Math.PI) / 180,
-    ({ centre }) => Math.asinh(Math.tan((centre[1] * Math.PI) / 180)),
+    ({ centre }) => toRadians(centre[0]),
+    ({ centre }) => Math.asinh(Math.tan(toRadians(centre[1]))),
   );
   const around = places.map(() => new Set());
   triangles.forEach((corner, index) => {
@@ -29,9 +30,10 @@ export function findNeighbours(places) {
 /** Whether two neighbouring towns want a road of their own. */
 export const wantHighway = (from, to) =>
   isWithin(LONGEST_KM, from.centre, to.centre) &&
-  !from.neighbours.some(
+  ![...from.neighbours, ...to.neighbours].some(
     (other) =>
-      to.neighbours.includes(other) &&
+      other !== from &&
+      other !== to &&
       Math.cos(angleTo(other.centre, from.centre) - angleTo(other.centre, to.centre)) <
         Math.cos(ON_THE_WAY),
   );

@@ -16,9 +16,10 @@ const NOT_TOWNS = codes("PPLX PPLH PPLCH PPLQ PPLW");
 const FEWEST_TOWNS = 6;
 const CLOSEST_TOWNS_KM = 5;
 
-// The four territories in which GeoNames knows no town.
+// For the home countries that would otherwise have no town.
 const OUTPOSTS = [
   { name: "Nyrøysa", country: "BV", centre: [3.32, -54.41] },
+  { name: "Tifariti", country: "EH", centre: [-10.57, 26.16] },
   { name: "Atlas Cove", country: "HM", centre: [73.39, -53.02] },
   { name: "Diego Garcia", country: "IO", centre: [72.41, -7.31] },
   { name: "Wake Island", country: "UM", centre: [166.64, 19.29] },
@@ -26,8 +27,8 @@ const OUTPOSTS = [
 
 /** How closely a country is settled: km between towns, and the most of each thing around one. */
 export function densityOf(country) {
-  if (EUROPE.has(country)) return { spacingKm: 46, villages: 5, campsites: 6 };
-  if (MUCH_CAMPED.has(country)) return { spacingKm: 150, villages: 2, campsites: 4 };
+  if (EUROPE.has(country)) return { spacingKm: 50, villages: 5, campsites: 6 };
+  if (MUCH_CAMPED.has(country)) return { spacingKm: 165, villages: 2, campsites: 4 };
   return { spacingKm: 340, villages: 1, campsites: 2 };
 }
 

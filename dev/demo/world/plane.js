@@ -1,8 +1,10 @@
 // Geometry on [lon, lat] points that takes the Earth as flat. That is near enough between
 // neighbouring towns, and quick enough for a million points. Angles run anticlockwise from east.
+import { toRadians } from "@campfern/common/geo";
+
 const KM_PER_DEGREE = 111.2;
 
-const kmPerDegreeEast = (lat) => KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+const kmPerDegreeEast = (lat) => KM_PER_DEGREE * Math.cos(toRadians(lat));
 const eastKm = (from, to) => (to[0] - from[0]) * kmPerDegreeEast((from[1] + to[1]) / 2);
 const northKm = (from, to) => (to[1] - from[1]) * KM_PER_DEGREE;
 

@@ -3,6 +3,7 @@ import { clamp } from "es-toolkit";
 import { angleTo, createBlob, walk } from "./plane.js";
 
 export const BLOCK_KM = 0.13;
+const SHORTEST_SPOKE = 2;
 
 const SPOKES = [0, 1, 2, 3, 4, 5, 6, 7].map((eighth) =>
   [Math.cos, Math.sin].map((part) => Math.round(part((eighth * Math.PI) / 4))),
@@ -41,7 +42,7 @@ export function planTown(dice, place, { land, radiusKm = radiusOf(place), facing
 
   const spokes = [];
   function laySpoke([di, dj]) {
-    let blocks = 1;
+    let blocks = SHORTEST_SPOKE;
     while (holds(at(di * (blocks + 1), dj * (blocks + 1)))) blocks++;
     return { di, dj, blocks, gate: node(di * blocks, dj * blocks) };
   }

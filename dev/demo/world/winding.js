@@ -3,9 +3,9 @@ import { angleTo, kmBetween, midpoint, walk } from "./plane.js";
 const SWAY = 0.2;
 const TRIES = 4;
 // Wider and wider swings to either side, for getting round a bay.
-const DETOURS = [0.2, -0.2, 0.35, -0.35, 0.5, -0.5];
+const DETOURS = [0, 0.2, -0.2, 0.35, -0.35, 0.5, -0.5];
 // Far from both its ends few people zoom in on a road, so its bends grow longer.
-const BEND_GROWTH = 0.25;
+const BEND_GROWTH = 0.3;
 
 const STEPS_ROUND_A_BEND = [0.2, 0.4, 0.6, 0.8];
 
@@ -33,8 +33,9 @@ export function wind(dice, start, end, { bendKm, isOpen }) {
     const fromEndsKm = Math.min(kmBetween(start, middle), kmBetween(end, middle));
     if (km < bendKm + BEND_GROWTH * fromEndsKm) return isOpen(middle);
     const heading = angleTo(from, to);
-    for (const sway of [dice.between(-SWAY, SWAY), ...DETOURS]) {
-      const bend = walk(middle, heading, 0, sway * km);
+    const sway = dice.between(-SWAY, SWAY);
+    for (const detour of DETOURS) {
+      const bend = walk(middle, heading, 0, (detour || sway) * km);
       if (!isOpen(bend)) continue;
       if (!reach(from, bend)) return false;
       bends.push(bend);

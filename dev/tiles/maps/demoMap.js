@@ -12,6 +12,7 @@ import { minZoomOf, OVERHANG_PX, SHAPES } from "../style.js";
 import { countryNames, createBackdrop } from "./backdrop.js";
 import { indexByBox } from "./boxIndex.js";
 import { createLandCover } from "./landCover.js";
+import { createShore } from "./shore.js";
 
 // The world is held as a tree. A leaf is a shape; a branch is opened, and what is in it is made,
 // only when a tile of its zoom reaches into its box.
@@ -90,6 +91,8 @@ function highwayBranch({ from, to, way }) {
 export function openDemoMap() {
   const world = createWorld();
   const backdrop = createBackdrop();
+  const shore = createShore(world.dice.fork("shore"), backdrop);
+  const cover = createLandCover(world.dice.fork("cover"));
   const rootsIn = indexByBox(
     [
       ...world.land.islets.map((islet) => blobBranch("land", islet)),
@@ -102,13 +105,13 @@ export function openDemoMap() {
   const find = (box, z) => leavesIn(rootsIn(box), box, z);
 
   return {
-    coverIn: createLandCover(world.dice.fork("cover")),
-    shapesIn: (tile) => [
-      ...backdrop(tile),
-      ...find(tile.boxWith(OVERHANG_PX), tile.z).map(({ kind, points }) => {
-        return { kind, parts: [points.map(tile.pixelOf)] };
-      }),
-    ],
+    shapesIn(tile) {
+      const built = find(tile.boxWith(OVERHANG_PX), tile.z).map(({ kind, points }) => {
+        return { kind, parts: [points.map(tile.pixelOf)], isCover: kind === "builtUp" };
+      });
+      const shapes = [...backdrop(tile), ...shore(tile), ...built];
+      return shapes.some(({ kind }) => kind === "land") ? [...cover(tile), ...shapes] : shapes;
+    },
     namesIn: (box, z) => [
       ...countryNames(z),
       ...townsIn(box)

@@ -25,7 +25,6 @@ export async function openExtractMap(file) {
   const namesIn = indexByBox(names, ({ line, point }) => boundsOf([line ?? [point]]));
 
   return {
-    coverIn: () => [],
     shapesIn(tile) {
       const [withBorders, without] =
         tile.z < OWN_BORDERS_FROM_ZOOM ? [backdrop, slice] : [slice, backdrop];

@@ -47,12 +47,13 @@ function fieldsIn({ left, top, worldPx, pointAt }, noise) {
   );
 }
 
-/** Gives a function for the made-up woods and fields of a tile. They take no notice of the sea. */
+/** Gives a function for the made-up woods and fields of a tile. */
 export function createLandCover(dice) {
   const woods = createWoods(dice);
   const noise = createNoise2D(dice.roll);
-  return (tile) => [
-    ...(tile.z >= FIELDS_FROM_ZOOM ? fieldsIn(tile, noise) : []),
-    ...(tile.z >= SHAPES.wood.minZoom ? woodsIn(tile, woods) : []),
-  ];
+  return (tile) =>
+    [
+      ...(tile.z >= FIELDS_FROM_ZOOM ? fieldsIn(tile, noise) : []),
+      ...(tile.z >= SHAPES.wood.minZoom ? woodsIn(tile, woods) : []),
+    ].map((shape) => ({ ...shape, isCover: true }));
 }

@@ -1,5 +1,4 @@
 import { createContext, use, useEffect, useMemo, useRef, useState } from "react";
-import { Keyboard } from "react-native";
 
 import Question from "../components/ui/Question";
 import Toast from "../components/ui/Toast";
@@ -17,7 +16,6 @@ export function DialogProvider({ children }) {
     function choose(asked) {
       // A newer question dismisses one that is still open, so no caller waits for ever.
       settle.current?.(null);
-      Keyboard.dismiss();
       setQuestion({ ...asked, visible: true });
       return new Promise((resolve) => {
         settle.current = resolve;

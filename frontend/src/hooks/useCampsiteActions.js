@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
 import { useDialogs } from "../context/DialogContext";
-import { campsiteLink } from "../services/api/campsites";
+import { serverLink } from "../services/api/serverLink";
 import { shareLink } from "../services/shareLink";
 import { campsiteName } from "../utils/campsiteName";
 import { coordinates } from "../utils/format";
@@ -37,7 +37,7 @@ export default function useCampsiteActions(site) {
     async share() {
       const { copied } = await shareLink({
         title: campsiteName(t, site),
-        url: campsiteLink(site.id),
+        url: serverLink(`/campsites/${site.id}`),
       });
       if (copied) toast(t("ui.linkCopied"));
     },

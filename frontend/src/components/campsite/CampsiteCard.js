@@ -57,7 +57,12 @@ function Score({ site }) {
   const format = useFormat();
   const rating = format.rating(site.ratingAvg);
   return (
-    <View role="img" aria-label={t("ui.rated", { rating })} style={styles.score}>
+    <View
+      collapsable={false}
+      role="img"
+      aria-label={t("ui.rated", { rating })}
+      style={styles.score}
+    >
       <Icon name="star" size={12} color="star" />
       <Text variant="smallStrong">{rating}</Text>
       {site.ratingCount > 0 && (
@@ -77,7 +82,12 @@ function Offer({ site: { priceBand, facilities } }) {
     <View style={styles.line}>
       {priceBand != null && <Text variant="caption">{t(`campsite.priceBands.${priceBand}`)}</Text>}
       {facilities.length > 0 && (
-        <View role="img" aria-label={named.join(", ")} style={styles.facilities}>
+        <View
+          collapsable={false}
+          role="img"
+          aria-label={named.join(", ")}
+          style={styles.facilities}
+        >
           {facilities.map((facility) => (
             <Icon key={facility} name={FACT_ICONS[facility]} size={12} color="textSoft" />
           ))}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
 
+import { serverLink } from "../../services/api/serverLink";
 import { themed } from "../../theme/themed";
 import Landscape from "./Landscape";
 
@@ -9,12 +10,16 @@ export default function Cover({ site, thumbnail = false, style }) {
   const styles = useStyles();
   const [failed, setFailed] = useState(null);
   const { id, lat, tents, caravans, motorhomes, cover } = site;
-  const uri = thumbnail ? cover?.thumbnailUrl : cover?.url;
+  const photo = thumbnail ? cover?.thumbnailUrl : cover?.url;
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <View style={StyleSheet.absoluteFill}>
-        {uri && uri !== failed ? (
-          <Image source={{ uri }} onError={() => setFailed(uri)} style={styles.photo} />
+        {photo && photo !== failed ? (
+          <Image
+            source={{ uri: serverLink(photo) }}
+            onError={() => setFailed(photo)}
+            style={styles.photo}
+          />
         ) : (
           <Landscape thumbnail={thumbnail} {...{ id, lat, tents, caravans, motorhomes }} />
         )}

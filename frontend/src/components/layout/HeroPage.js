@@ -2,11 +2,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import useScreenTitle from "../../hooks/useScreenTitle";
-import useWideScreen from "../../hooks/useWideScreen";
 import { themed, useColors } from "../../theme/themed";
 import { column, radius, space, TOUCH } from "../../theme/tokens";
 import Text from "../ui/Text";
@@ -14,6 +13,9 @@ import BackButton from "./BackButton";
 
 const BAR_HEIGHT = TOUCH + 2 * space.sm;
 const FLOATING_ROOM = 88;
+
+/** Grows with a wide window, but leaves half of a low one to the words. */
+const pictureHeight = ({ width, height }) => Math.min(Math.max(280, width * 0.28), height / 2);
 
 /**
  * A screen that opens on a `picture`, with round `actions` on it. Once the picture has scrolled away
@@ -24,7 +26,7 @@ export default function HeroPage({ title, picture, actions, floating, children }
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
-  const height = useWideScreen() ? 400 : 280;
+  const height = pictureHeight(useWindowDimensions());
   const [pastPicture, setPastPicture] = useState(false);
   useScreenTitle(title);
 

@@ -1,6 +1,13 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -43,6 +50,11 @@ function Sheet({ visible, onClose, title, action, footer, scroll = true, style, 
   const wide = useWideScreen();
   const { pull, scrimStyle, sheetStyle } = useSheetMotion({ visible, wide, onClose });
   const homeBar = wide ? 0 : insets.bottom;
+
+  useEffect(() => {
+    // A keyboard left open by the screen beneath would cover the sheet. Browsers move the focus themselves.
+    if (Platform.OS !== "web") Keyboard.dismiss();
+  }, []);
 
   return (
     <GestureHandlerRootView style={styles.fill}>

@@ -3,10 +3,8 @@ import { StyleSheet } from "react-native";
 
 import Cover from "../../components/campsite/Cover";
 import ContactSection from "../../components/campsite/detail/ContactSection";
-import Description from "../../components/campsite/detail/Description";
 import FacilitiesSection from "../../components/campsite/detail/FacilitiesSection";
 import Overview from "../../components/campsite/detail/Overview";
-import QuickActions from "../../components/campsite/detail/QuickActions";
 import ShareButton from "../../components/campsite/detail/ShareButton";
 import SourceNote from "../../components/campsite/detail/SourceNote";
 import StaySection from "../../components/campsite/detail/StaySection";
@@ -55,8 +53,6 @@ export default function CampsiteScreen({ navigation, route }) {
       floating={<CompareTray />}
     >
       <Overview site={site} />
-      <QuickActions site={site} />
-      <Description site={site} />
       <SuitabilitySection site={site} />
       <FacilitiesSection site={site} />
       <StaySection site={site} />

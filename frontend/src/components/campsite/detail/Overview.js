@@ -7,44 +7,64 @@ import { countryName } from "../../../i18n/countries";
 import { space } from "../../../theme/tokens";
 import { campsiteName } from "../../../utils/campsiteName";
 import { dotted } from "../../../utils/format";
+import Icon from "../../ui/Icon";
 import Stars from "../../ui/Stars";
 import Text from "../../ui/Text";
 import CampsiteTags from "../CampsiteTags";
+import QuickActions from "./QuickActions";
 
 export default function Overview({ site }) {
   const { t, i18n } = useTranslation();
-  const format = useFormat();
   const distance = useDistanceTo(site);
   const country = site.country && countryName(site.country, i18n.language);
-  const rated = site.ratingCount > 0;
 
   return (
     <View style={styles.overview}>
-      <View>
-        <Text variant="display" level={1} selectable>
-          {campsiteName(t, site)}
-        </Text>
-        <Text color="textSoft">{dotted(site.name && site.nearTown, country, distance)}</Text>
-      </View>
-      <View style={styles.rating}>
-        {rated && (
-          <Text aria-hidden variant="heading">
-            {format.rating(site.ratingAvg)}
+      <View style={styles.words}>
+        <View>
+          <Text variant="display" level={1} selectable>
+            {campsiteName(t, site)}
           </Text>
-        )}
-        <View aria-hidden={!rated}>
-          <Stars value={site.ratingAvg} />
+          <Text color="textSoft">{dotted(site.name && site.nearTown, country, distance)}</Text>
         </View>
-        <Text variant="small" color="textSoft">
-          {rated ? t("campsite.reviews", { count: site.ratingCount }) : t("campsite.noReviews")}
-        </Text>
+        <Rating site={site} />
+        <CampsiteTags site={site} warningsOnly />
       </View>
-      <CampsiteTags site={site} warningsOnly />
+      <QuickActions site={site} />
+      {site.description ? (
+        <Text selectable style={styles.words}>
+          {site.description}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function Rating({ site: { ratingAvg, ratingCount: count } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View style={styles.rating}>
+      {count > 0 ? (
+        <>
+          <Text aria-hidden variant="heading">
+            {format.rating(ratingAvg)}
+          </Text>
+          <Stars value={ratingAvg} />
+        </>
+      ) : (
+        // Five empty stars would read as the worst score.
+        <Icon name="star" outline size={14} color="textSoft" />
+      )}
+      <Text variant="small" color="textSoft">
+        {count > 0 ? t("campsite.reviews", { count }) : t("campsite.noReviews")}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: space.xs, paddingHorizontal: space.xxs, marginBottom: -space.sm },
-  rating: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.xs },
+  overview: { gap: space.md },
+  words: { gap: space.xs, paddingHorizontal: space.xxs },
+  rating: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
 });

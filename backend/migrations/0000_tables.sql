@@ -114,7 +114,7 @@ CREATE TABLE "listings" (
 CREATE TABLE "stale_listings" (
 	"campsite_id" uuid NOT NULL,
 	"transaction_id" bigint NOT NULL,
-	"lat" double precision NOT NULL
+	"geohash" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -319,7 +319,7 @@ CREATE INDEX "listings_shop" ON "listings" USING btree ("strip","x","y","rank","
 CREATE INDEX "listings_laundry" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 524288 <> 0;--> statement-breakpoint
 CREATE INDEX "listings_disposal" ON "listings" USING btree ("strip","x","y","rank","number","traits","lat","lon","season_start","season_end","time_zone") WHERE traits & 1048576 <> 0;--> statement-breakpoint
 CREATE INDEX "listings_by_rank" ON "listings" USING btree ("rank","number","x","y","traits","lat","lon","season_start","season_end","time_zone");--> statement-breakpoint
-CREATE INDEX "stale_listings_order" ON "stale_listings" USING btree ("transaction_id","lat");--> statement-breakpoint
+CREATE INDEX "stale_listings_order" ON "stale_listings" USING btree ("transaction_id","geohash");--> statement-breakpoint
 CREATE INDEX "audit_time" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_campsite" ON "audit_entries" USING btree ("campsite_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_actor" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint

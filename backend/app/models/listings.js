@@ -93,7 +93,7 @@ export const staleListings = pgTable(
   {
     campsiteId: uuid().notNull(),
     transactionId: bigint({ mode: "number" }).notNull(),
-    lat: doublePrecision().notNull(),
+    geohash: text().notNull(),
   },
-  (table) => [index("stale_listings_order").on(table.transactionId, table.lat)],
+  (table) => [index("stale_listings_order").on(table.transactionId, table.geohash)],
 );

@@ -28,7 +28,7 @@ export const readActiveRows = (ctx, ids) =>
   selectCampsites(ctx).where(and(isAnyOf(campsites.id, ids), IS_ACTIVE));
 
 /** The Campsites with these ids, in the same order, without the hidden ones. */
-export async function readCampsites(ctx, ids, near) {
+export async function readCampsites(ctx, user, ids, near) {
   if (ids.length === 0) return [];
   const rows = new Map((await readActiveRows(ctx, ids)).map((row) => [row.id, row]));
   return ids.filter((id) => rows.has(id)).map((id) => presentCampsite(rows.get(id), near));

@@ -24,7 +24,8 @@ export async function recount(tx, { removed, added }) {
     with changes as (
       select zoom, half_stars,
         y >> (${LAST_COUNTED_ZOOM} - zoom), x >> (${LAST_COUNTED_ZOOM} - zoom), traits,
-        sum(count) as count, sum("latSum") as lat, sum("lonSum") as lon, sum("numberSum") as number
+        sum(count) as count, sum("latSum") as lat, sum("lonSum") as lon,
+        sum("numberSum"::integer) as number
       from ${givenRows(listingCounts, shares)},
         generate_series(0, "halfStars") as half_stars,
         generate_series(0, ${LAST_COUNTED_ZOOM}) as zoom

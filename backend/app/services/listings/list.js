@@ -42,5 +42,5 @@ export async function listCampsites(ctx, user, input) {
   const entries = (await sortFew(ctx, query)) ?? (await readAmongMany(ctx, query));
   const { items, nextCursor } = toPage(entries, query.limit, (entry) => placeInList(query, entry));
   const ids = items.map(({ id }) => id);
-  return { items: await readCampsites(ctx, ids, query.near), nextCursor };
+  return { items: await readCampsites(ctx, user, ids, query.near), nextCursor };
 }

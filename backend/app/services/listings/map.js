@@ -85,11 +85,14 @@ async function markersFromCounts(ctx, query, zoom) {
 export async function mapCampsites(ctx, user, query) {
   const isPaid = usesPaidFilter(query);
   if (isPaid) requirePlus(user);
-  const zoom = zoomToFit(query.bbox, Math.floor(query.zoom));
-  const findMarkers = isPaid || zoom > LAST_COUNTED_ZOOM ? markersFromListings : markersFromCounts;
-  const found = await findMarkers(ctx, query, zoom);
-  const staysApart = query.zoom >= FIRST_UNMERGED_ZOOM && found.every(({ listing }) => listing);
-  const markers = staysApart ? found : mergeOverlapping(found, zoom);
+  const askedZoom = Math.floor(query.zoom);
+  const gridZoom = zoomToFit(query.bbox, askedZoom);
+  const isCounted = !isPaid && gridZoom <= LAST_COUNTED_ZOOM;
+  const found = await (isCounted ? markersFromCounts : markersFromListings)(ctx, query, gridZoom);
+
+  const areAllPins = found.every(({ listing }) => listing);
+  const zoom = areAllPins ? askedZoom : gridZoom;
+  const markers = areAllPins && zoom >= FIRST_UNMERGED_ZOOM ? found : mergeOverlapping(found, zoom);
   return {
     clusters: markers.filter(({ listing }) => !listing).map((marker) => toCluster(marker, zoom)),
     sites: markers.filter(({ listing }) => listing).map(({ listing }) => toPin(listing)),

@@ -63,11 +63,12 @@ export function mergeOverlapping(markers, zoom) {
 }
 
 /** The API's cluster, with no more digits than the zoom can show. */
-export function toCluster({ lat, lon, count, bbox: [west, south, east, north] }, zoom) {
+export function toCluster({ lat, lon, count, bbox: unwrapped }, zoom) {
+  const [west, south, east, north] = wrapBox(unwrapped);
   const steps = 10 ** Math.ceil((zoom + 1) / 3);
   const down = (degrees) => Math.floor(degrees * steps) / steps;
   const up = (degrees) => Math.ceil(degrees * steps) / steps;
   const finely = (degrees) => Math.round(degrees * steps * 100) / (steps * 100);
-  const bbox = wrapBox([down(west), down(south), up(east), up(north)]);
+  const bbox = [down(west), down(south), up(east), up(north)];
   return { lat: finely(lat), lon: finely(lon), count, bbox };
 }

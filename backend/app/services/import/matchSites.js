@@ -9,8 +9,8 @@ import { adoptOutline } from "./shapes.js";
 import { factsOfSite, reasonLeftOut } from "./siteFacts.js";
 import { findByOsmIds, readStoredSites, scanPins } from "./storedSites.js";
 
-/** Stored sites are found by their pins, and a large site's edge lies far from its pin. */
-const SEARCH_REACH_M = 1000;
+/** Stored sites are found by their pins, and a large site's edge lies this far from its pin. */
+const FAR_REACH_M = 1000;
 /** A point this close to the centre of an area lies inside it. */
 const CENTRE_REACH_M = 25;
 
@@ -60,17 +60,19 @@ function takesOver({ site, row, names, bothNamed, isOne, gapM, pinsApartM }) {
   );
 }
 
+const reachOf = ({ reachesFar }) => (reachesFar ? FAR_REACH_M : SAME_NAME_REACH_M);
+
 /** Pairs of a new site and a stored one near it that none of the files' objects accounts for. */
 async function neighboursOf(tx, newSites, isInFiles) {
   const sitesAround = indexByArea(newSites);
   const farthest = (pick) => newSites.reduce((best, { lat }) => pick(best, lat), newSites[0].lat);
-  const [, south] = boxAround({ lat: farthest(Math.min), lon: 0 }, 2 * SEARCH_REACH_M);
-  const [, , , north] = boxAround({ lat: farthest(Math.max), lon: 0 }, 2 * SEARCH_REACH_M);
+  const [, south] = boxAround({ lat: farthest(Math.min), lon: 0 }, 2 * FAR_REACH_M);
+  const [, , , north] = boxAround({ lat: farthest(Math.max), lon: 0 }, 2 * FAR_REACH_M);
   const pairs = [];
   for await (const pins of scanPins(tx, south, north)) {
     const near = pins
       .filter(({ osmId }) => !isInFiles(osmId))
-      .flatMap((pin) => sitesAround(pin, SEARCH_REACH_M).map((site) => ({ site, id: pin.id })));
+      .flatMap((pin) => sitesAround(pin, reachOf(pin)).map((site) => ({ site, id: pin.id })));
     const rows = await readStoredSites(
       tx,
       near.map(({ id }) => id),
@@ -102,7 +104,8 @@ export async function matchByPlace(tx, sites, isInFiles) {
   if (newSites.length === 0) return;
   const pairs = await neighboursOf(tx, newSites, isInFiles);
   const taken = new Set();
-  for (const { site, row } of pairs.sort(mostAlikeFirst)) {
+  pairs.sort((a, b) => a.row.isHidden - b.row.isHidden || mostAlikeFirst(a, b));
+  for (const { site, row } of pairs) {
     if (site.id || taken.has(row.id)) continue;
     taken.add(row.id);
     site.id = row.id;

@@ -79,7 +79,9 @@ function areaOf(ring) {
 /** OpenStreetMap counts in ten-millionths of a degree. */
 const STEPS_PER_DEGREE = 1e7;
 
-export const roundDegrees = (degrees) => Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+/** Never gives -0, which the database would store as 0 and the next import take for a change. */
+export const roundDegrees = (degrees) =>
+  Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE || 0;
 
 /** The position deepest inside the outline's largest part. */
 export function pinInside(outline) {

@@ -11,27 +11,26 @@ const SORTS = [
   { sort: "facility", read: facilitiesGivenBy, detail: 4 },
 ];
 
-function recognise({ type, id, tags }) {
+/** Editors give objects that are not in OpenStreetMap negative ids, which change with each save. */
+const osmIdOf = ({ type, id }) =>
+  ["node", "way", "relation"].includes(type) && Number.isSafeInteger(id) && id > 0
+    ? [type, id].join("/")
+    : null;
+
+function recognise(element) {
   for (const { sort, read, detail } of SORTS) {
-    const reading = read(tags);
-    if (!reading) continue;
-    // Editors give objects that are not in OpenStreetMap negative ids, which differ from save to save.
-    const osmId = [type, id].join("/");
-    return {
-      sort,
-      reading,
-      detail,
-      osmId: /^(node|way|relation)\/\d{1,16}$/.test(osmId) ? osmId : null,
-    };
+    const reading = read(element.tags);
+    if (reading) return { sort, reading, detail, osmId: osmIdOf(element) };
   }
 }
 
 /** The members that place a relation: those that form its edge, if any do. */
 function placingMembers({ members, tags }) {
+  if (!members?.length) return undefined;
   // The members of a type=site relation that have no role are its buildings.
   const roles = tags.type === "site" ? ["perimeter"] : ["outer", "inner", ""];
-  const edge = members?.filter(({ type, role }) => type === "way" && roles.includes(role));
-  return edge?.length > 0 ? edge : members?.filter(({ type }) => type !== "relation");
+  const edge = members.filter(({ type, role }) => type === "way" && roles.includes(role));
+  return edge?.length > 0 ? edge : members.filter(({ type }) => type !== "relation");
 }
 
 const ownLines = (element, members) =>

@@ -3,24 +3,29 @@ import { storedIdsOf } from "./matchSites.js";
 import { factsOfSite, reasonLeftOut } from "./siteFacts.js";
 import { readStoredSites, saveOutlines } from "./storedSites.js";
 
-const isHidden = (row) => row.imported.status === "hidden";
+/** A hidden site keeps its last facts, since a disused object often loses its tags. */
+const hidden = ({ id, osmId, imported }) => ({
+  id,
+  osmId,
+  facts: { ...imported, status: "hidden" },
+});
 
-/** What to do for a site: the `entry` to save, and the stored rows `toHide`. */
+/** What to do for a site: the `entry` to save, and the entries of the campsites `toHide`. */
 function planFor(site, stored) {
   const ids = storedIdsOf(site);
-  const rows = () => ids.map((id) => stored.get(id));
+  const rows = ids.flatMap((id) => stored.get(id) ?? []);
   const leftOut = reasonLeftOut(site);
-  if (leftOut) return { leftOut, toHide: rows().filter((row) => !isHidden(row)) };
+  if (leftOut) return { leftOut, toHide: rows.filter((row) => !row.isHidden).map(hidden) };
 
-  const facts = factsOfSite(site);
-  if (ids.length <= 1) return { site, entry: { id: ids[0], osmId: site.osmId, facts }, toHide: [] };
-
-  // Two stored campsites have turned out to be one. Neither may lose what people put into it.
-  const [{ id, osmId }, ...doubles] = rows().sort(
-    (a, b) => b.uses - a.uses || isHidden(a) - isHidden(b),
-  );
-  const toHide = doubles.filter((row) => row.uses === 0 && !isHidden(row));
-  return { site, entry: { id, osmId, facts }, toHide };
+  // When two stored campsites turn out to be one, neither may lose what people put into it.
+  const { id = ids[0] } =
+    rows.find((row) => row.isInUse) ?? rows.find((row) => !row.isHidden) ?? {};
+  const doubles = rows.filter((row) => row.id !== id && !row.isInUse);
+  return {
+    site,
+    entry: { id, osmId: site.osmId, facts: factsOfSite(site) },
+    toHide: doubles.map((row) => hidden({ ...row, osmId: null })),
+  };
 }
 
 /** Adds, updates or hides the campsite of each site, and counts what it did. */
@@ -29,12 +34,9 @@ export async function saveSites(tx, sites, tally) {
   const stored = await readStoredSites(tx, sites.filter(needsRows).flatMap(storedIdsOf));
   const plans = sites.map((site) => planFor(site, stored));
 
-  // A hidden site keeps its last facts, since a disused object often loses its tags.
-  const hiding = plans
-    .flatMap(({ toHide }) => toHide)
-    .map(({ id, osmId, imported }) => ({ id, osmId, facts: { ...imported, status: "hidden" } }));
-  await saveImported(tx, hiding);
-  tally.hidden += hiding.length;
+  // Hiding comes first, since it may free an `osmId` that another campsite takes.
+  const hiding = plans.flatMap(({ toHide }) => toHide);
+  tally.hidden += (await saveImported(tx, hiding)).updated;
   for (const { leftOut, toHide } of plans) if (leftOut && toHide.length === 0) tally.skip(leftOut);
 
   const kept = plans.filter(({ entry }) => entry);

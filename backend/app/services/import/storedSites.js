@@ -18,12 +18,13 @@ export const findByOsmIds = (ctx, osmIds) =>
     .leftJoin(campsiteOutlines, ITS_OUTLINE)
     .where(isAnyOf(osmId, osmIds));
 
-/** Resolves to a map by id. `uses` counts what people have put into a campsite here. */
+/** Resolves to a map by id. A campsite `isInUse` once people have rated, edited or claimed it. */
 export async function readStoredSites(ctx, ids) {
-  const uses = sql`coalesce(${campsiteRatings.count}, 0) + (${edited} <> '{}')::integer
-    + ${ctx.db.$count(campsiteOwners, eq(campsiteOwners.campsiteId, id))}`.mapWith(Number);
+  const owners = ctx.db.$count(campsiteOwners, eq(campsiteOwners.campsiteId, id));
+  const isInUse = sql`${campsiteRatings.count} > 0 or ${edited} <> '{}' or ${owners} > 0`;
+  const isHidden = sql`${imported} @> '{"status": "hidden"}'`;
   const rows = await ctx.db
-    .select({ id, osmId, imported, edited, outline, uses })
+    .select({ id, osmId, imported, edited, outline, isInUse, isHidden })
     .from(campsites)
     .leftJoin(campsiteOutlines, ITS_OUTLINE)
     .leftJoin(campsiteRatings, eq(campsiteRatings.campsiteId, id))
@@ -31,11 +32,16 @@ export async function readStoredSites(ctx, ids) {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-/** Yields `{ id, osmId, lat, lon }` of the campsites between two latitudes, a page at a time. */
+/**
+ * Yields `{ id, osmId, lat, lon, reachesFar }` of the campsites between two latitudes, a page at a
+ * time. One that has an outline, or whose pin was moved here, may reach far from its pin.
+ */
 export async function* scanPins(tx, south, north) {
   await tx.db.execute(sql`
     declare pins cursor for
-    select id, osm_id as "osmId", lat, lon from ${campsites} where lat between ${south} and ${north}`);
+    select id, osm_id as "osmId", lat, lon, edited ? 'lat' or campsite_id is not null as "reachesFar"
+    from ${campsites} left join ${campsiteOutlines} on ${ITS_OUTLINE}
+    where lat between ${south} and ${north}`);
   let page;
   do {
     page = await tx.db.execute(sql.raw(`fetch ${PAGE_SIZE} from pins`));

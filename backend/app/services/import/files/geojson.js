@@ -1,9 +1,10 @@
-import { asList, asTags } from "./looseValues.js";
+import { asList, asNumber, asTags } from "./looseValues.js";
 
 const TYPES = { n: "node", w: "way", r: "relation" };
 
 /** Reads "way/12" from overpass-turbo, or "w12" or "a24" from osmium. */
 function readId(text) {
+  if (typeof text !== "string") return undefined;
   const [, prefix, digits] = /^(node\/|way\/|relation\/|[nwra])(\d+)$/.exec(text) ?? [];
   if (!prefix) return undefined;
   const id = Number(digits);
@@ -19,7 +20,8 @@ const identityOf = (feature, tags = {}) =>
   readId(`${tags["@type"]}/${tags["@id"]}`) ??
   readId(`${tags.osm_type}/${tags.osm_id}`);
 
-const lineOf = (positions) => asList(positions).map((position) => asList(position).slice(0, 2));
+const lineOf = (positions) =>
+  asList(positions).map((position) => asList(position).slice(0, 2).map(asNumber));
 
 function linesOf(geometry) {
   const coordinates = asList(geometry?.coordinates);

@@ -30,7 +30,7 @@ function indexIn(sorted, value) {
 
 /** Resolves to a function from a node's id to its [lon, lat]. Typed arrays hold millions cheaply. */
 async function lookUpNodes(readPass, wantedIds) {
-  const ids = Float64Array.from(wantedIds).sort();
+  const ids = Float64Array.from(wantedIds.filter(Number.isFinite)).sort();
   const [lons, lats] = [0, 1].map(() => new Float64Array(ids.length).fill(NaN));
   for await (const nodes of ids.length > 0 ? readPass("node") : []) {
     for (const node of nodes) {

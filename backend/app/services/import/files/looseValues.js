@@ -2,6 +2,12 @@
 
 export const asList = (value) => (Array.isArray(value) ? value : []);
 
+/** A number may have been put in quotes. */
+export function asNumber(value) {
+  if (typeof value === "number") return value;
+  return typeof value === "string" && value.trim() ? Number(value) : NaN;
+}
+
 /** GIS tools write some tags as numbers or booleans, and those that an object lacks as null. */
 export function asTags(properties) {
   if (!properties || typeof properties !== "object") return undefined;

@@ -16,7 +16,9 @@ const BY_AMENITY = new Map([
 
 const statedFacilities = (tags) => ({
   // A water point fills tanks. A site without one may still have a tap.
-  water: answer(tags.drinking_water, /^treated$/) ?? (answer(tags.water_point) || undefined),
+  water: tags.drinking_water
+    ? answer(tags.drinking_water, /^treated$/)
+    : answer(tags.water_point) || undefined,
   toilets: answer(tags.toilets, /^(flush|dry|compost|pitlatrine|unisex|[1-9]\d*)$/),
   showers: answer(tags.shower, /^(hot|warm|cold|outdoor|indoor)$/) ?? answer(tags.showers, A_COUNT),
   electricity: answer(tags.power_supply, SOCKET),

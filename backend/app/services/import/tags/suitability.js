@@ -18,7 +18,8 @@ export function statedSuitability(tags) {
     caravans: noTouring || only(values.tents) || only(values.motorhomes),
     motorhomes: noTouring || only(values.tents),
   };
-  const stated = {};
+  // A stopover is no caravan park, in any country.
+  const stated = tags.caravan_site === "motorhome_stopover" ? { caravans: null } : {};
   for (const [name, value] of Object.entries(values)) {
     if (value) stated[name] = answer(value, A_COUNT) ?? null;
     else if (isBanned[name]) stated[name] = false;

@@ -1,6 +1,11 @@
 import { serveTestLogins } from "./logins/serveTestLogins.js";
+import { createDrawnTiles } from "./tiles/drawnTiles.js";
 
 /** What development and the browser tests hand to buildServer in place of the outside world. */
-export function createStandIns() {
-  return { parts: {}, plugins: [serveTestLogins] };
+export function createStandIns({ osmFile } = {}) {
+  const tileSource = createDrawnTiles({ osmFile });
+  return {
+    parts: { tileSource },
+    plugins: [serveTestLogins, (app) => app.addHook("onClose", tileSource.close)],
+  };
 }

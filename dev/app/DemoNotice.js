@@ -3,12 +3,16 @@ import { themed } from "@campfern/frontend/src/theme/themed";
 import { space } from "@campfern/frontend/src/theme/tokens";
 import { StyleSheet, View } from "react-native";
 
+const NOTICE = process.env.EXPO_PUBLIC_REAL_REGION
+  ? "Demo: real campsites, the rest is made up"
+  : "Demo with made-up content";
+
 export default function DemoNotice() {
   const styles = useStyles();
   return (
     <View role="complementary" aria-label="Demo" style={styles.notice}>
       <Text variant="caption" color="onAccent" center lang="en">
-        Demo with made-up content
+        {NOTICE}
       </Text>
     </View>
   );

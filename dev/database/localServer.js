@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { readCommandSettings } from "@campfern/backend/core/settings";
 import { explainingSetup } from "@campfern/backend/db/failures";
 import { withConnection, withDatabase } from "@campfern/backend/db/pool";
 import { sql } from "drizzle-orm";
@@ -12,11 +13,18 @@ function localServerUrl() {
   return `postgres:///postgres${bySocket ? `?host=${DEBIAN_SOCKETS}` : ""}`;
 }
 
-/** The address of the database `name`, on DATABASE_URL's server or else the local one. */
+/** The parts of DATABASE_URL, or else of the local server's address. */
+export function givenAddress() {
+  const DATABASE_URL = process.env.DATABASE_URL || localServerUrl();
+  // URL cannot read postgres://user@/name?host=/socket, which PostgreSQL can.
+  const parts = /^(?<server>\w+:\/\/[^/?]*)\/?(?<database>[^?]*)(?<options>.*)/;
+  return readCommandSettings({ DATABASE_URL }).databaseUrl.match(parts).groups;
+}
+
+/** The address of the database `name` on that server. */
 export function databaseUrl(name) {
-  const url = new URL(process.env.DATABASE_URL || localServerUrl());
-  url.pathname = `/${name}`;
-  return url.href;
+  const { server, options } = givenAddress();
+  return `${server}/${encodeURI(name)}${options}`;
 }
 
 /** Lends `work` a connection from which databases can be made and dropped. */

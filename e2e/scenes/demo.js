@@ -1,3 +1,7 @@
 export default {
-  notice: ({ openApp }) => openApp("/"),
+  async testLogins({ openApp }) {
+    const page = await openApp("/sign-in");
+    await page.getByRole("button", { name: "Plus camper" }).scrollIntoViewIfNeeded();
+    return page;
+  },
 };

@@ -27,12 +27,18 @@ export function isDatabaseOutage(error) {
 
 function describeSetupProblem(error, url) {
   const cause = driverError(error);
+  if (cause.code === "ERR_INVALID_URL") {
+    return "DATABASE_URL cannot be read: percent-encode any #, / or ? in its password.";
+  }
   const { host, port, user, database } = new pg.Client(url);
   if (isUnreachable(cause) || /connection timeout/.test(cause.message)) {
     return `PostgreSQL does not answer at ${host}, port ${port}: start it, or set DATABASE_URL to its address.`;
   }
+  if (isDatabaseOutage(error) || /SSL|certificate/.test(cause.message)) {
+    return `PostgreSQL at ${host}, port ${port}, cannot be used (${cause.message}): check the server and DATABASE_URL.`;
+  }
   if (cause.code === "28000" && cause.routine === "InitializeSessionUserId") {
-    return `PostgreSQL has no role "${user}": make it with \`sudo -u postgres createuser --superuser ${user}\`, or name another in DATABASE_URL.`;
+    return `PostgreSQL has no role "${user}" that may log in: make it with \`sudo -u postgres createuser --superuser ${user}\`, or name another in DATABASE_URL.`;
   }
   if (cause.code?.startsWith("28") || /^SASL/.test(cause.message)) {
     return `PostgreSQL does not let "${user}" in: set DATABASE_URL to postgres://user:password@host/database for a role that exists.`;

@@ -1,0 +1,37 @@
+import { API_PREFIX } from "@campfern/backend/api/index";
+import swagger from "@fastify/swagger";
+import swaggerUi from "@fastify/swagger-ui";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
+
+export const REFERENCE_PATH = "/api/docs";
+
+const SECURITY_BY_ACCESS = {
+  anyone: [{}, { token: [] }],
+  signedIn: [{ token: [] }],
+  moderator: [{ token: [] }],
+};
+
+function describeRoute(input) {
+  const { schema, url } = jsonSchemaTransform(input);
+  const resource = url.slice(API_PREFIX.length).split("/")[1];
+  const security = SECURITY_BY_ACCESS[input.route.config?.access];
+  return { url, schema: { ...schema, tags: [resource], security } };
+}
+
+/** Serves an OpenAPI reference that is made from the routes' own schemas. */
+export async function serveApiReference(app) {
+  const title = "Campfern API";
+  await app.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title, version: "1" },
+      components: { securitySchemes: { token: { type: "http", scheme: "bearer" } } },
+    },
+    transform: describeRoute,
+  });
+  await app.register(swaggerUi, {
+    routePrefix: REFERENCE_PATH,
+    theme: { title },
+    uiConfig: { layout: "BaseLayout" },
+  });
+}

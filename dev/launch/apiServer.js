@@ -1,0 +1,40 @@
+import { API_PREFIX } from "@campfern/backend/api/index";
+import { buildServer } from "@campfern/backend/server";
+import { createSmtpMailer } from "@campfern/backend/services/mail/smtpMailer";
+import { createUpstreamTiles } from "@campfern/backend/services/tiles/upstreamTiles";
+
+import { createStandIns } from "../standIns.js";
+import { serveApiReference } from "./apiReference.js";
+
+/** A shared link names the API's address, where production also serves the app. */
+const sendPagesTo = (expoPort) => (app) => {
+  app.addHook("onRequest", async ({ url, hostname }, reply) => {
+    if (!url.startsWith("/api/")) return reply.redirect(`http://${hostname}:${expoPort}${url}`);
+  });
+};
+
+/** The next run may draw another region at the same address. */
+function keepTilesBriefly(app) {
+  app.addHook("onSend", async ({ url }, reply) => {
+    const isTile = url.startsWith(`${API_PREFIX}/tiles/`) && reply.statusCode === 200;
+    if (isTile) reply.header("Cache-Control", "public, max-age=10");
+  });
+}
+
+export async function startApi(settings, { osmFile, expoPort }) {
+  const { parts, plugins } = createStandIns({ osmFile });
+  const realTiles = Boolean(process.env.TILE_URL);
+  const app = await buildServer({
+    // The cache keeps tiles by their source's address, so drawn ones never pass for real ones.
+    settings: realTiles ? settings : { ...settings, tileUrl: `drawn:${Date.now()}` },
+    parts: {
+      ...parts,
+      ...(realTiles && { tileSource: createUpstreamTiles(settings) }),
+      mailer: createSmtpMailer(settings),
+    },
+    plugins: [serveApiReference, sendPagesTo(expoPort), keepTilesBriefly, ...plugins],
+  });
+  await app.listen({ host: settings.host, port: settings.port });
+  // The first drawn tile takes seconds, which pass better now than on the first screen.
+  if (!realTiles) app.inject(`${API_PREFIX}/tiles/0/0/0.png`);
+}

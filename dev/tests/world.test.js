@@ -1,11 +1,17 @@
 import assert from "node:assert/strict";
+import { createRequire } from "node:module";
 import { test } from "node:test";
 import { countryAt } from "@campfern/backend/services/places/countries";
 import { COUNTRIES } from "@campfern/common/countries";
+import { boxContains } from "@campfern/common/geo";
 import { difference } from "es-toolkit";
 
 import { createWorld } from "../demo/world/createWorld.js";
 import { layStreets } from "../demo/world/streets.js";
+
+const HOME_BOXES = createRequire(import.meta.url)(
+  "@campfern/frontend/src/utils/map/homeBoxes.json",
+);
 
 const world = createWorld();
 const campsites = world.towns.flatMap((town) => town.district().campsites);
@@ -45,11 +51,18 @@ test("a seed gives the same world, in whatever order its parts are made", () => 
   assert.notDeepEqual(contents(createWorld("another seed").towns[0]), expected[0]);
 });
 
-test("every home country has a campsite, and most campsites are in Europe", () => {
-  const countries = campsites.map(({ centre: [lon, lat] }) => countryAt({ lat, lon }));
+test("every home country has a campsite, and opens with one in view", () => {
+  const positions = campsites.map(({ centre: [lon, lat] }) => ({ lat, lon }));
+  const opensEmpty = (code) =>
+    !positions.some((position) => boxContains(HOME_BOXES[code], position));
+
+  assert.deepEqual(difference(COUNTRIES, positions.map(countryAt)), []);
+  assert.deepEqual(COUNTRIES.filter(opensEmpty), []);
+});
+
+test("most campsites are in Europe", () => {
   const inEurope = campsites.filter(({ centre: [lon, lat] }) => lon > -25 && lon < 32 && lat > 35);
 
-  assert.deepEqual(difference(COUNTRIES, countries), []);
   assert.ok(inEurope.length > campsites.length / 2);
 });
 

@@ -18,11 +18,11 @@ const CLOSEST_TOWNS_KM = 5;
 
 // For the home countries that would otherwise have no town.
 const OUTPOSTS = [
-  { name: "Nyrøysa", country: "BV", centre: [3.32, -54.41] },
+  { name: "Bouvetøya", country: "BV", centre: [3.4, -54.42] },
   { name: "Tifariti", country: "EH", centre: [-10.57, 26.16] },
   { name: "Atlas Cove", country: "HM", centre: [73.39, -53.02] },
   { name: "Diego Garcia", country: "IO", centre: [72.41, -7.31] },
-  { name: "Wake Island", country: "UM", centre: [166.64, 19.29] },
+  { name: "Palmyra Atoll", country: "UM", centre: [-162.08, 5.88] },
 ].map((outpost, index) => ({ ...outpost, id: index + 1, population: 0 }));
 
 /** How closely a country is settled: km between towns, and the most of each thing around one. */

@@ -1,7 +1,8 @@
 import { sql } from "drizzle-orm";
 
-import { inTransaction } from "../../app/db/transaction.js";
 import { isAnyOf } from "../../app/db/bulk.js";
+import { byId } from "../../app/db/rows.js";
+import { inTransaction } from "../../app/db/transaction.js";
 import { campsiteRatings, campsites } from "../../app/models/campsites.js";
 import { presentCampsite } from "../../app/services/campsites/present.js";
 import { selectCampsites } from "../../app/services/campsites/read.js";
@@ -45,9 +46,8 @@ export async function addSites({ ctx }, sites) {
     ratings ? { id: ids[index], ratings } : [],
   );
   await rateSites({ ctx }, rated);
-  const rows = await selectCampsites(ctx).where(isAnyOf(campsites.id, ids));
-  const byId = new Map(rows.map((row) => [row.id, presentCampsite(row)]));
-  return JSON.parse(JSON.stringify(ids.map((id) => byId.get(id))));
+  const rows = byId(await selectCampsites(ctx, null).where(isAnyOf(campsites.id, ids)));
+  return JSON.parse(JSON.stringify(ids.map((id) => presentCampsite(rows.get(id)))));
 }
 
 export const addSite = async (server, facts = {}) => (await addSites(server, [facts]))[0];

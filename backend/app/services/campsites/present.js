@@ -2,6 +2,7 @@ import { FACILITIES, SUITABILITY } from "@campfern/common/campsite";
 import { distanceM } from "@campfern/common/geo";
 import { isInSeason } from "@campfern/common/season";
 
+import { photoLinks } from "../photos/present.js";
 import { deriveFacts } from "./facts.js";
 import { localDay } from "./localDay.js";
 import { ratingInTenths } from "./rating.js";
@@ -43,7 +44,7 @@ export function presentCampsite(row, near) {
     ownerUserIds: row.ownerUserIds,
     ratingAvg: ratingInTenths(row) / 10,
     ratingCount: row.ratingCount,
-    cover: null,
+    cover: row.coverId && photoLinks(row.coverId),
     status: row.status,
     updatedAt: row.updatedAt,
     ...(near && { distanceM: Math.round(distanceM(near, row)) }),

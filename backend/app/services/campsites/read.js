@@ -2,42 +2,41 @@ import { and, eq, getTableColumns, sql } from "drizzle-orm";
 
 import { notFound } from "../../core/errors.js";
 import { isAnyOf } from "../../db/bulk.js";
-import { campsiteOwners, campsiteRatings, campsites } from "../../models/campsites.js";
+import { byId } from "../../db/rows.js";
+import { campsiteOwners, campsites } from "../../models/campsites.js";
+import { isModerator } from "../accounts/roles.js";
+import { coverIdFor } from "../photos/cover.js";
 import { presentCampsite } from "./present.js";
+import { selectWithRatings } from "./rating.js";
 
-const FIELDS = {
-  ...getTableColumns(campsites),
-  ratingSum: sql`coalesce(${campsiteRatings.sum}, 0)`,
-  ratingCount: sql`coalesce(${campsiteRatings.count}, 0)`,
-  ownerUserIds: sql`array(
-    select ${campsiteOwners.userId} from ${campsiteOwners}
-    where ${campsiteOwners.campsiteId} = ${campsites.id}
-  )`,
-};
+const IS_ACTIVE = eq(campsites.status, "active");
 
-export const IS_ACTIVE = eq(campsites.status, "active");
+const OWNER_IDS = sql`array(
+  select ${campsiteOwners.userId} from ${campsiteOwners}
+  where ${campsiteOwners.campsiteId} = ${campsites.id}
+)`;
 
-/** Campsites' rows, with their ratings and owners. */
-export const selectCampsites = (ctx) =>
-  ctx.db
-    .select(FIELDS)
-    .from(campsites)
-    .leftJoin(campsiteRatings, eq(campsiteRatings.campsiteId, campsites.id));
-
-export const readActiveRows = (ctx, ids) =>
-  selectCampsites(ctx).where(and(isAnyOf(campsites.id, ids), IS_ACTIVE));
+/** Campsites' rows with their ratings, their owners and the cover that this user may see. */
+export const selectCampsites = (ctx, user) =>
+  selectWithRatings(ctx, {
+    ...getTableColumns(campsites),
+    ownerUserIds: OWNER_IDS,
+    coverId: coverIdFor(user),
+  });
 
 /** The Campsites with these ids, in the same order, without the hidden ones. */
 export async function readCampsites(ctx, user, ids, near) {
   if (ids.length === 0) return [];
-  const rows = new Map((await readActiveRows(ctx, ids)).map((row) => [row.id, row]));
+  const rows = byId(
+    await selectCampsites(ctx, user).where(and(isAnyOf(campsites.id, ids), IS_ACTIVE)),
+  );
   return ids.filter((id) => rows.has(id)).map((id) => presentCampsite(rows.get(id), near));
 }
 
 /** Only moderators see a hidden campsite. */
 export async function getCampsite(ctx, user, { id, near }) {
-  const visible = user?.role === "moderator" ? undefined : IS_ACTIVE;
-  const [row] = await selectCampsites(ctx).where(and(eq(campsites.id, id), visible));
+  const visible = isModerator(user) ? undefined : IS_ACTIVE;
+  const [row] = await selectCampsites(ctx, user).where(and(eq(campsites.id, id), visible));
   if (!row) throw notFound("campsite");
   return presentCampsite(row, near);
 }

@@ -4,6 +4,7 @@ import { gt, or } from "drizzle-orm";
 
 import { notFound } from "../../core/errors.js";
 import { isAnyOf, updateAll } from "../../db/bulk.js";
+import { byId, distinctValues } from "../../db/rows.js";
 import { inTransaction, takeLock } from "../../db/transaction.js";
 import { campsites } from "../../models/campsites.js";
 import { campsitesChanged } from "../listings/stale.js";
@@ -15,11 +16,9 @@ export { campsitesChanged };
 
 const BATCH_SIZE = 2000;
 
-const valuesOf = (rows, key) => rows.map((row) => row[key]).filter(Boolean);
-
 /** Gives each entry an id: its own, that of the row with its `osmId`, or a new one. */
 async function matchRows(tx, entries) {
-  const namedBy = (key) => isAnyOf(campsites[key], valuesOf(entries, key));
+  const namedBy = (key) => isAnyOf(campsites[key], distinctValues(entries, key));
   const rows = await tx.db
     .select({ id: campsites.id, osmId: campsites.osmId, imported: campsites.imported })
     .from(campsites)
@@ -30,7 +29,7 @@ async function matchRows(tx, entries) {
     idsByOsmId.set(osmId, id);
     return { id, osmId, imported: knownFacts(facts) };
   });
-  return { wanted, stored: new Map(rows.map((row) => [row.id, row])) };
+  return { wanted, stored: byId(rows) };
 }
 
 async function saveBatch(tx, entries) {
@@ -45,7 +44,7 @@ async function saveBatch(tx, entries) {
   const rewritten = locked.map((row) => ({ ...row, ...updated.get(row.id) }));
   await updateRows(tx, rewritten);
   await insertRows(tx, [...added.values()]);
-  return { ids: valuesOf(wanted, "id"), added: added.size, updated: updated.size };
+  return { ids: wanted.map(({ id }) => id), added: added.size, updated: updated.size };
 }
 
 /**
@@ -110,7 +109,7 @@ export function refreshNearTowns(ctx) {
         .where(lastId && gt(id, lastId))
         .orderBy(id)
         .limit(BATCH_SIZE);
-      const ids = valuesOf(await outdatedTowns(tx, rows), "id");
+      const ids = distinctValues(await outdatedTowns(tx, rows), "id");
       // Again under the lock, since a pin may just have been moved.
       await updateAll(tx, campsites, await outdatedTowns(tx, await lockRows(tx, ids)));
       await campsitesChanged(tx, ids);

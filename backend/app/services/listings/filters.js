@@ -82,11 +82,8 @@ export const eachArea = (areas) => sql`json_to_recordset(${JSON.stringify(areas)
   "minX" integer, "minY" integer, "maxX" integer, "maxY" integer, zoom integer, index integer
 )`;
 
-/**
- * A query for the listings that pass the filters, with `number`, `lat`, `lon`, `x`, `y` and `rank`.
- * A listing comes once for each of the `areas` that holds it.
- */
-export function matchingListings(query, areas = areasOfQuery(query)) {
+/** A query that joins up what `read(matches)` makes of the matches in each strip of each area. */
+export function stripByStrip(query, read, areas = areasOfQuery(query)) {
   const shift = shiftAt(LAST_COUNTED_ZOOM);
   const conditions = and(
     sql`strip = area_strip`,
@@ -94,11 +91,16 @@ export function matchingListings(query, areas = areasOfQuery(query)) {
     ...filterConditions(query),
   );
   // The offset holds the planner to one index range for each strip.
+  const matches = sql`select number, lat, lon, x, y, rank from ${listings} where ${conditions} offset 0`;
   return sql`
-    select listing.*
+    select in_strip.*
     from ${eachArea(areas)},
       generate_series(area."minY" >> ${shift}, area."maxY" >> ${shift}) as area_strip,
-      lateral (
-        select number, lat, lon, x, y, rank from ${listings} where ${conditions} offset 0
-      ) as listing`;
+      lateral (${read(matches)}) as in_strip`;
 }
+
+/**
+ * A query for the listings that pass the filters, with `number`, `lat`, `lon`, `x`, `y` and `rank`.
+ * It searches the query's box, or else `areas`: a listing comes once for each that holds it.
+ */
+export const matchingListings = (query, areas) => stripByStrip(query, (matches) => matches, areas);

@@ -4,8 +4,8 @@ import { sql } from "drizzle-orm";
 
 import { listings } from "../../models/listings.js";
 import { requirePlus } from "../plus/entitlements.js";
-import { countedCells } from "./counts.js";
-import { matchingListings } from "./filters.js";
+import { CELL_TOTALS, countedCells } from "./counts.js";
+import { matchingListings, stripByStrip } from "./filters.js";
 import {
   areaOfCell,
   areasOfBox,
@@ -64,10 +64,13 @@ async function readCells(ctx, cells, zoom) {
 }
 
 async function markersFromListings(ctx, query, zoom) {
-  const cells = sql`
+  // Summing each strip first keeps every sort small enough for memory.
+  const sumByCell = (matches) => sql`
     select x >> ${shiftAt(zoom)} as x, y >> ${shiftAt(zoom)} as y,
-      count(*)::integer, avg(lat) as lat, avg(lon) as lon, min(number) as number
-    from (${matchingListings(query)}) as listing group by 1, 2`;
+      count(*)::integer, sum(lat) as lat_sum, sum(lon) as lon_sum, sum(number) as number_sum
+    from (${matches}) as listing group by 1, 2`;
+  const cells = sql`
+    select x, y, ${CELL_TOTALS} from (${stripByStrip(query, sumByCell)}) as sums group by x, y`;
   return (await readSites(ctx, query)) ?? readCells(ctx, cells, zoom);
 }
 

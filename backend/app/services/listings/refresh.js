@@ -4,7 +4,7 @@ import { insertAll, isAnyOf } from "../../db/bulk.js";
 import { campsites } from "../../models/campsites.js";
 import { listings } from "../../models/listings.js";
 import { deriveFacts } from "../campsites/facts.js";
-import { selectCampsites } from "../campsites/read.js";
+import { selectWithRatings } from "../campsites/rating.js";
 import { forgetNames, indexNames } from "../places/nameIndex.js";
 import { recount } from "./counts.js";
 import { toListing } from "./listing.js";
@@ -19,15 +19,20 @@ function without(some, others) {
   return some.filter((listing) => !isDeepStrictEqual(listing, byNumber.get(listing.number)));
 }
 
+async function readSites(tx, ids) {
+  const { id, number, imported, edited, country, timeZone, nearTown } = campsites;
+  const columns = { id, number, imported, edited, country, timeZone, nearTown };
+  const rows = await selectWithRatings(tx, columns).where(isAnyOf(id, ids));
+  return rows.map((row) => Object.assign(row, deriveFacts(row)));
+}
+
 /** Makes the listings, the counts and the name index say what these campsites say now. */
 export async function refreshListings(tx, ids) {
-  const rows = await selectCampsites(tx).where(isAnyOf(campsites.id, ids));
-  const hiddenIds = rows.filter(({ status }) => status !== "active").map(({ id }) => id);
-  const shown = rows
-    .filter(({ status }) => status === "active")
-    .map((row) => ({ ...row, ...deriveFacts(row) }));
+  const sites = await readSites(tx, ids);
+  const shown = sites.filter(({ status }) => status === "active");
+  const hiddenIds = sites.filter(({ status }) => status !== "active").map(({ id }) => id);
 
-  const stored = await tx.db.select().from(listings).where(isListingOf(rows));
+  const stored = await tx.db.select().from(listings).where(isListingOf(sites));
   const wanted = shown.map(toListing);
   const [removed, added] = [without(stored, wanted), without(wanted, stored)];
   if (removed.length > 0) await tx.db.delete(listings).where(isListingOf(removed));

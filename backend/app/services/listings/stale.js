@@ -3,12 +3,11 @@ import { sql } from "drizzle-orm";
 import { isAnyOf } from "../../db/bulk.js";
 import { afterCommit, inTransaction, takeLock } from "../../db/transaction.js";
 import { campsites } from "../../models/campsites.js";
-import { listingCounts, listings, staleListings } from "../../models/listings.js";
+import { staleListings } from "../../models/listings.js";
 import { refreshListings } from "./refresh.js";
 
 /** Small enough that a review, which waits for one batch of an import, hardly notices. */
 const BATCH_SIZE = 1000;
-const MANY_CHANGES = 5000;
 
 /** Takes neighbours together, since they share cells and disk pages. */
 async function takeBatch(tx, transactionId, fromGeohash) {
@@ -40,15 +39,9 @@ function refreshBatch(ctx, transactionId, fromGeohash) {
 
 async function refreshChangesOf(ctx, transactionId, signal) {
   let batch = [];
-  let refreshed = 0;
   do {
     batch = await refreshBatch(ctx, transactionId, batch.at(-1)?.geohash ?? "");
-    refreshed += batch.length;
   } while (batch.length === BATCH_SIZE && !signal?.aborted);
-  // Until a vacuum, no index can answer without its table. Autovacuum may be minutes away.
-  if (refreshed >= MANY_CHANGES && !signal?.aborted) {
-    await ctx.db.execute(sql`vacuum analyze ${listings}, ${listingCounts}, ${staleListings}`);
-  }
 }
 
 /**

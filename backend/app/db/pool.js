@@ -8,6 +8,14 @@ pg.defaults.user ??= os.userInfo().username;
 /** Under the app's 10 s, so that a slow query ends with our answer and not with its time-out. */
 const STATEMENT_TIMEOUT_MS = 8000;
 
+const PLANNER_SETTINGS = [
+  // PostGIS prices its functions so high that a query of 1 ms would be compiled, or start workers.
+  "jit=off",
+  "max_parallel_workers_per_gather=0",
+  // The default is for spinning disks, and reads a whole table to find a few hundred ids.
+  "random_page_cost=1.1",
+];
+
 export function openDatabase(url, { statementTimeoutMs = STATEMENT_TIMEOUT_MS } = {}) {
   const pool = new pg.Pool({
     connectionString: url,
@@ -15,8 +23,7 @@ export function openDatabase(url, { statementTimeoutMs = STATEMENT_TIMEOUT_MS } 
     connectionTimeoutMillis: STATEMENT_TIMEOUT_MS,
     statement_timeout: statementTimeoutMs,
     keepAlive: true,
-    // Compiling a query costs more than any of ours takes to run.
-    options: "-c jit=off",
+    options: PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
   });
   // A cut connection fails the query that uses it, and the pool opens another. Without listeners
   // it would also end the process.

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import useDistanceTo from "../../hooks/useDistanceTo";
-import useWideScreen from "../../hooks/useWideScreen";
 import { removeFromComparison } from "../../services/comparison";
 import { themed } from "../../theme/themed";
 import { radius, space } from "../../theme/tokens";
@@ -11,6 +10,9 @@ import Cover from "../campsite/Cover";
 import Icon from "../ui/Icon";
 import Tappable from "../ui/Tappable";
 import Text from "../ui/Text";
+
+// A phone on its side needs its height for the rows, so the pictures go.
+const LOW_WINDOW = 500;
 
 /** The head of each column. They belong in the page's header, where they stay while the rows scroll. */
 export default function CompareHeads({ sites, onOpen }) {
@@ -28,12 +30,14 @@ function Head({ site, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const distance = useDistanceTo(site);
-  const height = useWideScreen() ? 116 : 72;
+  const window = useWindowDimensions();
+  const height = Math.min(116, window.width / 5);
+  const low = window.height < LOW_WINDOW;
   const name = campsiteName(t, site);
   return (
     <View style={styles.head}>
-      <Tappable role="link" onPress={onOpen}>
-        <Cover site={site} style={[styles.cover, { height }]} />
+      <Tappable role="link" onPress={onOpen} style={low && styles.besideCross}>
+        {!low && <Cover site={site} style={[styles.cover, { height }]} />}
         <Text variant="smallStrong" color="onBrand" center numberOfLines={2}>
           {name}
         </Text>
@@ -60,6 +64,7 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     heads: { flexDirection: "row", gap: space.xs },
     head: { flex: 1, maxWidth: "50%" },
+    besideCross: { paddingHorizontal: space.xxl },
     cover: { marginBottom: 6, borderRadius: radius.sm },
     remove: { position: "absolute", top: 0, end: 0, alignItems: "flex-end", padding: space.xxs },
     cross: { padding: space.xxs, borderRadius: radius.pill, backgroundColor: colors.surface },

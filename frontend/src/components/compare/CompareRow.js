@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { themed } from "../../theme/themed";
-import { space } from "../../theme/tokens";
+import { radius, space } from "../../theme/tokens";
 import { FACT_ICONS } from "../campsite/factIcons";
 import FactMark, { factWord } from "../campsite/FactMark";
 import Icon from "../ui/Icon";
@@ -14,7 +14,7 @@ export default function CompareRow({ fact, values, differs, names }) {
   const styles = useStyles();
   const label = t(`campsite.facts.${fact}`);
   return (
-    <View role="group" aria-label={label} style={[styles.row, differs && styles.differs]}>
+    <View role="group" aria-label={label} style={styles.row}>
       <View style={styles.head}>
         <Icon name={FACT_ICONS[fact]} size={13} color="primary" />
         <Text variant="smallStrong" style={styles.label}>
@@ -26,7 +26,7 @@ export default function CompareRow({ fact, values, differs, names }) {
           </Text>
         )}
       </View>
-      <View style={styles.cells}>
+      <View style={[styles.cells, differs && styles.differs]}>
         {values.map((value, column) => (
           <Cell key={column} name={names[column]} value={value} first={column === 0} />
         ))}
@@ -61,7 +61,7 @@ function Cell({ name, value, first }) {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    row: { gap: 6, paddingTop: 10, paddingBottom: space.sm },
+    row: { gap: 6, paddingTop: 10, paddingBottom: 6 },
     differs: { backgroundColor: colors.accentSoft },
     head: {
       flexDirection: "row",
@@ -70,9 +70,14 @@ const useStyles = themed((colors) =>
       paddingHorizontal: space.md,
     },
     label: { flex: 1 },
-    cells: { flexDirection: "row" },
+    cells: {
+      flexDirection: "row",
+      marginHorizontal: 6,
+      paddingVertical: space.xs,
+      borderRadius: radius.lg - 6,
+    },
     cell: { flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 2 },
     divided: { borderStartWidth: 1, borderStartColor: colors.borderStrong },
-    words: { maxWidth: "100%", paddingHorizontal: space.xxs },
+    words: { maxWidth: "100%", paddingHorizontal: 2 },
   }),
 );

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import useFormat from "../../hooks/useFormat";
 import { campsiteName } from "../../utils/campsiteName";
@@ -33,7 +32,7 @@ export default function CompareTable({ sites }) {
       {groups.length === 0 && <BlankState icon="equals" title={t("compare.noDifferences")} />}
       {groups.map(({ name, rows }) => (
         <Section key={name} title={t(`campsite.sections.${name}`)}>
-          <Card rows style={styles.clipped}>
+          <Card rows>
             {rows.map((row) => (
               <CompareRow key={row.fact} names={names} {...row} />
             ))}
@@ -43,7 +42,3 @@ export default function CompareTable({ sites }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  clipped: { overflow: "hidden" },
-});

@@ -50,7 +50,7 @@ const useStyles = themed((colors) =>
       justifyContent: "center",
       gap: 6,
       maxWidth: "100%",
-      paddingHorizontal: 14,
+      paddingHorizontal: space.sm,
       paddingVertical: space.xxs,
       borderRadius: radius.lg,
       borderWidth: 1,

@@ -11,7 +11,7 @@ export default function LoadFailure({ error, onRetry, inline }) {
   const { t } = useTranslation();
   const state = useOnline()
     ? { icon: "cloud-rain", title: t("ui.loadFailed"), text: errorText(t, error) }
-    : { icon: "signal", title: t("ui.offline"), text: t("ui.offlineHint") };
+    : { icon: "link-slash", title: t("ui.offline"), text: t("ui.offlineHint") };
   const action = { label: t("ui.retry"), icon: "rotate-right", onPress: () => onRetry() };
   useAnnouncement(state.title);
 

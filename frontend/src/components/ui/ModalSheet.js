@@ -66,7 +66,7 @@ function Sheet({ visible, onClose, title, action, footer, scroll = true, style, 
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-homeBar}
-        style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.sm }]}
+        style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
       >
         <Animated.View
           tabIndex={-1}

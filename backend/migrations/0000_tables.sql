@@ -162,7 +162,8 @@ CREATE TABLE "place_terms" (
 	"tier" smallint NOT NULL,
 	"country" text,
 	"term" text collate "C" NOT NULL,
-	"wording" text NOT NULL
+	"wording" text NOT NULL,
+	"shown_in" text
 );
 --> statement-breakpoint
 CREATE TABLE "places" (
@@ -329,9 +330,9 @@ CREATE INDEX "reports_queue" ON "reports" USING btree ("status","created_at","id
 CREATE INDEX "reports_target" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "place_terms_anywhere" ON "place_terms" USING btree ("term","cell","tier","place_id","lat","lon","weight","country","wording");--> statement-breakpoint
-CREATE INDEX "place_terms_large" ON "place_terms" USING btree ("tier","term","place_id","lat","lon","weight","country","wording") WHERE tier > 0;--> statement-breakpoint
-CREATE INDEX "place_terms_small" ON "place_terms" USING btree ("cell","term","place_id","lat","lon","weight","country","wording") WHERE tier = 0;--> statement-breakpoint
+CREATE INDEX "place_terms_anywhere" ON "place_terms" USING btree ("term","cell","tier","place_id","lat","lon","weight","country","wording","shown_in");--> statement-breakpoint
+CREATE INDEX "place_terms_large" ON "place_terms" USING btree ("tier","term","place_id","lat","lon","weight","country","wording","shown_in") WHERE tier > 0;--> statement-breakpoint
+CREATE INDEX "place_terms_small" ON "place_terms" USING btree ("cell","term","place_id","lat","lon","weight","country","wording","shown_in") WHERE tier = 0;--> statement-breakpoint
 CREATE INDEX "place_terms_place" ON "place_terms" USING btree ("place_id");--> statement-breakpoint
 CREATE INDEX "places_towns" ON "places" USING spgist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town');--> statement-breakpoint
 CREATE INDEX "places_villages" ON "places" USING spgist (point("lon", degrees(asinh(tan(radians("lat")))))) WHERE kind in ('city', 'town', 'village');--> statement-breakpoint

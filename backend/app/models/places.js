@@ -57,10 +57,12 @@ export const placeTerms = pgTable(
     country: text(),
     term: plainlySortedText().notNull(),
     wording: text().notNull(),
+    /** The interface languages that show this name, or null for the place's own name. */
+    shownIn: text(),
   },
-  ({ placeId, lat, lon, weight, cell, tier, country, term, wording }) => {
+  ({ placeId, lat, lon, weight, cell, tier, country, term, wording, shownIn }) => {
     // With these in each index, a search never reads the table.
-    const carried = [placeId, lat, lon, weight, country, wording];
+    const carried = [placeId, lat, lon, weight, country, wording, shownIn];
     return [
       index("place_terms_anywhere").on(term, cell, tier, ...carried),
       index("place_terms_large")

@@ -110,6 +110,14 @@ test("a crowd of matches hides neither a city, nor a site nearby, nor a rare pai
   assert.deepEqual(await names("moulin vieux"), ["Vieux Pont du Moulin Bas"]);
 });
 
+test("cities' names in other languages do not crowd out a village's own", async () => {
+  const city = ({ lat, lon }, index) =>
+    place(`Borgo ${index}`, "city", lat, lon, { names: { fi: `Trulinna ${index}` } });
+  await savePlaces(server.ctx, [...grid(40).map(city), place("Truro", "village", 50.26, -5.05)]);
+  assert.equal((await first("tru", { language: "en" })).name, "Truro");
+  assert.match((await first("tru", { language: "fi" })).name, /^Trulinna/);
+});
+
 test("names are in the asked language, where a place has one", async () => {
   const nameIn = async (language) => (await first("munich", { language })).name;
   assert.deepEqual([await nameIn("it"), await nameIn("sv")], ["Monaco di Baviera", "München"]);

@@ -49,11 +49,11 @@ async function write(ctx, records) {
     returning id, xmax <> 0 as existed`);
   await deleteTerms(ctx, idsOf(rows.filter(({ existed }) => existed)));
   await ctx.db.execute(sql`
-    insert into ${placeTerms} (place_id, lat, lon, weight, cell, tier, country, term, wording)
-    select id, lat, lon, weight, cell, tier, country, pair ->> 0, pair ->> 1
+    insert into ${placeTerms} (place_id, lat, lon, weight, cell, tier, country, term, wording, shown_in)
+    select id, lat, lon, weight, cell, tier, country, term ->> 0, term ->> 1, term ->> 2
     from jsonb_to_recordset(${json}) as place(
       id uuid, lat real, lon real, weight real, cell int, tier smallint, country text, terms jsonb
-    ), jsonb_array_elements(terms) as pair`);
+    ), jsonb_array_elements(terms) as term`);
 }
 
 /**

@@ -30,20 +30,30 @@ const termsFromEachWord = (words) =>
     .map((_, index) => termOf(words.slice(index)))
     .filter((_, index) => index === 0 || isTelling(words[index]));
 
-/** Each `[term, wording]` that a place is found by. A wording holds one name and the near town. */
-export function termsOfPlace({ name, otherNames, nearTown }) {
-  const town = nearTown ? wordsOf(nearTown) : [];
+/** Each folded name of a place, with the languages that show it; null for its own name. */
+function spellingsOf({ name, names = {}, otherNames }) {
+  const spell = (text) => wordsOf(text).join(" ");
+  const spellings = new Map(otherNames.map((other) => [spell(other), ""]));
+  for (const [language, translation] of Object.entries(names)) {
+    const spelling = spell(translation);
+    spellings.set(spelling, `${spellings.get(spelling) ?? ""} ${language}`);
+  }
+  for (const own of new Set([name, romanise(name)])) spellings.set(spell(own), null);
+  spellings.delete("");
+  return [...spellings];
+}
+
+/** Each `[term, wording, shownIn]` that finds a place. A wording is one name and the near town. */
+export function termsOfPlace(place) {
+  const town = place.nearTown ? wordsOf(place.nearTown) : [];
   const townTerms = termsFromEachWord(town).map((term) => OF_NEAR_TOWN + term);
-  const spellings = [...new Set([name, romanise(name), ...otherNames])]
-    .map(wordsOf)
-    .filter((words) => words.length > 0)
-    .map((words) => [` ${words.join(" ")}, ${town.join(" ")}`, words]);
-  return [...new Map(spellings)].flatMap(([wording, words]) =>
-    termsFromEachWord(words)
+  return spellingsOf(place).flatMap(([spelling, shownIn]) => {
+    const wording = ` ${spelling}, ${town.join(" ")}`;
+    return termsFromEachWord(spelling.split(" "))
       .map((term, index) => (index === 0 ? term : term + INSIDE_NAME))
       .concat(townTerms)
-      .map((term) => [term, wording]),
-  );
+      .map((term) => [term, wording, shownIn]);
+  });
 }
 
 /** The words of a wording, as `[name, nearTown]`. */
@@ -54,6 +64,7 @@ export const wordPattern = (start) => `% ${start}%`;
 
 // Ranges of terms, from `low` up to but not including `high`.
 export const wholeNames = (term) => ({ low: term, high: term + INSIDE_NAME });
+export const endsOfNames = (term) => ({ low: term + INSIDE_NAME, high: term + OF_NEAR_TOWN });
 export const partsOfNames = (term) => ({ low: term + INSIDE_NAME, high: term + LAST_CHARACTER });
 export const startingWith = (term) => ({ low: term, high: term + LAST_CHARACTER });
 export const nearTownsStartingWith = (term) => startingWith(OF_NEAR_TOWN + term);

@@ -1,4 +1,7 @@
+import { MIN_LETTERS_FOR_TYPO } from "@campfern/common/match";
+
 import {
+  endsOfNames,
   isTelling,
   nearTownsStartingWith,
   partsOfNames,
@@ -59,7 +62,8 @@ async function corrected(ctx, suspects) {
   const corrections = await findCorrections(ctx, terms);
   return suspects.flatMap(({ reading, term, otherWords }) => {
     const guesses = corrections.filter(({ typed }) => typed === term);
-    return [wholeNames, partsOfNames].map((rangeOf) => ({
+    const mayBeUnfinished = term.length >= MIN_LETTERS_FOR_TYPO.unfinished;
+    return [wholeNames, mayBeUnfinished ? partsOfNames : endsOfNames].map((rangeOf) => ({
       depth: Math.max(Math.round(DEPTH.allGuesses / guesses.length), MIN_DEPTH),
       ranges: guesses.map(({ guess }) => within(reading, rangeOf(guess), otherWords)),
     }));

@@ -5,7 +5,7 @@ import { CITY_WEIGHT } from "../places/kinds.js";
 import { readWording, wordsOf } from "../places/terms.js";
 
 /** A city has names in scores of languages, and the start of one of them means little. */
-const UNSEEN_NAME_COST = { exact: 0.7, partial: 2.5 };
+export const UNSEEN_NAME_COST = { exact: 0.7, partial: 2.5 };
 
 function judge(place, readings) {
   const possible = readings.filter(({ country }) => !country || country === place.country);

@@ -1,15 +1,20 @@
 import { MIN_LETTERS_FOR_TYPO } from "@campfern/common/match";
 
+import { parameter, prepared } from "./prepared.js";
+
 // `branches` walks the index like a tree of letters: for each position in the typed term it skips
 // from one letter that some term has there to the next. It keeps to the typed letter's block of
 // Unicode, so that any alphabet works and none is listed. The work depends on the alphabet's size,
 // and hardly on the number of terms.
-const ONE_TYPO_AWAY = `
+const readCorrections = prepared(
+  "search_corrections",
+  `
   with recursive branches(typed, kept, rest, letter, last) as (
-    select typed, left(typed, at), substr(typed, at + 1), greatest((near & ~127) - 1, ascii('/')), near | 127
-    from unnest($1::text[]) as typed,
+    select typed, left(typed, at), substr(typed, at + 1),
+      greatest(typed_letter & ~127, ascii('0')) - 1, typed_letter | 127
+    from unnest(${parameter(1, "text[]")}) as typed,
       generate_series(0, length(typed)) as at,
-      ascii(right(left(typed, at + 1), 1)) as near
+      ascii(right(left(typed, at + 1), 1)) as typed_letter
     union all
     select typed, kept, rest, next.letter, last
     from branches, lateral (
@@ -30,9 +35,11 @@ const ONE_TYPO_AWAY = `
   )
   select typed, guess
   from guesses, lateral (
-    select term from place_terms where term >= guess order by term limit 1
-  ) as next
-  where rtrim(term) = guess or (starts_with(term, guess) and length(typed) >= $2)`;
+    select term from place_terms where term >= guess and term < guess || chr(1114111)
+    order by term limit 1
+  ) as first
+  where rtrim(term) = guess or length(typed) >= ${MIN_LETTERS_FOR_TYPO.unfinished}`,
+);
 
 /**
  * Resolves to a `{ typed, guess }` for each start of a stored term that differs from one of `terms`
@@ -42,8 +49,5 @@ export async function findCorrections(ctx, terms) {
   const longEnough = [...new Set(terms)].filter(
     (term) => term.length >= MIN_LETTERS_FOR_TYPO.whole,
   );
-  if (longEnough.length === 0) return [];
-  const values = [longEnough, MIN_LETTERS_FOR_TYPO.unfinished];
-  const query = { name: "terms_one_typo_away", text: ONE_TYPO_AWAY, values };
-  return (await ctx.db.$client.query(query)).rows;
+  return longEnough.length > 0 ? readCorrections(ctx, [longEnough]) : [];
 }

@@ -44,11 +44,21 @@ test("a shared link opens its campsite on a first visit, and back leads into the
   await expect(mapTab(page)).toBeVisible();
 });
 
-test("a link that leads nowhere says so, and offers the map", async ({ openApp }) => {
+test("a link that leads nowhere offers the map, and the browser's back button follows the tabs", async ({
+  openApp,
+}) => {
   const page = await openApp("/no/such/page");
   await expect(page).toHaveTitle("Page not found · Campfern");
   await page.getByRole("button", { name: "Go to the map" }).click();
   await expect(mapTab(page)).toBeVisible();
+
+  const credit = page.getByText("© OpenStreetMap contributors");
+  await expect(credit).toBeVisible();
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await expect(page).toHaveURL("/profile");
+  await expect(credit).toBeHidden();
+  await page.goBack();
+  await expect(credit).toBeVisible();
 });
 
 test.describe("before the app has stored its own files", () => {

@@ -1,9 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { enableScreens } from "react-native-screens";
 
 import TabPill from "../components/navigation/TabPill";
 import { withScreens } from "./screenFor";
 import { TABS } from "./tabs";
+
+// Off by default in browsers, where the keyboard would then wander into the hidden tabs.
+enableScreens();
 
 const Tab = createBottomTabNavigator();
 const SCREENS = withScreens(TABS);

@@ -1,19 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import useWideScreen from "../../hooks/useWideScreen";
 import { themed } from "../../theme/themed";
 import { radius, space } from "../../theme/tokens";
-import Mark from "../ui/Mark";
-import Text from "../ui/Text";
 import EveningScene from "./EveningScene";
 
 /** The evening scene, with `overlay` on it, above a panel. On a wide screen they sit side by side. */
 export default function OnboardingLayout({ overlay, children }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const wide = useWideScreen();
   const focused = useIsFocused();
@@ -24,12 +20,6 @@ export default function OnboardingLayout({ overlay, children }) {
       <View style={styles.picture}>
         <EveningScene />
         {overlay}
-        <SafeAreaView edges={["top", "left", "right"]} style={styles.brand}>
-          <Mark size={40} />
-          <Text variant="title" color="onBrand">
-            {t("tabs.appName")}
-          </Text>
-        </SafeAreaView>
       </View>
       <SafeAreaView
         edges={["bottom", "left", "right"]}
@@ -45,13 +35,11 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     page: { flexGrow: 1 },
     widePage: { flexDirection: "row" },
-    picture: { flexGrow: 1, minHeight: 190, overflow: "hidden", backgroundColor: colors.brand },
-    brand: { flexDirection: "row", alignItems: "center", gap: space.xs, padding: space.lg },
-    panel: { justifyContent: "center", gap: space.lg, backgroundColor: colors.background },
+    picture: { flexGrow: 1, minHeight: 132, overflow: "hidden", backgroundColor: colors.brand },
+    panel: { justifyContent: "center", gap: space.md, backgroundColor: colors.background },
     belowPicture: {
       marginTop: -radius.xl,
       padding: space.lg,
-      paddingTop: space.xl,
       borderTopStartRadius: radius.xl,
       borderTopEndRadius: radius.xl,
     },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import useAnnouncement from "../../hooks/useAnnouncement";
 import { space } from "../../theme/tokens";
+import Mark from "../ui/Mark";
 import Text from "../ui/Text";
 
 const STEPS = 2;
@@ -12,9 +13,15 @@ export default function StepHeading({ step, title, text }) {
   useAnnouncement(step > 1 && title);
   return (
     <View style={styles.heading}>
-      <Text variant="label" color="textSoft">
-        {t("onboarding.step", { step, steps: STEPS })}
-      </Text>
+      <View style={styles.brand}>
+        <Mark size={32} />
+        <Text variant="heading" style={styles.name}>
+          {t("tabs.appName")}
+        </Text>
+        <Text variant="label" color="textSoft">
+          {t("onboarding.step", { step, steps: STEPS })}
+        </Text>
+      </View>
       <Text variant="display" level={1}>
         {title}
       </Text>
@@ -25,4 +32,12 @@ export default function StepHeading({ step, title, text }) {
 
 const styles = StyleSheet.create({
   heading: { gap: space.xs, paddingHorizontal: space.xxs },
+  brand: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: space.xs,
+    marginBottom: space.xxs,
+  },
+  name: { flexGrow: 1 },
 });

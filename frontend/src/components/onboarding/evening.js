@@ -48,11 +48,7 @@ const tent = [
   { d: "M-1.3 -110v-12h2.6v12ZM61 -100v-9h2.2v9Z", fill: BUTTER },
 ];
 
-const stars = times(64, () => {
-  const [x, y] = [random() * 600, random() * 200];
-  const behindAppName = x < 290 && y < 120;
-  return behindAppName ? "" : oval(x, y, 0.6 + random() * 1.1);
-});
+const stars = times(50, (index) => oval(index * 12, 30 + random() * 180, 0.6 + random() * 1.1));
 
 const farWoods = times(86, (index) => {
   const x = index * 7;

@@ -25,7 +25,7 @@ export default function AccountSummary({ user, isPlus }) {
         </Text>
         {isPlus && (
           <View style={styles.tags}>
-            <Tag tone="accent" icon="star" label={t("profile.plus")} />
+            <Tag tone="accent" icon="crown" label={t("profile.plus")} />
           </View>
         )}
       </View>

@@ -30,8 +30,15 @@ export default function GuestInvitation() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: space.xs },
-  picture: { aspectRatio: 2.1, overflow: "hidden", borderRadius: radius.lg - space.xs },
-  words: { gap: space.xs, padding: space.sm, paddingTop: space.md },
+  // The picture and the words sit side by side where there is room.
+  card: { flexDirection: "row", flexWrap: "wrap", rowGap: 0, padding: space.xs },
+  picture: {
+    flexGrow: 1,
+    flexBasis: 260,
+    minHeight: 160,
+    overflow: "hidden",
+    borderRadius: radius.lg - space.xs,
+  },
+  words: { flexGrow: 1, flexBasis: 260, gap: space.xs, padding: space.sm, paddingTop: space.md },
   button: { marginTop: space.xs },
 });

@@ -5,7 +5,6 @@ import { StyleSheet } from "react-native";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import { leftToRight } from "../../utils/format";
 import TextField from "../form/TextField";
-import Notice from "../ui/Notice";
 import ResendButton from "./ResendButton";
 import StepPage from "./StepPage";
 
@@ -27,17 +26,12 @@ export default function CodeStep({ email, onSubmit, onResend, onBack }) {
       icon="envelope-open-text"
       title={t("signIn.code.title")}
       text={t("signIn.code.text")}
+      detail={leftToRight(email)}
       form={form}
       submitLabel={t("ui.continue")}
       onBack={onBack}
       below={<ResendButton onResend={resend} />}
     >
-      <Notice
-        tone="neutral"
-        icon="at"
-        text={leftToRight(email)}
-        action={{ label: t("signIn.code.change"), onPress: onBack }}
-      />
       <TextField
         form={form}
         name="code"

@@ -13,6 +13,7 @@ export default function StepPage({
   icon,
   title,
   text,
+  detail,
   form,
   submitLabel,
   onBack,
@@ -22,28 +23,28 @@ export default function StepPage({
   const { t } = useTranslation();
   return (
     <Page title={t("signIn.title")} onBack={onBack}>
-      <View style={styles.column}>
-        <Card style={styles.card}>
-          <View style={styles.words}>
-            <View style={styles.heading}>
-              <IconWell icon={icon} size={44} />
-              <Text variant="title" level={2} style={styles.title}>
-                {title}
-              </Text>
-            </View>
-            <Text color="textSoft">{text}</Text>
+      <Card style={styles.card}>
+        <View style={styles.words}>
+          <View style={styles.heading}>
+            <IconWell icon={icon} size={44} />
+            <Text variant="title" level={2} style={styles.title}>
+              {title}
+            </Text>
           </View>
-          {children}
-          <SubmitButton form={form} label={submitLabel} />
-        </Card>
-        {below}
-      </View>
+          <View>
+            <Text color="textSoft">{text}</Text>
+            {detail && <Text variant="strong">{detail}</Text>}
+          </View>
+        </View>
+        {children}
+        <SubmitButton form={form} label={submitLabel} />
+      </Card>
+      {below}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { width: "100%", maxWidth: 480, alignSelf: "center", gap: space.md },
   card: { gap: space.md, padding: space.lg },
   words: { gap: space.sm },
   heading: { flexDirection: "row", alignItems: "center", gap: space.sm },

@@ -29,6 +29,8 @@ const environment = z.object({
     "a web address that holds {z}, {x} and {y}",
   ).default("https://tile.openstreetmap.org/{z}/{x}/{y}.png"),
   TILE_CACHE_MB: wholeNumber(1, 10_000_000).default(2000),
+  VALHALLA_URL: webAddress("http://valhalla.internal:8002").optional(),
+  TRANSLATE_URL: webAddress("http://libretranslate.internal:5000").optional(),
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `one of ${LOG_LEVELS.join(", ")}`).default("info"),
 });

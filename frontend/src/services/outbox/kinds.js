@@ -1,3 +1,10 @@
+import chat from "./kinds/chat";
+import favourites from "./kinds/favourites";
+import moderation from "./kinds/moderation";
+import proposals from "./kinds/proposals";
+import reviews from "./kinds/reviews";
+import routes from "./kinds/routes";
+
 /**
  * Every kind of write that goes through the outbox, by name. A kind's name and payload are stored on
  * the device, so a later release must still be able to send them. Each has:
@@ -14,4 +21,4 @@
  * - `release(payload)`: frees what it kept on the device, once it is sent or discarded.
  * - `editor(payload)`: the `[screen, params]` that edits a refused one, which also gets `refusedId`.
  */
-export const KINDS = {};
+export const KINDS = { ...chat, ...favourites, ...moderation, ...proposals, ...reviews, ...routes };

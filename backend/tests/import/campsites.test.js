@@ -82,6 +82,15 @@ test("a site is private if its outline or its own point says so, but not for one
   assert.deepEqual(each(await shown(), "name"), ["C"]);
 });
 
+test("a stopover on the grounds of a former campsite is open", async () => {
+  const { at, load } = newPatch(server);
+  const former = square(at, [0, 0], 100, { "disused:tourism": "camp_site" });
+  assert.deepEqual(await load([former, node(at(0, 0), { tourism: "caravan_site" })]), {
+    added: 1,
+    disused: 1,
+  });
+});
+
 for (const [name, pointEastM, format] of [
   ["Le Pré", 307, "pbf"],
   [null, 250, "pbf"],

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 
 import { afterCommit, inTransaction, takeLock } from "../../db/transaction.js";
 import { campsites } from "../../models/campsites.js";
+import { listingCounts, listings, staleListings } from "../../models/listings.js";
 import { places, placeTerms } from "../../models/places.js";
 import { refreshNearTowns } from "../campsites/store.js";
 import { inBatches } from "./batches.js";
@@ -11,6 +12,11 @@ import { matchByOsmId, matchByPlace } from "./matchSites.js";
 import { readFiles } from "./readFiles.js";
 import { saveSites } from "./saveSites.js";
 import { Tally } from "./tally.js";
+
+const WRITTEN_TABLES = [campsites, listings, listingCounts, staleListings, places, placeTerms];
+
+/** The map, the list and search read indexes alone, which they can do only after a vacuum. */
+const vacuum = (ctx) => ctx.db.execute(sql`vacuum (analyze) ${sql.join(WRITTEN_TABLES, sql`, `)}`);
 
 async function importCampsites(tx, objects, { tally, onProgress }) {
   await matchByOsmId(tx, objects, onProgress);
@@ -45,9 +51,6 @@ export async function importFiles(ctx, files, { onProgress = () => {} } = {}) {
     await importCampsites(tx, found.sites, { tally: tally.campsites, onProgress });
     onProgress({ step: "Updating the map and search" });
   });
-  // Search reads from indexes alone, which it can do only once the tables are vacuumed.
-  await afterCommit(ctx, ({ db }) =>
-    db.execute(sql`vacuum (analyze, skip_locked) ${campsites}, ${places}, ${placeTerms}`),
-  );
+  await afterCommit(ctx, vacuum);
   return { ...tally, emptyFiles: found.emptyFiles };
 }

@@ -17,7 +17,9 @@ export function findFacilitiesInside(sites, facilities) {
   }
 }
 
-function mayJoin({ part, isOne, sameName, gapM, pinsApartM }) {
+function mayJoin({ part, whole, isOne, sameName, gapM, pinsApartM }) {
+  // A stopover for motorhomes often opens on the grounds of a campsite that has closed.
+  if (whole.leftOut && !part.leftOut && part.kind !== whole.kind) return false;
   if (isPoint(part)) return isOne;
   // A multipolygon's tags are sometimes repeated on its own outer way.
   return isOne && (sameName ? gapM === 0 : pinsApartM === 0);

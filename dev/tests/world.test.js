@@ -7,6 +7,7 @@ import { boxContains } from "@campfern/common/geo";
 import { difference } from "es-toolkit";
 
 import { createWorld } from "../demo/world/createWorld.js";
+import { isWithin } from "../demo/world/plane.js";
 import { layStreets } from "../demo/world/streets.js";
 
 const HOME_BOXES = createRequire(import.meta.url)(
@@ -64,6 +65,13 @@ test("most campsites are in Europe", () => {
   const inEurope = campsites.filter(({ centre: [lon, lat] }) => lon > -25 && lon < 32 && lat > 35);
 
   assert.ok(inEurope.length > campsites.length / 2);
+});
+
+test("nearly every town has a campsite close by", () => {
+  const hasOne = (town) =>
+    town.district().campsites.some(({ centre }) => isWithin(10, town.centre, centre));
+
+  assert.ok(world.towns.filter(hasOne).length > 0.98 * world.towns.length);
 });
 
 test("campsites are on land", () => {

@@ -1,3 +1,5 @@
+import { range } from "es-toolkit";
+
 import { campsiteTags, stopoverTags } from "./campsiteTags.js";
 import { makeName } from "./names.js";
 import { angleTo, walk } from "./plane.js";
@@ -17,43 +19,45 @@ function bySea(dice, ground, near) {
   if (ground.land.holds(walk(near.centre, angle, LONGEST_WALK_TO_SEA_KM))) return null;
   let km = 0;
   while (ground.land.holdsAround(walk(near.centre, angle, km + 0.1), SHORE_KM)) km += 0.1;
-  return { setting: "seaside", near, centre: walk(near.centre, angle, km) };
+  return { setting: "seaside", centre: walk(near.centre, angle, km) };
 }
 
-function byLake(dice, { lakes }) {
-  if (!lakes.length || !dice.chance(0.25)) return null;
-  const { near, outline } = dice.pick(lakes);
+function byLake(dice, { lakes }, near) {
+  const outline = lakes.find((lake) => lake.near === near)?.outline;
+  if (!outline || !dice.chance(0.6)) return null;
   const angle = angleTo(outline.centre, near.centre) + dice.between(-1.2, 1.2);
-  return { setting: "lakeside", near, centre: outline.edge(angle, SHORE_KM) };
+  return { setting: "lakeside", centre: outline.edge(angle, SHORE_KM) };
 }
 
 function inCountry(dice, near) {
   const centre = near.outline.edge(dice.angle(), dice.between(0.6, 1.9) ** 2);
-  return { setting: "rural", near, centre };
+  return { setting: "rural", centre };
 }
 
-function addCampsite(dice, ground, settlement) {
-  const { setting, near, centre } =
-    bySea(dice, ground, settlement) ?? byLake(dice, ground) ?? inCountry(dice, settlement);
+/** Tries one spot `near` a town or village, and says whether a campsite now stands there. */
+function addCampsite(dice, ground, near) {
+  const { setting, centre } =
+    bySea(dice, ground, near) ?? byLake(dice, ground, near) ?? inCountry(dice, near);
   const sizeKm = dice.between(0.08, 0.18);
   const radiusKm = sizeKm * 1.5;
   const name = makeName(dice, setting, near);
-  if (ground.campsites.some((site) => site.tags.name === name)) return;
-  if (!ground.hasRoom(centre, radiusKm)) return;
+  if (ground.campsites.some((site) => site.tags.name === name)) return false;
+  if (!ground.hasRoom(centre, radiusKm)) return false;
   const turning = ground.nearestTurning(centre, { withinKm: LONGEST_ACCESS_KM });
-  if (!turning) return;
+  if (!turning) return false;
 
   const heading = angleTo(turning, centre);
   const inSite = ([ahead, left]) => walk(centre, heading, ahead * sizeKm, left * sizeKm);
   const [entrance, fork] = [inSite([-1, 0]), inSite([-0.65, 0])];
   const access = { highway: "unclassified", name: makeName(dice, "street", near) };
-  if (!ground.addRoad(turning, entrance, access)) return;
+  if (!ground.addRoad(turning, entrance, access)) return false;
   ground.roads.push(
     { tags: { highway: "service" }, nodes: () => [entrance, fork, centre] },
     { tags: { highway: "service" }, nodes: () => [fork, ...LOOP.map(inSite), fork] },
   );
   const tags = campsiteTags(dice, { name, setting, near });
   ground.campsites.push({ tags, centre, radiusKm, ring: () => FENCE.map(inSite) });
+  return true;
 }
 
 /** A place for motorhomes, on a block beside the high street. */
@@ -73,8 +77,8 @@ export function addCampsites(dice, ground, count) {
   if (count > 1 && dice.chance(0.6) && town.plot(outskirts, 0).every(land.holds)) {
     addStopover(dice, ground, town, outskirts);
   }
-  for (let i = 0; campsites.length < count && i < count * TRIES_EACH; i++) {
-    addCampsite(dice, ground, settlements[i % settlements.length]);
+  for (let i = 0; i < count && campsites.length < count; i++) {
+    range(TRIES_EACH).some(() => addCampsite(dice, ground, settlements[i % settlements.length]));
   }
   if (!campsites.length) addStopover(dice, ground, town, 1);
 }

@@ -18,9 +18,10 @@ export function surveyGround(dice, town, land) {
     const km = kmBetween(town.centre, point) + 2 * marginKm;
     return km < DISTRICT_KM && !town.neighbours.some((other) => isWithin(km, other.centre, point));
   };
-  const isFree = (point, marginKm = 0) =>
-    !settlements.some(({ outline }) => outline.holds(point, marginKm)) &&
-    !lakes.some(({ outline }) => outline.holds(point, marginKm)) &&
+  const isOutside = (places, point, km) => !places.some(({ outline }) => outline.holds(point, km));
+  const isFree = (point, marginKm, townMarginKm = marginKm) =>
+    isOutside(settlements, point, townMarginKm) &&
+    isOutside(lakes, point, marginKm) &&
     !campsites.some((site) => isWithin(site.radiusKm + marginKm, site.centre, point));
 
   const highways = town.highways.map((highway) => highway.way()).filter(Boolean);
@@ -70,7 +71,7 @@ export function surveyGround(dice, town, land) {
       const line = wind(dice, from, to, {
         bendKm: BEND_KM[tags.highway],
         // Gates lie just inside a town's outline.
-        isOpen: (point) => isFree(point, -0.2) && land.holds(point),
+        isOpen: (point) => isFree(point, 0.15, -0.2) && land.holds(point),
       });
       if (!line) return false;
       roads.push({ tags, ...line });

@@ -5,16 +5,13 @@ import { jsonSchemaTransform } from "fastify-type-provider-zod";
 
 export const REFERENCE_PATH = "/api/docs";
 
-const SECURITY_BY_ACCESS = {
-  anyone: [{}, { token: [] }],
-  signedIn: [{ token: [] }],
-  moderator: [{ token: [] }],
-};
+const TOKEN = { token: [] };
+const OPEN_SECURITY = { public: [], anyone: [{}, TOKEN] };
 
 function describeRoute(input) {
   const { schema, url } = jsonSchemaTransform(input);
   const resource = url.slice(API_PREFIX.length).split("/")[1];
-  const security = SECURITY_BY_ACCESS[input.route.config?.access];
+  const security = OPEN_SECURITY[input.route.config?.access ?? "public"] ?? [TOKEN];
   return { url, schema: { ...schema, tags: [resource], security } };
 }
 

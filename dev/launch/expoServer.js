@@ -46,8 +46,8 @@ export async function startExpo({ host, port: apiPort }, { osmFile }) {
     REACT_NATIVE_PACKAGER_HOSTNAME: hostForPhones,
     // Or each screen would wait for a bundle of its own, with every library in it again.
     EXPO_NO_METRO_LAZY: "1",
-    // Or it would download a debugger as it starts.
-    EXPO_UNSTABLE_HEADLESS: "1",
+    // With no one at a terminal, it need not download its debugger.
+    EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? "0" : "1",
   });
   const words = ["start", `--port=${port}`, isLocal ? "--localhost" : "--lan"];
   const expo = runExpo(words, { ...project, stdio: "inherit", reject: false });

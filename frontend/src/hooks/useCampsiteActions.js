@@ -30,7 +30,7 @@ export default function useCampsiteActions(site) {
     copyPosition: () => copy(coordinates(site), t("ui.copied")),
 
     showOnMap() {
-      const params = { lat: site.lat, lon: site.lon, zoom: SITE_ZOOM };
+      const params = { lat: site.lat, lon: site.lon, zoom: SITE_ZOOM, site: site.id };
       navigation.popTo("Tabs", { screen: "Explore", params });
     },
 

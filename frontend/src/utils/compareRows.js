@@ -4,17 +4,18 @@ import { factText, RARE_FACTS } from "./factText";
 
 /**
  * The comparison as groups of rows. A row has one value for each site (true, false, a text, or null
- * for not known) and `differs` unless they are all the same.
+ * for not known), is `known` if any site states it, and `differs` unless they are all the same.
  */
 export function compareRows(sites, { t, format, differencesOnly }) {
   function row(fact, read) {
     const values = sites.map((site) => read(site, fact));
-    return { fact, values, differs: new Set(values).size > 1 };
+    const known = values.some((value) => value !== null);
+    return { fact, values, known, differs: new Set(values).size > 1 };
   }
 
   const stated = (fact) => row(fact, statedFact);
   const worded = (fact) => row(fact, (site) => factText(site, fact, { t, format }));
-  const knownOfAny = ({ values }) => values.some((value) => value !== null);
+  const knownOfAny = ({ known }) => known;
 
   const rating = row("rating", (site) =>
     site.ratingCount > 0

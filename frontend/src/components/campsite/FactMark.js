@@ -20,7 +20,7 @@ export default function FactMark({ value, small }) {
   return (
     <View style={styles.mark}>
       <Icon name={icon} size={small ? 11 : 13} color={color} outline={value === null} />
-      <Text variant={small ? "caption" : variant} color={color} style={styles.word}>
+      <Text variant={small ? "caption" : variant} color={color} center style={styles.word}>
         {factWord(t, value)}
       </Text>
     </View>
@@ -28,6 +28,13 @@ export default function FactMark({ value, small }) {
 }
 
 const styles = StyleSheet.create({
-  mark: { flexDirection: "row", alignItems: "center", gap: space.xxs, maxWidth: "100%" },
+  mark: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: space.xxs,
+    maxWidth: "100%",
+  },
   word: { flexShrink: 1 },
 });

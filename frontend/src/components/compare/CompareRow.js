@@ -8,29 +8,35 @@ import FactMark, { factWord } from "../campsite/FactMark";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 
-/** The fact's name has a line of its own, which leaves a phone's whole width to the three values. */
-export default function CompareRow({ fact, values, differs, names }) {
+/**
+ * The fact's name has a line of its own, which leaves a phone's whole width to the three values.
+ * A fact that is not `known` of any site says so once.
+ */
+export default function CompareRow({ fact, values, known, differs, names }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`campsite.facts.${fact}`);
   return (
-    <View role="group" aria-label={label} style={styles.row}>
+    <View role="group" aria-label={label} style={[styles.row, !known && styles.oneLine]}>
       <View style={styles.head}>
         <Icon name={FACT_ICONS[fact]} size={13} color="primary" />
         <Text variant="smallStrong" style={styles.label}>
           {label}
         </Text>
+        {!known && <FactMark value={null} />}
         {differs && (
           <Text variant="caption" color="warning">
             {t("compare.differs")}
           </Text>
         )}
       </View>
-      <View style={[styles.cells, differs && styles.differs]}>
-        {values.map((value, column) => (
-          <Cell key={column} name={names[column]} value={value} first={column === 0} />
-        ))}
-      </View>
+      {known && (
+        <View style={[styles.cells, differs && styles.differs]}>
+          {values.map((value, column) => (
+            <Cell key={column} name={names[column]} value={value} first={column === 0} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -62,6 +68,7 @@ function Cell({ name, value, first }) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     row: { gap: 6, paddingTop: 10, paddingBottom: 6 },
+    oneLine: { paddingTop: space.sm, paddingBottom: space.sm },
     differs: { backgroundColor: colors.accentSoft },
     head: {
       flexDirection: "row",

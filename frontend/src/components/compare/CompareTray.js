@@ -51,7 +51,7 @@ export default function CompareTray({ style }) {
   );
 }
 
-const OVERLAP = 12;
+const OVERLAP = 16;
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
@@ -75,6 +75,6 @@ const useStyles = themed((colors) =>
       borderWidth: 2,
       borderColor: colors.brand,
     },
-    middle: { flexShrink: 1 },
+    middle: { flexShrink: 1, paddingHorizontal: space.sm },
   }),
 );

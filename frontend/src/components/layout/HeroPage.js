@@ -31,7 +31,7 @@ export default function HeroPage({ title, picture, actions, floating, children }
   useScreenTitle(title);
 
   return (
-    <SafeAreaView edges={["left", "right"]} style={styles.page}>
+    <SafeAreaView role="main" edges={["left", "right"]} style={styles.page}>
       {focused && <StatusBar style="light" />}
       <View style={[styles.bar, pastPicture && styles.solidBar]}>
         {/* Keeps the clock readable on a pale sky. */}

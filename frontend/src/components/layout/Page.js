@@ -27,6 +27,7 @@ export default function Page({ header, footer, scroll = true, children, ...headi
 
   return (
     <KeyboardAvoidingView
+      role="main"
       // Android too: an edge-to-edge window is not resized for the keyboard.
       behavior="padding"
       keyboardVerticalOffset={top - (footer ? clearance : 0)}
@@ -36,6 +37,8 @@ export default function Page({ header, footer, scroll = true, children, ...headi
       <PageHeader {...heading}>{header}</PageHeader>
       {scroll ? (
         <ScrollView
+          // So that the arrow keys can scroll a page that is all text.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.underHeader}
           contentContainerStyle={[

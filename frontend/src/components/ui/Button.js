@@ -15,14 +15,12 @@ const INK = {
   danger: "danger",
 };
 
-/** While `busy` it ignores presses but is not disabled, so it keeps the keyboard's focus. */
 export default function Button({
   label,
   icon,
   variant = "primary",
   compact,
   busy,
-  onPress,
   style,
   ...props
 }) {
@@ -30,8 +28,7 @@ export default function Button({
   const ink = INK[variant];
   return (
     <Tappable
-      aria-busy={busy}
-      onPress={busy ? undefined : onPress}
+      busy={busy}
       style={[styles.button, styles[variant], compact && styles.compact, style]}
       {...props}
     >

@@ -15,22 +15,13 @@ const INK = {
 };
 
 /** An icon alone. `label` is what a screen reader says. */
-export default function RoundButton({
-  icon,
-  label,
-  variant = "floating",
-  busy,
-  onPress,
-  style,
-  ...props
-}) {
+export default function RoundButton({ icon, label, variant = "floating", busy, style, ...props }) {
   const styles = useStyles();
   const ink = INK[variant];
   return (
     <Tappable
       aria-label={label}
-      aria-busy={busy}
-      onPress={busy ? undefined : onPress}
+      busy={busy}
       style={[styles.button, styles[variant], style]}
       {...props}
     >

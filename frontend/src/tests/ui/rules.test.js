@@ -73,7 +73,12 @@ describe.each(Object.entries(palettes))("the %s palette", (_, colors) => {
     const text = [
       ...pairs(
         ["text", "textSoft", "primary", "success", "warning", "danger"],
-        ["background", "surface", ...Object.values(tones).map(({ ground }) => ground)],
+        [
+          "background",
+          "backgroundSunken",
+          "surface",
+          ...Object.values(tones).map(({ ground }) => ground),
+        ],
       ),
       ...pairs(["onBrand", "onBrandSoft", "accent"], ["brand", "brandRaised"]),
       ...pairs(["onPin"], ["pinTent", "pinCaravan", "pinMotorhome", "pinUnknown"]),

@@ -57,7 +57,7 @@ const useStyles = themed((colors) =>
       borderWidth: 1,
     },
     yes: { borderColor: colors.border, backgroundColor: colors.surface, ...shadow.card },
-    no: { borderColor: colors.surfaceSunken, backgroundColor: colors.surfaceSunken },
+    no: { borderColor: colors.backgroundSunken, backgroundColor: colors.backgroundSunken },
     notKnown: { borderColor: colors.borderStrong, borderStyle: "dashed" },
     icon: { marginBottom: space.xxs },
     name: { maxWidth: "100%" },

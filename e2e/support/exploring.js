@@ -85,3 +85,13 @@ export const previewOf = (page, t) =>
 export const pinOf = (page, t, name) => mapOf(page, t).getByRole("button", { name, exact: true });
 
 export const MAP_CALL = "**/api/v1/campsites/map?*";
+
+/** Drags from the middle of an element. */
+export async function drag(element, { across = 0, down = 0 }) {
+  const { mouse } = element.page();
+  await element.hover();
+  const { x, y, width, height } = await element.boundingBox();
+  await mouse.down();
+  await mouse.move(x + width / 2 + across, y + height / 2 + down, { steps: 12 });
+  await mouse.up();
+}

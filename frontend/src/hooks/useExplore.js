@@ -17,11 +17,11 @@ const liesLow = ({ lat }, [, south, , north]) => lat < south + (north - south) *
 export default function useExplore(mapRef) {
   const navigation = useNavigation();
   const { params = {} } = useRoute();
-  const camera = useExploreCamera(mapRef, params);
-  const { view } = camera;
-  const { query, markers } = useMapMarkers(view);
   const [spot, setSpot] = useState(null);
   const [typedPosition, setTypedPosition] = useState(null);
+  const camera = useExploreCamera(mapRef, { onLink: markPlace });
+  const { view } = camera;
+  const { query, markers } = useMapMarkers(view);
 
   const stop = ["split", "list"].includes(params.view) ? params.view : "map";
   function setStop(next) {
@@ -47,10 +47,14 @@ export default function useExplore(mapRef) {
     setStop(Math.round(view.zoom) >= MAX_ZOOM ? "list" : "map");
   }
 
-  function pickPlace(place) {
+  function markPlace(place) {
     const { campsiteId: id, name, lat, lon } = place;
     setSpot(id ? { pins: [{ id, name, lat, lon }], index: 0 } : null);
     setTypedPosition(place.kind === "position" ? place : null);
+  }
+
+  function pickPlace(place) {
+    markPlace(place);
     setStop("map");
     mapRef.current.show(placeTarget(place));
   }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 import { usePanGesture } from "react-native-gesture-handler";
 import { clamp, Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -28,6 +29,14 @@ export default function useSheetDrag({ height, heights, stop, onStopChange }) {
       }),
     );
   }, [height, resting, lowest, dragging]);
+
+  // A browser ends a mouse drag with a click on whichever control it began on.
+  useEffect(() => {
+    if (!dragging || Platform.OS !== "web") return;
+    const swallow = (event) => event.stopPropagation();
+    window.addEventListener("click", swallow, true);
+    return () => setTimeout(() => window.removeEventListener("click", swallow, true));
+  }, [dragging]);
 
   function release(reach) {
     const miss = (name) => Math.abs(heights[name] - reach);

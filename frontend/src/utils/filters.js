@@ -1,12 +1,9 @@
-import { isFilterOn, PAID_FILTERS, SUITABILITY } from "@campfern/common/campsite";
-
-export const filtersBySuitability = (filters) => SUITABILITY.some((name) => filters[name]);
+import { isFilterOn, PAID_FILTERS } from "@campfern/common/campsite";
 
 /** The chosen filters that can apply now. The others wait for Plus, or for a position. */
 export function applicableFilters(chosen, { isPlus, position }) {
   function applies([name, value]) {
     if (!isFilterOn(value) || (PAID_FILTERS.includes(name) && !isPlus)) return false;
-    if (name === "includeUnknown") return filtersBySuitability(chosen);
     return name !== "radiusKm" || Boolean(position);
   }
   return Object.fromEntries(Object.entries(chosen).filter(applies));

@@ -5,9 +5,9 @@ import useWideScreen from "../../hooks/useWideScreen";
 import { themed } from "../../theme/themed";
 import { radius, shadow, space } from "../../theme/tokens";
 import CampsiteMarkers from "../map/CampsiteMarkers";
-import MapCanvas from "../map/MapCanvas";
 import MapControls from "../map/MapControls";
 import Pin from "../map/Pin";
+import TileMap from "../map/TileMap";
 import UserDot from "../map/UserDot";
 import SitePreview from "./SitePreview";
 
@@ -32,7 +32,7 @@ export default function ExploreMap({ explore, ref, ...canvas }) {
   );
 
   return (
-    <MapCanvas
+    <TileMap
       ref={ref}
       initialTarget={explore.initialTarget}
       controls={controls}
@@ -57,7 +57,7 @@ export default function ExploreMap({ explore, ref, ...canvas }) {
         onSitePress={explore.pressPin}
         onClusterPress={explore.pressCluster}
       />
-    </MapCanvas>
+    </TileMap>
   );
 }
 

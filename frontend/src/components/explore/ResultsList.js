@@ -9,6 +9,7 @@ import LocationPrompt from "../filters/LocationPrompt";
 import BlankState from "../ui/BlankState";
 import PagedList from "../ui/PagedList";
 import Segments from "../ui/Segments";
+import Text from "../ui/Text";
 import ResultCard from "./ResultCard";
 
 const renderItem = ({ item }) => <ResultCard site={item} />;
@@ -29,15 +30,21 @@ function ResultsList({ box, sort: wantedSort, onSortChange }) {
       query={query}
       renderItem={renderItem}
       initialNumToRender={4}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
       ListHeaderComponent={
         <View style={styles.head}>
-          <Segments
-            label={t("explore.sort.label")}
-            options={sorts}
-            value={sort}
-            onChange={onSortChange}
-          />
+          <View style={styles.sort}>
+            <Text variant="label" color="textSoft" aria-hidden>
+              {t("explore.sort.label")}
+            </Text>
+            <Segments
+              label={t("explore.sort.label")}
+              options={sorts}
+              value={sort}
+              onChange={onSortChange}
+            />
+          </View>
           <LocationPrompt />
         </View>
       }
@@ -51,5 +58,13 @@ export default memo(ResultsList);
 
 const styles = StyleSheet.create({
   content: { paddingTop: space.xxs },
+  sort: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.xs,
+    paddingStart: space.xxs,
+  },
   head: { gap: space.xs, paddingBottom: space.sm },
 });

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -26,6 +26,8 @@ export default function ResultsSheet({ stop, onStopChange, height, header, gapAb
   const map = headerHeight + clearance;
   const heights = { map, split: Math.max(map, room * SPLIT_SHARE), list: Math.max(map, room) };
   const { drag, raised } = useSheetDrag({ height, heights, stop, onStopChange });
+  // Deferred, so that the sheet starts to move before its rows are built.
+  const filled = useDeferredValue(raised);
   const sized = useAnimatedStyle(() => ({ height: height.get() }));
 
   return (
@@ -37,7 +39,7 @@ export default function ResultsSheet({ stop, onStopChange, height, header, gapAb
             {header}
           </View>
         </GestureDetector>
-        {raised && children}
+        {filled && children}
       </Animated.View>
     </View>
   );

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useFilters } from "../../context/FiltersContext";
 import useFormat from "../../hooks/useFormat";
-import { filtersBySuitability } from "../../utils/filters";
+import { radius, space } from "../../theme/tokens";
 import Card from "../ui/Card";
 import Section from "../ui/Section";
 import Segments from "../ui/Segments";
@@ -24,14 +25,13 @@ export default function FreeFilters() {
     <>
       <Section title={t("filters.suitability")}>
         <ChipRow>
-          <SuitabilityChips />
+          <SuitabilityChips style={styles.tile} />
         </ChipRow>
         <Card rows>
           <ToggleRow
             title={t("filters.includeUnknown")}
             subtitle={t("filters.includeUnknownHint")}
             value={filters.includeUnknown}
-            disabled={!filtersBySuitability(filters)}
             onChange={(value) => setFilter("includeUnknown", value)}
           />
         </Card>
@@ -47,3 +47,13 @@ export default function FreeFilters() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexDirection: "column",
+    minWidth: "30%",
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
+});

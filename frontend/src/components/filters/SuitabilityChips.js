@@ -5,7 +5,7 @@ import { useFilters } from "../../context/FiltersContext";
 import { FACT_ICONS } from "../campsite/factIcons";
 import Chip from "../ui/Chip";
 
-export default function SuitabilityChips({ floating }) {
+export default function SuitabilityChips(look) {
   const { t } = useTranslation();
   const { filters, setFilter } = useFilters();
   return SUITABILITY.map((name) => (
@@ -13,9 +13,9 @@ export default function SuitabilityChips({ floating }) {
       key={name}
       label={t(`campsite.facts.${name}`)}
       icon={FACT_ICONS[name]}
-      floating={floating}
       selected={Boolean(filters[name])}
       onPress={() => setFilter(name, !filters[name])}
+      {...look}
     />
   ));
 }

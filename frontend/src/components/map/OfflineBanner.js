@@ -8,6 +8,11 @@ export default function OfflineBanner({ style }) {
   const { t } = useTranslation();
   if (useOnline()) return null;
   return (
-    <Notice tone="warning" icon="signal" text={t("map.offline")} style={[shadow.raised, style]} />
+    <Notice
+      tone="warning"
+      icon="link-slash"
+      text={t("map.offline")}
+      style={[shadow.raised, style]}
+    />
   );
 }

@@ -5,8 +5,8 @@ import { radius, shadow, TOUCH } from "../../theme/tokens";
 import Icon from "../ui/Icon";
 import MapMarker from "./MapMarker";
 
-const PLAIN = { head: 30, icon: 12, layer: 1, ink: "onPin" };
-const CHOSEN = { head: 42, icon: 17, layer: 4, ink: "onAccent" };
+const PLAIN = { head: 34, icon: 14, layer: 1, ink: "onPin" };
+const CHOSEN = { head: 44, icon: 18, layer: 4, ink: "onAccent" };
 const TIP = 5;
 
 /** A pin in a palette `color` with one or two `icons`. The `chosen` one is large, butter and on top. */

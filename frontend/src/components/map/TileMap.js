@@ -18,7 +18,7 @@ import TileLayer from "./TileLayer";
  * `insets` says how much of each edge is covered. The credit and `controls` sit above the bottom
  * inset, or above `cover`, a shared value, when what covers the map moves.
  */
-export default function MapCanvas({
+export default function TileMap({
   initialTarget,
   insets: { top = 0, end = 0, bottom = 0, start = 0 } = {},
   cover,

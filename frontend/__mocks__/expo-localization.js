@@ -1,2 +1,1 @@
-/* global jest */
 export const getLocales = jest.fn(() => [{ languageTag: "en-GB", regionCode: "GB" }]);

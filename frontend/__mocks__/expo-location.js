@@ -1,4 +1,3 @@
-/* global jest */
 const NOT_ASKED = { status: "undetermined", granted: false, canAskAgain: true };
 
 export const Accuracy = { Balanced: 3 };

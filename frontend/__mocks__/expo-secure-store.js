@@ -1,4 +1,3 @@
-/* global jest */
 const keychain = new Map();
 
 module.exports = {

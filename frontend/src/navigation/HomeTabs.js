@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import TabPill from "../components/navigation/TabPill";
@@ -7,7 +8,7 @@ import { withScreens } from "./screenFor";
 import { TABS } from "./tabs";
 
 // Off by default in browsers, where the keyboard would then wander into the hidden tabs.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Tab = createBottomTabNavigator();
 const SCREENS = withScreens(TABS);

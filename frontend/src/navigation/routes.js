@@ -1,5 +1,6 @@
 import campsite from "../screens/campsite/routes";
 import legal from "../screens/legal/routes";
+import outbox from "../screens/outbox/routes";
 import profile from "../screens/profile/routes";
 import signIn from "../screens/signIn/routes";
 
@@ -9,4 +10,4 @@ const notFound = { name: "NotFound", path: "*", load: () => import("../screens/N
  * Every screen that opens over the tabs, as `{ name, path, load }` and optionally `needsAccount`,
  * `presentation` and `parse` (for a link's parameters).
  */
-export const ROUTES = [...campsite, ...signIn, ...profile, ...legal, notFound];
+export const ROUTES = [...campsite, ...signIn, ...profile, ...outbox, ...legal, notFound];

@@ -5,6 +5,7 @@ import { restoreComparison } from "./comparison";
 import { watchConnection } from "./connection";
 import { onResume } from "./foreground";
 import { refreshLocation } from "./location";
+import { startOutbox } from "./outbox/outbox";
 import { restorePreferences } from "./preferences";
 
 /** Resolves when the first screen can be drawn. It waits for the device's stores, never the server. */
@@ -16,4 +17,5 @@ export async function startUp({ apiUrl }) {
   // A store that cannot be read leaves the defaults, and the app still opens.
   await Promise.allSettled([restorePreferences(), restoreAccount(), restoreComparison()]);
   keepAccountFresh();
+  startOutbox();
 }

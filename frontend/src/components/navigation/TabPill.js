@@ -21,7 +21,8 @@ export default function TabPill({ state, descriptors, navigation, insets }) {
   return (
     <View
       role="navigation"
-      onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+      // In browsers it measures 0 while a screen covers the tabs, which must not move the map.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && reportHeight(layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
     >
       <View role="tablist" style={[styles.pill, { maxWidth: state.routes.length * WIDEST_TAB }]}>

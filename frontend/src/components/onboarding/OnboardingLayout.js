@@ -15,7 +15,11 @@ export default function OnboardingLayout({ overlay, children }) {
   const focused = useIsFocused();
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={[styles.page, wide && styles.widePage]}>
+    <ScrollView
+      role="main"
+      bounces={false}
+      contentContainerStyle={[styles.page, wide && styles.widePage]}
+    >
       {focused && <StatusBar style="light" />}
       <View style={styles.picture}>
         <EveningScene />

@@ -1,7 +1,13 @@
 import campsite from "../screens/campsite/routes";
+import favourites from "../screens/favourites/routes";
 import legal from "../screens/legal/routes";
+import moderation from "../screens/moderation/routes";
 import outbox from "../screens/outbox/routes";
+import photos from "../screens/photos/routes";
+import plus from "../screens/plus/routes";
 import profile from "../screens/profile/routes";
+import proposals from "../screens/proposals/routes";
+import reviews from "../screens/reviews/routes";
 import signIn from "../screens/signIn/routes";
 
 const notFound = { name: "NotFound", path: "*", load: () => import("../screens/NotFoundScreen") };
@@ -10,4 +16,17 @@ const notFound = { name: "NotFound", path: "*", load: () => import("../screens/N
  * Every screen that opens over the tabs, as `{ name, path, load }` and optionally `needsAccount`,
  * `presentation` and `parse` (for a link's parameters).
  */
-export const ROUTES = [...campsite, ...signIn, ...profile, ...outbox, ...legal, notFound];
+export const ROUTES = [
+  ...campsite,
+  ...favourites,
+  ...legal,
+  ...moderation,
+  ...outbox,
+  ...photos,
+  ...plus,
+  ...profile,
+  ...proposals,
+  ...reviews,
+  ...signIn,
+  notFound,
+];

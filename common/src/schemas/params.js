@@ -34,13 +34,14 @@ function numbers(...parts) {
   return listParam(z.custom((value) => tuple.safeParse(value).success).pipe(tuple));
 }
 
-/** `lat,lon`, as `{ lat, lon }`. */
-export const positionParam = numbers(lat, lon).transform((pair) => ({
-  lat: pair[0],
-  lon: wrapLongitude(pair[1]),
-}));
+export const positionParam = numbers(lat, lon)
+  .transform((pair) => ({
+    lat: pair[0],
+    lon: wrapLongitude(pair[1]),
+  }))
+  .describe("lat,lon");
 
-/** `west,south,east,north`, as a box. */
 export const boxParam = numbers(lon, lat, lon, lat)
   .refine(([, south, , north]) => south <= north)
-  .transform(wrapBox);
+  .transform(wrapBox)
+  .describe("west,south,east,north");

@@ -6,13 +6,12 @@ export const knownFacts = (facts) =>
 
 /** The facts that a campsite shows. A missing key is a fact that is not known. */
 export function deriveFacts({ imported, edited }) {
-  const facts = { ...imported };
+  const facts = { status: "active", ...imported };
   for (const [field, { value, by }] of Object.entries(edited)) {
     if (field in imported && !AUTHORITIES.includes(by)) continue;
     if (value === null) delete facts[field];
     else facts[field] = value;
   }
-  facts.status ??= "active";
   return facts;
 }
 

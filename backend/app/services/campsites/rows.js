@@ -15,7 +15,7 @@ async function withDerivedColumns(ctx, sources) {
     return { id, osmId, imported, edited, lat, lon, status, country, timeZone, updatedAt };
   });
   const towns = await nearestTowns(ctx, rows);
-  return rows.map((row, index) => ({ ...row, nearTown: towns[index] }));
+  return rows.map((row, index) => ({ nearTown: towns[index], ...row }));
 }
 
 const writingWith = (writeAll) => async (tx, sources) => {

@@ -36,7 +36,7 @@ async function saveBatch(tx, entries) {
   const { wanted, stored } = await matchRows(tx, entries);
   const [added, updated] = [new Map(), new Map()];
   for (const row of wanted) {
-    if (!stored.has(row.id)) added.set(row.id, { ...row, edited: {} });
+    if (!stored.has(row.id)) added.set(row.id, { edited: {}, ...row });
     else if (!isDeepStrictEqual(row, stored.get(row.id))) updated.set(row.id, row);
   }
   // Only the rows that change are locked, so the others can be edited during an import.

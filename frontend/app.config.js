@@ -29,10 +29,10 @@ module.exports = {
       monochromeImage: asset("monochrome-icon"),
       backgroundColor: FERN,
     },
-    // The template and some libraries ask for these by default.
+    // The template and some libraries ask for these by default. WRITE_EXTERNAL_STORAGE stays,
+    // because up to Android 9 the image picker does not open the camera without it.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },
@@ -60,7 +60,11 @@ module.exports = {
     ],
     [
       "expo-image-picker",
-      { photosPermission: false, cameraPermission: false, microphonePermission: false },
+      {
+        photosPermission: "Campfern uses the photos that you choose to share.",
+        cameraPermission: "Campfern uses the camera when you take a photo to share.",
+        microphonePermission: false,
+      },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
     // Android's map view needs a key even to show only OpenStreetMap tiles.

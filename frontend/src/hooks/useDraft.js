@@ -18,12 +18,18 @@ export default function useDraft({ subscribe, reset }, name) {
         reset((values) => ({ ...values, ...draft }), { keepDefaultValues: true });
     }, console.warn);
 
+    let lastSeen;
     const unsubscribe = subscribe({
       formState: { values: true },
-      callback({ name: changedField, values }) {
-        if (!changedField) return;
+      callback({ name: changedField, values, defaultValues }) {
+        const seen = JSON.stringify(values);
+        // A field also reports losing the focus, which must not bring a forgotten draft back.
+        const isEdit = changedField && seen !== lastSeen;
+        lastSeen = seen;
+        if (!isEdit) return;
         mayRestore = false;
-        drafts.set(name, values).catch(console.warn);
+        const isUntouched = seen === JSON.stringify(defaultValues);
+        (isUntouched ? drafts.remove(name) : drafts.set(name, values)).catch(console.warn);
       },
     });
     return () => {

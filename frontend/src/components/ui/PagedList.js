@@ -3,21 +3,19 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import useBottomClearance from "../../hooks/useBottomClearance";
 import { column, space } from "../../theme/tokens";
+import { itemsOf } from "../../utils/pages";
 import LoadFailure from "./LoadFailure";
 import QueryState from "./QueryState";
 import Spinner from "./Spinner";
 
-/** An item that moved between two requests comes in both pages, and is shown once. */
-function itemsOf(data) {
-  const items = data?.pages.flatMap((page) => page.items) ?? [];
-  return [...new Map(items.map((item) => [item.id, item])).values()];
-}
-
-/** A virtualised list of an infinite query's items, which loads more as its end comes near. */
-export default function PagedList({ query, empty, contentContainerStyle, ...props }) {
+/**
+ * A virtualised list of an infinite query's items, which loads more as its end comes near. `data`
+ * takes their place where unsent ones are laid over them.
+ */
+export default function PagedList({ query, data, empty, contentContainerStyle, ...props }) {
   const paddingBottom = useBottomClearance() + space.md;
   const [refreshing, setRefreshing] = useState(false);
-  const items = useMemo(() => itemsOf(query.data), [query.data]);
+  const items = useMemo(() => data ?? itemsOf(query.data), [data, query.data]);
 
   function loadMore() {
     // After a failure it waits to be asked, or it would hammer a server that is down.

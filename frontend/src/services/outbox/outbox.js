@@ -2,6 +2,7 @@ import { newId } from "../../utils/newId";
 import { accountStore, onAccountChange } from "../account/accountStore";
 import { onConnectionChange } from "../connection";
 import { onResume } from "../foreground";
+import { erasePhotos, sweepPhotos } from "../photos/keptPhotos";
 import {
   changeRow,
   dropRow,
@@ -28,6 +29,7 @@ async function load(user) {
   lastQueuedAt = rows.at(-1)?.queuedAt ?? 0;
   outboxStore.setState({ rows, loaded: true });
   sendDue();
+  sweepPhotos(user.id);
 }
 
 export function startOutbox() {
@@ -41,7 +43,8 @@ export function startOutbox() {
 /**
  * Resolves once the write is safe on the device, and rejects if it cannot be stored. Rows of one
  * `lane` are sent in order. `label` says what it is about, such as a campsite's name. `replaces` is
- * the id of a refused row that this one corrects, and whose files it takes over.
+ * the id of a refused row that this one corrects, or of any row if this write is right whether or
+ * not that one has reached the server.
  */
 export async function enqueue({ kind, lane, label, payload, replaces }) {
   const userId = accountStore.getState().user.id;
@@ -74,4 +77,5 @@ export const countUnsent = () => outboxRows().filter(({ state }) => state !== "s
 /** For an account that has been deleted. */
 export async function eraseOutbox(userId) {
   await Promise.all((await readStoredRows(userId)).map(retire));
+  await erasePhotos(userId);
 }

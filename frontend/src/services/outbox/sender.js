@@ -1,4 +1,5 @@
 import { isOnline } from "../connection";
+import { sweepPhotos } from "../photos/keptPhotos";
 import { KINDS } from "./kinds";
 import { refreshQueries } from "./refreshQueries";
 import { changeRow, dropRow, isStored, outboxRows, storeRow, unstoreRow } from "./rows";
@@ -9,6 +10,9 @@ const LONGEST_PAUSE_MS = 60_000;
 let sending = new AbortController();
 let nextTry;
 
+// A lane waits for its call to end, even when the row has been replaced or discarded meanwhile.
+const busyLanes = new Set();
+
 const mayWorkLater = ({ unanswered, status }) =>
   unanswered || [401, 408, 429].includes(status) || status >= 500;
 
@@ -16,11 +20,12 @@ const mayWorkLater = ({ unanswered, status }) =>
 export async function retire(row) {
   await unstoreRow(row);
   await KINDS[row.kind].release?.(row.payload);
+  await sweepPhotos(row.userId);
 }
 
 async function finish(row, answer) {
   const kind = KINDS[row.kind];
-  if (answer) kind.onSent?.(answer, row.payload);
+  if (answer != null) kind.onSent?.(answer, row.payload);
   changeRow(row, { state: "sent" });
   // The row stays on screen until fresh data has taken its place.
   const refetches = kind.invalidates(row.payload).map(refreshQueries);
@@ -36,6 +41,7 @@ function postpone(row, { retryAfterMs }) {
 }
 
 function refuse(row, { status, code = "unknown", fields }) {
+  if (!outboxRows().some(({ id }) => id === row.id)) return;
   const refusal = { status, code, fields };
   changeRow(row, { state: "refused", refusal });
   // If this is not stored, the next start only asks the server again.
@@ -46,26 +52,29 @@ async function send(row) {
   const { signal } = sending;
   const kind = KINDS[row.kind];
   const onUploadProgress = ({ progress }) => changeRow(row, { progress });
+  busyLanes.add(row.lane);
   changeRow(row, { state: "sending", progress: 0, limited: false });
   try {
     // Another tab of the same browser may have sent or discarded it.
-    const answer =
-      (await isStored(row)) && (await kind.send(row.payload, { signal, onUploadProgress }));
-    if (!signal.aborted) finish(row, answer);
+    const isUnsent = await isStored(row);
+    const answer = isUnsent ? await kind.send(row.payload, { signal, onUploadProgress }) : null;
+    if (signal.aborted) return;
+    finish(row, answer);
   } catch (error) {
     if (signal.aborted) return;
     if (kind.deletes && error.status === 404) finish(row);
     else if (mayWorkLater(error)) postpone(row, error);
     else refuse(row, error);
   }
+  busyLanes.delete(row.lane);
   sendDue();
 }
 
 /** Each lane sends its rows one at a time, in order. A refused row holds nothing up. */
-function firstInEachLane() {
+function firstInEachFreeLane() {
   const firsts = new Map();
   for (const row of outboxRows()) {
-    const isInLine = row.state === "waiting" || row.state === "sending";
+    const isInLine = row.state === "waiting" && !busyLanes.has(row.lane);
     if (isInLine && !firsts.has(row.lane)) firsts.set(row.lane, row);
   }
   return [...firsts.values()];
@@ -75,7 +84,7 @@ export function sendDue() {
   clearTimeout(nextTry);
   if (!isOnline()) return;
   const pauses = [];
-  for (const row of firstInEachLane().filter(({ state }) => state === "waiting")) {
+  for (const row of firstInEachFreeLane()) {
     if (row.retryAt > Date.now()) pauses.push(row.retryAt - Date.now());
     else send(row);
   }
@@ -94,5 +103,6 @@ export function sendNow() {
 export function stopSending() {
   clearTimeout(nextTry);
   sending.abort();
+  busyLanes.clear();
   sending = new AbortController();
 }

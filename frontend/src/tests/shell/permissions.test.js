@@ -12,13 +12,16 @@ test("the phone apps ask for no permission that they do not use", () => {
       .filter((key) => key.includes("UsageDescription"))
       .sort(),
   ).toEqual([
+    "NSCameraUsageDescription",
     // The development client's, which a release build strips.
     "NSLocalNetworkUsageDescription",
     "NSLocationWhenInUseUsageDescription",
+    "NSPhotoLibraryUsageDescription",
   ]);
   expect(android.permissions.map((name) => name.split(".").pop()).sort()).toEqual([
     "ACCESS_COARSE_LOCATION",
     "ACCESS_FINE_LOCATION",
     "INTERNET",
+    "WRITE_EXTERNAL_STORAGE",
   ]);
 });

@@ -1,0 +1,62 @@
+/** The phone's files by URI, each a Buffer. Like the real module, this throws where one is missing. */
+export const disk = new Map();
+const folders = new Set(["file:///documents", "file:///cache"]);
+
+const joined = (parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, "")).join("/");
+const parentOf = (path) => path.slice(0, path.lastIndexOf("/"));
+
+function mustExist({ exists, uri }) {
+  if (!exists) throw new Error(`${uri} does not exist`);
+}
+
+export class File {
+  constructor(...parts) {
+    this.uri = joined(parts);
+  }
+  get name() {
+    return this.uri.split("/").at(-1);
+  }
+  get exists() {
+    return disk.has(this.uri);
+  }
+  get size() {
+    return disk.get(this.uri)?.length ?? 0;
+  }
+  async move(destination) {
+    mustExist(this);
+    mustExist(new Directory(parentOf(destination.uri)));
+    disk.set(destination.uri, disk.get(this.uri));
+    this.delete();
+    this.uri = destination.uri;
+  }
+  delete() {
+    mustExist(this);
+    disk.delete(this.uri);
+  }
+}
+
+export class Directory {
+  constructor(...parts) {
+    this.uri = `${joined(parts)}/`;
+  }
+  get exists() {
+    return folders.has(joined([this]));
+  }
+  create({ intermediates, idempotent } = {}) {
+    if (this.exists && !idempotent) throw new Error(`${this.uri} exists already`);
+    const parent = new Directory(parentOf(joined([this])));
+    if (intermediates && !parent.exists) parent.create({ intermediates });
+    mustExist(parent);
+    folders.add(joined([this]));
+  }
+  list() {
+    mustExist(this);
+    const inside = [...disk.keys()].filter((uri) => parentOf(uri) === joined([this]));
+    return inside.map((uri) => new File(uri));
+  }
+}
+
+export const Paths = {
+  document: new Directory("file:///documents"),
+  cache: new Directory("file:///cache"),
+};

@@ -1,0 +1,24 @@
+import { useMemo } from "react";
+
+import { POST_WRITES } from "../utils/postWrites";
+import useAccount from "./useAccount";
+import useOutboxRows from "./useOutboxRows";
+
+const NOT_LOADED = [{ items: [], total: 0 }];
+
+/** The pages of a campsite's `list`, "reviews" or "photos", as they will be once all is sent. */
+export default function usePendingPosts(list, campsiteId, data) {
+  const { user } = useAccount();
+  const writes = POST_WRITES[list];
+  const rows = useOutboxRows(
+    ({ kind, payload }) => kind in writes && payload.campsiteId === campsiteId,
+  );
+
+  return useMemo(() => {
+    function write(pages, row) {
+      const byUser = { userId: row.userId, author: user, createdAt: row.queuedAt };
+      return writes[row.kind](pages, { ...row.payload, ...byUser, row });
+    }
+    return { pages: rows.reduce(write, data?.pages ?? NOT_LOADED) };
+  }, [data, rows, user, writes]);
+}

@@ -13,7 +13,8 @@ export async function ensureDemoData(settings, { osmFile }) {
       const { loadDemo } = await import("../demo/loadDemo.js");
       // Whole lines, as for a log, since Expo is rewriting the terminal's last one.
       const progress = createProgress({ write: (line) => process.stdout.write(line) });
-      await loadDemo({ settings, db, log: console }, { osmFile, onProgress: progress.show });
+      const ctx = { settings, db, log: console };
+      await loadDemo(ctx, { osmFile, onProgress: progress.show }).finally(progress.clear);
     }),
   );
 }

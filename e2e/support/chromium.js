@@ -1,6 +1,7 @@
 import which from "which";
 
-const USUAL_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first because it opens a page with far less work.
+const USUAL_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 export function findChromium() {
   const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : USUAL_NAMES;

@@ -270,6 +270,27 @@ CREATE TABLE "suggestions" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "route_courses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"polyline" text NOT NULL,
+	"steps" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"campsite_id" uuid,
+	"from_name" text,
+	"to_name" text,
+	"mode" text NOT NULL,
+	"vehicle" jsonb,
+	"distance_m" integer NOT NULL,
+	"duration_s" integer,
+	"point_count" integer NOT NULL,
+	"sketch" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -301,6 +322,9 @@ ALTER TABLE "corrections" ADD CONSTRAINT "corrections_user_id_users_id_fk" FOREI
 ALTER TABLE "corrections" ADD CONSTRAINT "corrections_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "route_courses" ADD CONSTRAINT "route_courses_id_routes_id_fk" FOREIGN KEY ("id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "campsite_owners_user" ON "campsite_owners" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "campsites_osm_id" ON "campsites" USING btree ("osm_id") WHERE "campsites"."osm_id" is not null;--> statement-breakpoint
@@ -347,4 +371,5 @@ CREATE UNIQUE INDEX "claims_one_pending" ON "claims" USING btree ("user_id","cam
 CREATE INDEX "corrections_queue" ON "corrections" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "corrections_user" ON "corrections" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "suggestions_queue" ON "suggestions" USING btree ("status","created_at","id");--> statement-breakpoint
-CREATE INDEX "suggestions_user" ON "suggestions" USING btree ("user_id","created_at","id");
+CREATE INDEX "suggestions_user" ON "suggestions" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "routes_user" ON "routes" USING btree ("user_id","created_at","id");

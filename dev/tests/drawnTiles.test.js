@@ -3,7 +3,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { after, before, describe, test } from "node:test";
-import { writeOsmPbf } from "@campfern/backend/testing/osmPbf";
+import { writeOsmPbf } from "@campfern/backend/services/routing/graph/writeOsmPbf";
 import { createCanvas, loadImage } from "@napi-rs/canvas";
 import { range } from "es-toolkit";
 

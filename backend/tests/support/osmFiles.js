@@ -4,7 +4,7 @@ import path from "node:path";
 import { boxCentre, EARTH_RADIUS_M, toDegrees, toRadians } from "@campfern/common/geo";
 
 import { boundsOf, joinRings, roundDegrees } from "../../app/services/import/outlines.js";
-import { writeOsmPbf } from "./osmPbf.js";
+import { writeOsmPbf } from "../../app/services/routing/graph/writeOsmPbf.js";
 
 let lastId = 0;
 

@@ -70,14 +70,14 @@ function dataBlock(elements) {
   );
 }
 
-function* frames(elements) {
+async function* frames(elements) {
   const features = ["OsmSchema-V0.6", "DenseNodes"];
   yield frame(
     "OSMHeader",
     message((pbf) => features.forEach((name) => pbf.writeStringField(4, name))),
   );
   let block = [];
-  for (const element of elements) {
+  for await (const element of elements) {
     if (block.length === BLOCK_SIZE || (block.length > 0 && block[0].type !== element.type)) {
       yield dataBlock(block);
       block = [];

@@ -1,0 +1,22 @@
+import { and, eq } from "drizzle-orm";
+
+import { notFound } from "../../core/errors.js";
+import { campsites } from "../../models/campsites.js";
+
+export async function positionOfCampsite(ctx, id) {
+  const [position] = await ctx.db
+    .select({ lat: campsites.lat, lon: campsites.lon })
+    .from(campsites)
+    .where(and(eq(campsites.id, id), eq(campsites.status, "active")));
+  if (!position) throw notFound("campsite");
+  return position;
+}
+
+export async function planRoute(ctx, { from, to, campsiteId, mode, vehicle }) {
+  return ctx.router.route({
+    from,
+    to: to ?? (await positionOfCampsite(ctx, campsiteId)),
+    mode,
+    vehicle: mode === "car" ? vehicle : null,
+  });
+}

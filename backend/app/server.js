@@ -3,6 +3,7 @@ import Fastify, { LogController } from "fastify";
 import { checkInput, replyWithError } from "./api/errorReplies.js";
 import { setResponseHeaders } from "./api/headers.js";
 import { API_PREFIX, serveApi } from "./api/index.js";
+import { acceptSockets } from "./api/sockets.js";
 import { serveWebApp } from "./api/webApp.js";
 import { loggerOptions } from "./core/logging.js";
 import { startJobs } from "./core/scheduler.js";
@@ -44,6 +45,7 @@ export async function buildServer({ settings, parts, plugins = [], webAppFolder,
         checkInput(schema, input, httpPart),
   );
   app.setErrorHandler(replyWithError);
+  await acceptSockets(app);
   await setResponseHeaders(app, settings);
   for (const plugin of plugins) await plugin(app);
   await app.register(serveApi, { prefix: API_PREFIX, ctx });

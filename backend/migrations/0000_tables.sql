@@ -26,8 +26,10 @@ CREATE TABLE "users" (
 	"email" text NOT NULL,
 	"display_name" text,
 	"display_name_key" text,
+	"folded_name" text,
 	"language" text NOT NULL,
 	"home_country" text,
+	"chat_colour" text,
 	"role" text DEFAULT 'user' NOT NULL,
 	"terms_accepted_at" timestamp (3) with time zone,
 	"suspended_at" timestamp (3) with time zone,
@@ -67,6 +69,46 @@ CREATE TABLE "campsites" (
 	"near_town" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mentions" (
+	"message_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"ordinal" smallint NOT NULL,
+	CONSTRAINT "mentions_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"hidden_as" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"country" text NOT NULL,
+	"position" bigint NOT NULL,
+	"text" text NOT NULL,
+	"language" text NOT NULL,
+	"colour" text,
+	"reply_to_id" uuid,
+	CONSTRAINT "messages_in_order" UNIQUE("country","position")
+);
+--> statement-breakpoint
+CREATE TABLE "revised_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"country" text NOT NULL,
+	"position" bigint NOT NULL,
+	"revision" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "room_writers" (
+	"user_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"wrote_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "room_writers_user_id_country_pk" PRIMARY KEY("user_id","country")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"country" text PRIMARY KEY NOT NULL,
+	"revision" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -296,6 +338,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_ratings" ADD CONSTRAINT "campsite_ratings_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_writers" ADD CONSTRAINT "room_writers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -328,6 +374,10 @@ ALTER TABLE "routes" ADD CONSTRAINT "routes_campsite_id_campsites_id_fk" FOREIGN
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "campsite_owners_user" ON "campsite_owners" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "campsites_osm_id" ON "campsites" USING btree ("osm_id") WHERE "campsites"."osm_id" is not null;--> statement-breakpoint
+CREATE INDEX "mentions_user" ON "mentions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "messages_user" ON "messages" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "revised_messages_in_order" ON "revised_messages" USING btree ("country","revision");--> statement-breakpoint
+CREATE INDEX "room_writers_latest" ON "room_writers" USING btree ("country","wrote_at");--> statement-breakpoint
 CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_actor" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "notifications_post" ON "notifications" USING btree ("post_id");--> statement-breakpoint

@@ -7,7 +7,7 @@ export const PHOTO_LIMITS = { perUpload: 5, bytes: 8 * 1024 * 1024, side: 2048, 
 
 export const CLAIM_ROLES = ["owner", "manager", "staff"];
 
-export const REPORT_TARGETS = ["review", "reply", "photo", "user"];
+export const REPORT_TARGETS = ["review", "reply", "photo", "message", "user"];
 export const REPORT_REASONS = ["spam", "abuse", "sexual", "other"];
 
 export const QUEUES = ["reports", "suggestions", "corrections", "claims"];

@@ -1,3 +1,5 @@
+import { BEARER_PROTOCOL } from "@campfern/common/chat";
+
 import { forbidden, unauthenticated } from "../core/errors.js";
 import { createTokenReader } from "../services/accounts/sessions.js";
 import { isModerator, requirePoster } from "../services/accounts/roles.js";
@@ -22,7 +24,14 @@ const GUARDS = {
   },
 };
 
-const tokenOf = ({ authorization }) => authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+function tokenAmong(protocols = "") {
+  const offered = protocols.split(",").map((protocol) => protocol.trim());
+  if (offered.includes(BEARER_PROTOCOL)) return offered.find((one) => one !== BEARER_PROTOCOL);
+}
+
+export const tokenOf = (headers) =>
+  headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ??
+  tokenAmong(headers["sec-websocket-protocol"]);
 
 /** Sets `request.user`, and holds every route to the `config.access` that it must declare. */
 export function guardRoutes(api, ctx) {

@@ -7,8 +7,11 @@ export const users = pgTable("users", {
   email: text().notNull().unique("users_email"),
   displayName: text(),
   displayNameKey: text().unique("users_display_name"),
+  /** The display name as a search compares it. */
+  foldedName: text(),
   language: text().notNull(),
   homeCountry: text(),
+  chatColour: text(),
   role: text().notNull().default("user"),
   termsAcceptedAt: moment(),
   suspendedAt: moment(),

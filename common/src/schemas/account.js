@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { CHAT_COLOURS } from "../chat.js";
 import { asciiDigits, withoutInvisibles } from "../text.js";
 import { country, language, line } from "./fields.js";
 
@@ -28,4 +29,6 @@ const acceptTerms = z.literal(true, "validation.terms");
 export const codeRequest = z.object({ email, language: language.optional() });
 export const codeAttempt = z.object({ email, code });
 export const firstProfile = z.object({ displayName, acceptTerms });
-export const profileChanges = firstProfile.extend({ language, homeCountry: country }).partial();
+export const profileChanges = firstProfile
+  .extend({ language, homeCountry: country, chatColour: z.enum(CHAT_COLOURS).nullable() })
+  .partial();

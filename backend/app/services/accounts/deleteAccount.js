@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
 
+import { announce } from "../../db/announcements.js";
 import { inTransaction } from "../../db/transaction.js";
 import { signInCodes, users } from "../../models/accounts.js";
 import { reports } from "../../models/moderation.js";
@@ -12,11 +13,13 @@ export function deleteAccount(ctx, user) {
   return inTransaction(ctx, async (tx) => {
     // So that a post on its way in is either deleted here or refused.
     await holdCreatesOf(tx, user);
+    // Reports are locked ahead of chat rooms, as a moderator's decision locks them.
+    await tx.db.update(reports).set({ note: null }).where(eq(reports.reporterId, user.id));
     for (const [type, { table }] of Object.entries(POST_KINDS)) {
       await deletePosts(tx, type, eq(table.userId, user.id));
     }
-    await tx.db.update(reports).set({ note: null }).where(eq(reports.reporterId, user.id));
     await tx.db.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await tx.db.delete(users).where(eq(users.id, user.id));
+    await announce(tx, { type: "signedOut", userId: user.id });
   });
 }

@@ -3,6 +3,8 @@ import { eq, lt, sql } from "drizzle-orm";
 
 import { digest } from "../../core/digest.js";
 import { ago, DAY } from "../../core/time.js";
+import { announce } from "../../db/announcements.js";
+import { inTransaction } from "../../db/transaction.js";
 import { sessions, users } from "../../models/accounts.js";
 import { selectUsers } from "./users.js";
 
@@ -37,8 +39,11 @@ export function createTokenReader(ctx) {
   };
 }
 
-export async function signOut(ctx, user) {
-  await ctx.db.delete(sessions).where(eq(sessions.id, user.sessionId));
+export function signOut(ctx, { id: userId, sessionId }) {
+  return inTransaction(ctx, async (tx) => {
+    await tx.db.delete(sessions).where(eq(sessions.id, sessionId));
+    await announce(tx, { type: "signedOut", userId, sessionId });
+  });
 }
 
 export const forgetUnusedSessions = (ctx) =>

@@ -1,3 +1,4 @@
+import { foldText } from "@campfern/common/fold";
 import { DEFAULT_LANGUAGE } from "@campfern/common/languages";
 import { displayNameKey } from "@campfern/common/text";
 import { eq, getTableColumns } from "drizzle-orm";
@@ -5,7 +6,7 @@ import { eq, getTableColumns } from "drizzle-orm";
 import { conflict } from "../../core/errors.js";
 import { breaksUnique } from "../../db/failures.js";
 import { entitlements, users } from "../../models/accounts.js";
-import { presentEntitlement } from "../plus/entitlements.js";
+import { presentEntitlement, requirePlus } from "../plus/entitlements.js";
 import { refuseSuspended } from "./roles.js";
 
 /** A user as services know one: the row, with its `entitlement` or null. */
@@ -33,6 +34,7 @@ export const presentAccount = (user) => ({
   language: user.language,
   homeCountry: user.homeCountry,
   role: user.role,
+  chatColour: user.chatColour,
   termsAcceptedAt: user.termsAcceptedAt,
   suspended: Boolean(user.suspendedAt),
   createdAt: user.createdAt,
@@ -44,7 +46,9 @@ export async function updateProfile(ctx, user, { acceptTerms, ...changes }) {
     // The name shows on everything they have posted.
     refuseSuspended(user);
     changes.displayNameKey = displayNameKey(changes.displayName);
+    changes.foldedName = foldText(changes.displayName);
   }
+  if (changes.chatColour) requirePlus(user);
   if (acceptTerms) changes.termsAcceptedAt = user.termsAcceptedAt ?? new Date();
   if (Object.keys(changes).length === 0) return presentAccount(user);
   try {

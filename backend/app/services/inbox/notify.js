@@ -8,7 +8,8 @@ import { blocks } from "../../models/moderation.js";
 const hasBlocked = (blocker, blocked) =>
   and(eq(blocks.blockerId, blocker), eq(blocks.blockedId, blocked));
 
-function reachableBy(ctx, actorId) {
+/** The users whom `actorId` may reach: not themselves, and nobody across a block. */
+export function reachableBy(ctx, actorId) {
   const blockedEitherWay = or(hasBlocked(users.id, actorId), hasBlocked(actorId, users.id));
   return and(
     ne(users.id, actorId),

@@ -1,4 +1,6 @@
+import { messages } from "../../models/chat.js";
 import { photos, replies, reviews } from "../../models/posts.js";
+import { noteRevised } from "../chat/revisions.js";
 import { releaseFiles } from "../photos/files.js";
 import { isCampsitePhoto, presentPhoto } from "../photos/present.js";
 import { recountRatings } from "../reviews/ratings.js";
@@ -25,5 +27,11 @@ export const POST_KINDS = {
     published: isCampsitePhoto,
     present: presentPhoto,
     onDeleted: releaseFiles,
+  },
+  message: {
+    table: messages,
+    present: presentPost,
+    onHiddenOrShown: noteRevised,
+    onDeleted: noteRevised,
   },
 };

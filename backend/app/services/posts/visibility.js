@@ -15,4 +15,8 @@ export function visibleTo(reader, posts) {
   return or(eq(posts.userId, reader.id), and(isPublic, notBlocked));
 }
 
+/** The same rule for a post in hand, with no query. A `reader` is `{ id, blockedIds }`, a Set. */
+export const isVisibleTo = (reader, { userId, hiddenAs }) =>
+  userId === reader.id || (!hiddenAs && !reader.blockedIds.has(userId));
+
 export const presentPost = (row) => ({ ...row, status: row.hiddenAs ? "hidden" : "visible" });

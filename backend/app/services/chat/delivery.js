@@ -1,0 +1,74 @@
+import { sql } from "drizzle-orm";
+
+import { byId } from "../../db/rows.js";
+import { messages } from "../../models/chat.js";
+import { isVisibleTo } from "../posts/visibility.js";
+import { presentMessage, revisionFrame, seesQuote, selectMessages } from "./present.js";
+
+function viewOf(reader, row) {
+  if (!row || !isVisibleTo(reader, row)) return "nothing";
+  return seesQuote(reader, row) ? "withQuote" : "alone";
+}
+
+/** Readers with the same view of `row` share one frame, which is serialised once. */
+function broadcast(readers, row, frameFor) {
+  const frames = new Map();
+  for (const reader of readers) {
+    const view = viewOf(reader, row);
+    if (!frames.has(view)) {
+      const frame = frameFor(reader);
+      frames.set(view, frame && Buffer.from(JSON.stringify(frame)));
+    }
+    if (frames.get(view)) reader.send(frames.get(view));
+  }
+}
+
+/** What each type of announcement does to an instance's readers. None costs more than one query. */
+export function createDeliveries(ctx, { users, rooms }) {
+  const withIds = selectMessages(ctx)
+    .where(sql`${messages.id} = any(${sql.placeholder("ids")})`)
+    .prepare("messages_by_id");
+
+  return {
+    async posted({ country, id }) {
+      const [row] = rooms.has(country) ? await withIds.execute({ ids: [id] }) : [];
+      if (!row) return;
+      const frameFor = (reader) =>
+        isVisibleTo(reader, row) && { type: "message", message: presentMessage(reader, row) };
+      broadcast(rooms.of(country), row, frameFor);
+    },
+
+    async revised({ country, ids }) {
+      if (!rooms.has(country)) return;
+      const rows = byId(await withIds.execute({ ids }));
+      for (const id of ids) {
+        const row = rows.get(id);
+        broadcast(rooms.of(country), row, (reader) => revisionFrame(reader, id, row));
+      }
+    },
+
+    stale: ({ country }) => broadcast(rooms.of(country), null, () => ({ type: "stale" })),
+
+    blocked({ userId, blockedId }) {
+      for (const reader of users.of(userId)) {
+        reader.blockedIds.add(blockedId);
+        reader.send(JSON.stringify({ type: "blocked", userId: blockedId }));
+      }
+    },
+
+    unblocked({ userId, blockedId }) {
+      for (const reader of users.of(userId)) {
+        reader.blockedIds.delete(blockedId);
+        reader.unblocks += 1;
+        reader.send(JSON.stringify({ type: "stale" }));
+      }
+    },
+
+    /** With no `sessionId`, the account has been deleted. */
+    signedOut({ userId, sessionId }) {
+      for (const reader of users.of(userId)) {
+        if (!sessionId || sessionId === reader.sessionId) reader.close("unauthenticated");
+      }
+    },
+  };
+}

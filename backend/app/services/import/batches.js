@@ -1,4 +1,5 @@
-const BATCH_SIZE = 2000;
+/** What a larger batch allocates outlives the cheap garbage collections, and piles up. */
+const BATCH_SIZE = 500;
 
 /** Awaits `work(batch)` for one part of `items` after another, and reports each as progress. */
 export async function inBatches(items, { step, onProgress }, work) {

@@ -49,6 +49,9 @@ export async function importFiles(ctx, files, { onProgress = () => {} } = {}) {
       await refreshNearTowns(tx);
     }
     await importCampsites(tx, found.sites, { tally: tally.campsites, onProgress });
+    // The step that follows the commit is the longest, and needs none of this memory.
+    found.sites.clear();
+    found.places.clear();
     onProgress({ step: "Updating the map and search" });
   });
   await afterCommit(ctx, vacuum);

@@ -13,8 +13,9 @@ const goesBy = ({ name, otherNames = [] }, otherName) =>
  * the other, and `isOne` whether that and their names make them one campsite.
  */
 export function likeness(a, b) {
-  const bothNamed = Boolean(a.facts.name && b.facts.name);
-  const sameName = bothNamed && (goesBy(a.facts, b.facts.name) || goesBy(b.facts, a.facts.name));
+  const [first, second] = [a.facts, b.facts];
+  const bothNamed = Boolean(first.name && second.name);
+  const sameName = bothNamed && (goesBy(first, second.name) || goesBy(second, first.name));
   const pinsApartM = distanceM(a, b);
   const outside = ({ outline }, pin) => (outline ? distanceOutsideM(outline, pin) : Infinity);
   const outsideM = Math.min(outside(a, b), outside(b, a));

@@ -79,7 +79,8 @@ async function neighboursOf(tx, newSites, isInFiles) {
     );
     for (const { site, id } of near) {
       const row = rows.get(id);
-      const [stored, fresh] = [asSite(row), { ...site, facts: factsOfSite(site) }];
+      const { lat, lon, outline } = site;
+      const [stored, fresh] = [asSite(row), { lat, lon, outline, facts: factsOfSite(site) }];
       const pair = {
         site,
         row,

@@ -1,8 +1,9 @@
 import { OperatorError } from "../../core/errors.js";
 import { openSource } from "./files/openSource.js";
 import { namingFile } from "./files/problems.js";
+import { MappedSite } from "./mappedSite.js";
 import { readObjects } from "./readObjects.js";
-import { adoptOutline } from "./shapes.js";
+import { adoptOutline, spotOf } from "./shapes.js";
 
 const STEPS = {
   all: "Reading",
@@ -25,14 +26,10 @@ async function openAll(files) {
   return sources;
 }
 
-/** All that tells apart the objects that have no id. */
-const spotOf = ({ lat, lon }, name) => `${lat},${lon} ${name}`;
-
-function addCampsite({ sites, tally }, { osmId, reading: { kind, facts, leftOut } }, shape) {
+function addCampsite({ sites, tally }, { osmId, reading }, shape) {
   if (!shape) return tally.campsites.skip("unplaced");
-  const { lat, lon, outline } = shape;
-  const site = { osmId, kind, facts, leftOut, lat, lon, outline, id: undefined, parts: undefined };
-  const key = osmId ?? spotOf(site, facts.name);
+  const site = new MappedSite(osmId, reading, shape);
+  const key = osmId ?? spotOf(site, reading.facts.name);
   const earlier = sites.get(key);
   if (earlier) {
     tally.campsites.skip("repeated");
@@ -47,10 +44,7 @@ function addPlace({ places, tally }, { osmId, reading }, shape) {
   if (!shape || shape.isRough) return tally.places.skip("unplaced");
   const key = osmId ?? spotOf(shape, reading.name);
   if (places.has(key)) tally.places.skip("repeated");
-  places.set(
-    key,
-    Object.assign(reading, { osmId: key, lat: shape.lat, lon: shape.lon, outline: shape.outline }),
-  );
+  places.set(key, Object.assign(reading, shape, { osmId: key, lacksId: !osmId }));
 }
 
 function addFacility({ facilities }, { reading }, shape) {

@@ -30,7 +30,7 @@ function placingMembers({ members, tags }) {
   // The members of a type=site relation that have no role are its buildings.
   const roles = tags.type === "site" ? ["perimeter"] : ["outer", "inner", ""];
   const edge = members.filter(({ type, role }) => type === "way" && roles.includes(role));
-  return edge?.length > 0 ? edge : members.filter(({ type }) => type !== "relation");
+  return edge.length > 0 ? edge : members.filter(({ type }) => type !== "relation");
 }
 
 const ownLines = (element, members) =>

@@ -35,3 +35,6 @@ export function adoptOutline(site, outline) {
 
 /** A way or a relation is an area even where a file gives only its centre. */
 export const isPoint = ({ osmId, outline }) => !outline && !/^(way|relation)\//.test(osmId);
+
+/** All that tells apart the objects that have no id. */
+export const spotOf = ({ lat, lon }, name) => `${lat},${lon} ${name}`;

@@ -26,7 +26,7 @@ function splitAtCommas(text) {
     const last = rules.at(-1);
     if (days && last?.days && !last.rest) {
       Object.assign(last, { days: [...last.days, ...days], rest });
-    } else if (!days && last?.rest && !SHUT.test(last.rest + " " + rest) && !ALWAYS.test(rest)) {
+    } else if (!days && last?.rest && !SHUT.test(`${last.rest} ${rest}`) && !ALWAYS.test(rest)) {
       last.more = `${last.more ?? ""},${rest}`;
     } else if (days || rest) {
       rules.push({ days, rest });
@@ -49,7 +49,7 @@ function onlyRun(isOpen) {
  * The season that an `opening_hours` value gives, if it surely gives one. Dates that move (Easter,
  * the first Sunday) or belong to one year give none.
  */
-export function seasonOfHours(hours) {
+function seasonOfHours(hours) {
   const rules = tidy(hours)
     .split(/;|\|\|/)
     .flatMap(splitAtCommas);

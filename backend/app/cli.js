@@ -2,7 +2,7 @@ import { PLANS } from "@campfern/common/entitlement";
 import { Argument, program } from "commander";
 
 import { runProgram } from "./core/program.js";
-import { readCommandSettings } from "./core/settings.js";
+import { readCommandSettings, readRoutingSettings } from "./core/settings.js";
 import { migrateDatabase } from "./db/migrate.js";
 import { withDatabase } from "./db/pool.js";
 
@@ -33,6 +33,15 @@ program
   .description("import campsites and place names from OpenStreetMap data")
   .argument("<file...>", ".osm.pbf, Overpass JSON or GeoJSON")
   .action(onDatabase("import"));
+
+program
+  .command("build-routing")
+  .description("build the road graph for routes, in place of the last")
+  .argument("<file...>", ".osm.pbf extracts")
+  .action(async (files) => {
+    const { default: buildRouting } = await import("./commands/buildRouting.js");
+    await buildRouting(readRoutingSettings(process.env), files);
+  });
 
 program
   .command("grant-moderator")

@@ -9,6 +9,7 @@ import { SECOND } from "./core/time.js";
 import { migrateDatabase } from "./db/migrate.js";
 import { buildServer } from "./server.js";
 import { createSmtpMailer } from "./services/mail/smtpMailer.js";
+import { createRouter } from "./services/routing/router.js";
 import { createUpstreamTiles } from "./services/tiles/upstreamTiles.js";
 
 const WEB_BUILD = fileURLToPath(new URL("../../frontend/dist", import.meta.url));
@@ -18,7 +19,11 @@ await runProgram(async () => {
   await migrateDatabase(settings.databaseUrl);
   const app = await buildServer({
     settings,
-    parts: { mailer: createSmtpMailer(settings), tileSource: createUpstreamTiles(settings) },
+    parts: {
+      mailer: createSmtpMailer(settings),
+      tileSource: createUpstreamTiles(settings),
+      router: createRouter(settings),
+    },
     webAppFolder: existsSync(WEB_BUILD) ? WEB_BUILD : undefined,
   });
 

@@ -1,8 +1,12 @@
 import { loadMap } from "./steps/loadMap.js";
+import { loadRoutes } from "./steps/loadRoutes.js";
 import { createWorld } from "./world/createWorld.js";
 
 // In order. A step is `(ctx, { osmFile, world, onProgress })`, and has the extract or the world.
-const STEPS = [{ name: "map", load: loadMap }];
+const STEPS = [
+  { name: "map", load: loadMap },
+  { name: "routes", load: loadRoutes },
+];
 
 /**
  * Fills the database with the made-up world, or with the real region in `osmFile`. Loading twice

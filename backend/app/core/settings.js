@@ -57,3 +57,7 @@ export const readSettings = (env) => parse(environment, env);
 /** The operator's commands send no mail. */
 export const readCommandSettings = (env) =>
   parse(environment.omit({ SMTP_URL: true, MAIL_FROM: true }), env);
+
+/** Building the road graph needs no database either. */
+export const readRoutingSettings = (env) =>
+  parse(environment.pick({ DATA_DIR: true, VALHALLA_URL: true, PORT: true }), env);

@@ -1,13 +1,11 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
-import { plainImage } from "../support/community.js";
 import { startServer } from "../support/server.js";
-import { goodRequest, listingRoutes, ROUTE_TABLE, send } from "./routeTable.js";
+import { goodRequest, listingRoutes, PARTS, ROUTE_TABLE, send } from "./routeTable.js";
 
 const served = [];
-const tileSource = { fetchTile: async () => ({ png: await plainImage().png().toBuffer() }) };
-const server = await startServer({ parts: { tileSource }, plugins: [listingRoutes(served)] });
+const server = await startServer({ parts: PARTS, plugins: [listingRoutes(served)] });
 after(server.stop);
 
 const CALLERS = [

@@ -15,6 +15,9 @@ const files = await Promise.all(
  */
 export const ROUTE_TABLE = Object.assign({}, ...files.map((file) => file.default));
 
+/** The outside parts that those routes call. Each file of the table may export its `parts`. */
+export const PARTS = Object.assign({}, ...files.map((file) => file.parts));
+
 /** A plugin for `startServer` that adds the name of each API route to `names`. */
 export const listingRoutes = (names) => (app) =>
   app.addHook("onRoute", ({ method, url }) => {

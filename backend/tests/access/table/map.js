@@ -1,4 +1,9 @@
+import { plainImage } from "../../support/community.js";
 import { anyone } from "../statuses.js";
+
+export const parts = {
+  tileSource: { fetchTile: async () => ({ png: await plainImage().png().toBuffer() }) },
+};
 
 const bbox = "1,42,2,43";
 

@@ -10,3 +10,4 @@ export default function MapView({ ref, ...props }) {
 
 export const Marker = (props) => <View {...props} />;
 export const UrlTile = (props) => <View testID="url-tile" {...props} />;
+export const Polyline = (props) => <View testID="polyline" {...props} />;

@@ -11,20 +11,18 @@ import { radius, shadow, space } from "../../theme/tokens";
 /** What a lowered sheet shows above the tab bar, with one line of normal text in its header. */
 export const SHEET_PEEK = 76;
 
-const SPLIT_SHARE = 0.62;
-
 /**
  * Rests at one of three stops: "map" shows only the `header`, "list" takes all the room there is,
  * and "split" lies between. It keeps the shared value `height` up to date as it moves.
  */
-export default function ResultsSheet({ stop, onStopChange, height, header, gapAbove, children }) {
+export default function ResultsSheet({ stop, onStopChange, height, header, gapAbove, splitShare = 0.62, children }) {
   const styles = useStyles();
   const clearance = useBottomClearance();
   const [room, setRoom] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(SHEET_PEEK);
 
   const map = headerHeight + clearance;
-  const heights = { map, split: Math.max(map, room * SPLIT_SHARE), list: Math.max(map, room) };
+  const heights = { map, split: Math.max(map, room * splitShare), list: Math.max(map, room) };
   const { drag, raised } = useSheetDrag({ height, heights, stop, onStopChange });
   // Deferred, so that the sheet starts to move before its rows are built.
   const filled = useDeferredValue(raised);

@@ -1,0 +1,112 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+
+import useBottomClearance from "../../hooks/useBottomClearance";
+import useWideScreen from "../../hooks/useWideScreen";
+import { themed } from "../../theme/themed";
+import { radius, shadow, space, TOUCH } from "../../theme/tokens";
+import { destinationName } from "../../utils/routeText";
+import ResultsSheet, { SHEET_PEEK } from "../explore/ResultsSheet";
+import PageHeader from "../layout/PageHeader";
+import { CREDIT_HEIGHT } from "../map/MapCredit";
+import OfflineBanner from "../map/OfflineBanner";
+import RoundButton from "../ui/RoundButton";
+import RouteMap from "./RouteMap";
+import StepList from "./StepList";
+
+const PANEL_WIDTH = 400;
+const SHEET_SHARE = 0.54;
+const CONTROLS_HEIGHT = 5 * TOUCH + CREDIT_HEIGHT;
+
+/**
+ * A route's map, with a sheet over it or a panel beside it. The `summary` is always in view, and
+ * `children` scroll above the directions.
+ */
+export default function RouteLayout({ destination, route, subtitle, summary, actions, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const wide = useWideScreen();
+  const lowered = SHEET_PEEK + useBottomClearance();
+  const gapAbove = CREDIT_HEIGHT * useWindowDimensions().fontScale;
+  const sheetHeight = useSharedValue(lowered);
+  const [room, setRoom] = useState(null);
+  const [stop, setStop] = useState("split");
+  const [picked, setPicked] = useState(null);
+
+  const step = route?.steps.find((one) => one === picked);
+  function pick(next) {
+    setPicked(next === step ? null : next);
+    setStop("split");
+  }
+  const details = (
+    <StepList steps={route?.steps} chosen={step} onChoose={pick}>
+      {children}
+    </StepList>
+  );
+
+  const toggle =
+    stop === "map"
+      ? { icon: "list-ul", label: t("route.showDirections"), onPress: () => setStop("split") }
+      : { icon: "expand", label: t("route.largerMap"), onPress: () => setStop("map") };
+
+  function framing({ y, height }) {
+    if (wide) return { insets: { top: space.lg, start: PANEL_WIDTH, end: TOUCH } };
+    const bottom = stop === "map" ? lowered : Math.round((height - gapAbove) * SHEET_SHARE);
+    const bare = stop === "list" || height - bottom < CONTROLS_HEIGHT;
+    return { insets: { top: y + space.lg, end: TOUCH, bottom }, cover: sheetHeight, bare };
+  }
+
+  return (
+    <View role="main" style={styles.fill}>
+      <View style={[styles.fill, styles.overMap, wide && styles.panel]}>
+        <PageHeader
+          title={destinationName(t, destination)}
+          subtitle={subtitle}
+          actions={
+            <>
+              {actions}
+              {!wide && <RoundButton variant="onBrand" {...toggle} />}
+            </>
+          }
+        />
+        <OfflineBanner style={styles.banner} />
+        <View
+          style={styles.fill}
+          // A screen under another one measures nothing in browsers.
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoom(layout)}
+        >
+          {wide ? (
+            <>
+              <View style={styles.summary}>{summary}</View>
+              {details}
+            </>
+          ) : (
+            <ResultsSheet
+              stop={stop}
+              onStopChange={setStop}
+              height={sheetHeight}
+              header={summary}
+              gapAbove={gapAbove}
+              splitShare={SHEET_SHARE}
+            >
+              {details}
+            </ResultsSheet>
+          )}
+        </View>
+      </View>
+      {room && <RouteMap points={route?.points} destination={destination} step={step} {...framing(room)} />}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    fill: { flex: 1, pointerEvents: "box-none" },
+    overMap: { zIndex: 1 },
+    panel: { width: PANEL_WIDTH, pointerEvents: "auto", backgroundColor: colors.background, ...shadow.floating },
+    summary: { padding: space.md, paddingBottom: space.xs },
+    banner: { marginHorizontal: space.md, marginTop: space.xs },
+  }),
+);

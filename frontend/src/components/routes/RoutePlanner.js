@@ -1,0 +1,72 @@
+import { TRAVEL_MODES } from "@campfern/common/route";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import useRoutePlan from "../../hooks/useRoutePlan";
+import Segments from "../ui/Segments";
+import { MODE_ICONS } from "./icons";
+import NavigateButton from "./NavigateButton";
+import RouteLayout from "./RouteLayout";
+import RouteNotes from "./RouteNotes";
+import RouteProblem from "./RouteProblem";
+import RouteSummary from "./RouteSummary";
+import SaveRouteButton from "./SaveRouteButton";
+import StartSheet from "./StartSheet";
+import TripCard from "./TripCard";
+
+export default function RoutePlanner({ destination }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const plan = useRoutePlan(destination);
+  const [choosingStart, setChoosingStart] = useState(false);
+  const { route, problem, waitingFor, start, mode } = plan;
+
+  const askForStart = () => setChoosingStart(true);
+  function startFrom(place) {
+    setChoosingStart(false);
+    if (place) plan.startAt(place);
+    else plan.startHere();
+  }
+
+  const summary = route ? (
+    <RouteSummary route={route}>
+      <SaveRouteButton route={route} start={start} destination={destination} />
+      <NavigateButton destination={destination} mode={mode} />
+    </RouteSummary>
+  ) : (
+    <RouteSummary busy={!problem} status={problem ? t(`route.problems.${problem}.title`) : t(`route.waiting.${waitingFor}`)} />
+  );
+
+  return (
+    <>
+      <RouteLayout destination={destination} route={route} summary={summary}>
+        {problem && (
+          <RouteProblem problem={problem} onChooseStart={askForStart} onRetry={plan.retry}>
+            <NavigateButton variant="secondary" destination={destination} mode={mode} />
+          </RouteProblem>
+        )}
+        <Segments
+          label={t("route.modes.label")}
+          options={TRAVEL_MODES.map((value) => ({ value, icon: MODE_ICONS[value], label: t(`route.modes.${value}`) }))}
+          value={mode}
+          onChange={plan.setMode}
+        />
+        <TripCard
+          from={start?.name ?? t(start || waitingFor ? "map.myLocation" : "ui.notKnown")}
+          mode={mode}
+          vehicle={plan.vehicle}
+          onChangeStart={askForStart}
+          onChangeVehicle={() => navigation.navigate("Vehicle")}
+        />
+        {route && <RouteNotes route={route} destination={destination} />}
+      </RouteLayout>
+      <StartSheet
+        visible={choosingStart}
+        near={{ lat: destination.lat, lon: destination.lon }}
+        onChoose={startFrom}
+        onClose={() => setChoosingStart(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export const MODE_ICONS = { car: "car-side", bike: "bicycle", foot: "person-hiking" };
+
+export const FEATURE_ICONS = { toll: "coins", ferry: "ferry", unpaved: "road" };

@@ -1,0 +1,63 @@
+import { positionAt } from "@campfern/common/route";
+import { useTranslation } from "react-i18next";
+
+import Page from "../../components/layout/Page";
+import PendingMark from "../../components/outbox/PendingMark";
+import NavigateButton from "../../components/routes/NavigateButton";
+import RouteLayout from "../../components/routes/RouteLayout";
+import RouteNotes from "../../components/routes/RouteNotes";
+import RouteSummary from "../../components/routes/RouteSummary";
+import TripCard from "../../components/routes/TripCard";
+import BlankState from "../../components/ui/BlankState";
+import Button from "../../components/ui/Button";
+import QueryState from "../../components/ui/QueryState";
+import RoundButton from "../../components/ui/RoundButton";
+import useFormat from "../../hooks/useFormat";
+import useRouteActions from "../../hooks/useRouteActions";
+import useSavedRoute from "../../hooks/useSavedRoute";
+import { coordinates, dotted, leftToRight } from "../../utils/format";
+import { destinationOf } from "../../utils/routeText";
+
+export default function SavedRouteScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { query, route, unsent, gone } = useSavedRoute(params.id);
+  const { remove } = useRouteActions();
+
+  if (!route) {
+    const toList = { label: t("route.saved.title"), onPress: () => navigation.popTo("SavedRoutes") };
+    return (
+      <Page title={t("route.title")}>
+        {gone ? <BlankState icon="route" title={t("route.saved.gone")} action={toList} /> : <QueryState query={query} />}
+      </Page>
+    );
+  }
+
+  const destination = destinationOf(route);
+  const { campsite, ...place } = destination;
+  const planAgain = () => navigation.navigate("Route", campsite ? { campsiteId: campsite.id } : place);
+  const deleteAndLeave = async () => (await remove({ ...route, unsent })) && navigation.goBack();
+
+  return (
+    <RouteLayout
+      destination={destination}
+      route={route}
+      subtitle={dotted(t(`route.modes.${route.mode}`), format.date(new Date(route.createdAt)))}
+      actions={<RoundButton icon="trash-can" variant="onBrand" label={t("route.saved.delete")} onPress={deleteAndLeave} />}
+      summary={
+        <RouteSummary route={route}>
+          <NavigateButton destination={destination} mode={route.mode} />
+        </RouteSummary>
+      }
+    >
+      <PendingMark row={unsent} />
+      <TripCard
+        from={route.fromName || leftToRight(coordinates(positionAt(route.points[0])))}
+        mode={route.mode}
+        vehicle={route.vehicle}
+      />
+      <RouteNotes route={route} destination={destination} />
+      <Button compact variant="secondary" icon="rotate-right" label={t("route.saved.planAgain")} onPress={planAgain} />
+    </RouteLayout>
+  );
+}

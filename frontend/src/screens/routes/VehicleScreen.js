@@ -1,0 +1,43 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import SubmitButton from "../../components/form/SubmitButton";
+import Page from "../../components/layout/Page";
+import Button from "../../components/ui/Button";
+import Notice from "../../components/ui/Notice";
+import Text from "../../components/ui/Text";
+import MeasureGroup from "../../components/vehicle/MeasureGroup";
+import useDiscardQuestion from "../../hooks/useDiscardQuestion";
+import useFormat from "../../hooks/useFormat";
+import useSchemaForm from "../../hooks/useSchemaForm";
+import useVehicle from "../../hooks/useVehicle";
+import { setPreferences } from "../../services/preferences";
+import { vehicleForm, vehicleFormValues } from "../../utils/routes/vehicleForm";
+
+export default function VehicleScreen({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const kept = useVehicle();
+  const form = useSchemaForm(vehicleForm, {
+    defaultValues: vehicleFormValues(kept.vehicle, kept.units, format),
+    onSubmit: ({ vehicle, units }) => setPreferences({ vehicle, vehicleUnits: units }),
+  });
+  const { isDirty, isSubmitSuccessful: saved } = form.formState;
+
+  useDiscardQuestion(isDirty && !saved);
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  const clear = () => form.reset(vehicleFormValues(null, form.getValues("units"), format), { keepDefaultValues: true });
+
+  return (
+    <Page title={t("vehicle.title")} footer={<SubmitButton form={form} label={t("ui.save")} />}>
+      <Text color="textSoft">{t("vehicle.intro")}</Text>
+      <MeasureGroup form={form} group="size" label={t("vehicle.size")} />
+      <MeasureGroup form={form} group="weight" label={t("vehicle.measures.weightT")} />
+      <Notice icon="caravan" text={t("vehicle.advice")} />
+      {kept.vehicle && <Button variant="quiet" label={t("ui.clear")} onPress={clear} />}
+    </Page>
+  );
+}

@@ -1,10 +1,12 @@
 import { API_PREFIX } from "@campfern/backend/api/index";
 import { buildServer } from "@campfern/backend/server";
 import { createSmtpMailer } from "@campfern/backend/services/mail/smtpMailer";
+import { createRouter } from "@campfern/backend/services/routing/router";
 import { createUpstreamTiles } from "@campfern/backend/services/tiles/upstreamTiles";
 
 import { createStandIns } from "../standIns.js";
 import { serveApiReference } from "./apiReference.js";
+import { withWorldRoads } from "./worldRoads.js";
 
 /** A shared link names the API's address, where production also serves the app. */
 const sendPagesTo = (expoPort) => (app) => {
@@ -24,6 +26,8 @@ function keepTilesBriefly(app) {
 export async function startApi(settings, { osmFile, expoPort }) {
   const { parts, plugins } = createStandIns({ osmFile });
   const realTiles = Boolean(process.env.TILE_URL);
+  const router = createRouter(settings);
+  const realRoads = osmFile || settings.valhallaUrl;
   const app = await buildServer({
     // The cache keeps tiles by their source's address, so drawn ones never pass for real ones.
     settings: realTiles ? settings : { ...settings, tileUrl: `drawn:${Date.now()}` },
@@ -31,6 +35,7 @@ export async function startApi(settings, { osmFile, expoPort }) {
       ...parts,
       ...(realTiles && { tileSource: createUpstreamTiles(settings) }),
       mailer: createSmtpMailer(settings),
+      router: realRoads ? router : withWorldRoads(router, settings),
     },
     plugins: [serveApiReference, sendPagesTo(expoPort), keepTilesBriefly, ...plugins],
   });

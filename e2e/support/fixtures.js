@@ -1,5 +1,6 @@
 /* eslint no-empty-pattern: off -- Playwright reads what a fixture needs from its parameter. */
 import { textsIn } from "@campfern/backend/core/texts";
+import { createRouter } from "@campfern/backend/services/routing/router";
 import { startServer } from "@campfern/backend/testing/server";
 import { DEFAULT_LANGUAGE } from "@campfern/common/languages";
 import { createStandIns } from "@campfern/dev/standIns.js";
@@ -22,8 +23,10 @@ export const test = base.extend({
   /** The real server with the stand-ins of development, on an empty database. */
   server: [
     async ({}, provide) => {
+      const { parts, plugins } = createStandIns();
       const server = await startServer({
-        ...createStandIns(),
+        parts: (settings) => ({ ...parts, router: createRouter(settings) }),
+        plugins,
         webAppFolder: WEB_APP_FOLDER,
       });
       await provide(server);

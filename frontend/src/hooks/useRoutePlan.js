@@ -27,7 +27,9 @@ export default function useRoutePlan(destination) {
   const { start, locating, ...changeStart } = useRouteStart();
 
   const vehicle = mode === "car" ? own.vehicle : null;
-  const end = destination.campsite ? { campsiteId: destination.campsite.id } : { to: positionOf(destination) };
+  const end = destination.campsite
+    ? { campsiteId: destination.campsite.id }
+    : { to: positionOf(destination) };
   const trip = start && { from: positionOf(start), ...end, mode, vehicle };
 
   async function plan({ signal }) {
@@ -35,9 +37,14 @@ export default function useRoutePlan(destination) {
     // It has its id from now on, so that saving it twice saves it once.
     return { ...route, id: newId(), mode, vehicle, sketch: sketchOf(route.points) };
   }
-  const { data: route, error, refetch } = useQuery({
+  const {
+    data: route,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ["plannedRoute", trip],
     queryFn: trip ? plan : skipToken,
+    enabled: online,
     staleTime: "static",
   });
 

@@ -5,6 +5,8 @@ const saved = async ({ author, site }) => ({
   params: (await author.post("/me/routes", routeTo(site))).body,
 });
 
+export const parts = { router: { route: async () => ({}) } };
+
 export default {
   "POST /routes": [
     anyone(),

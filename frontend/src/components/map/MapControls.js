@@ -8,7 +8,7 @@ import { nearbyTarget } from "../../utils/map/targets";
 import RoundButton from "../ui/RoundButton";
 
 /** Zoom and "my location" buttons for a map's `view`. Each hands a target to `onShow`. */
-export default function MapControls({ view, onShow }) {
+export default function MapControls({ view, livePosition, onShow }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { locating, request } = useLocation();
@@ -17,7 +17,7 @@ export default function MapControls({ view, onShow }) {
     onShow({ lat: view.lat, lon: view.lon, zoom: Math.round(view.zoom) + steps });
 
   async function showMyLocation() {
-    const position = await request();
+    const position = livePosition ?? (await request());
     if (position) onShow(nearbyTarget(position, view.zoom));
   }
 

@@ -6,7 +6,7 @@ import { useSharedValue } from "react-native-reanimated";
 import useBottomClearance from "../../hooks/useBottomClearance";
 import useWideScreen from "../../hooks/useWideScreen";
 import { themed } from "../../theme/themed";
-import { radius, shadow, space, TOUCH } from "../../theme/tokens";
+import { shadow, space, TOUCH } from "../../theme/tokens";
 import { destinationName } from "../../utils/routeText";
 import ResultsSheet, { SHEET_PEEK } from "../explore/ResultsSheet";
 import PageHeader from "../layout/PageHeader";
@@ -74,6 +74,7 @@ export default function RouteLayout({ destination, route, subtitle, summary, act
         <OfflineBanner style={styles.banner} />
         <View
           style={styles.fill}
+          testID="route-room"
           // A screen under another one measures nothing in browsers.
           onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoom(layout)}
         >
@@ -96,7 +97,9 @@ export default function RouteLayout({ destination, route, subtitle, summary, act
           )}
         </View>
       </View>
-      {room && <RouteMap points={route?.points} destination={destination} step={step} {...framing(room)} />}
+      {room && (
+        <RouteMap points={route?.points} destination={destination} step={step} {...framing(room)} />
+      )}
     </View>
   );
 }
@@ -105,7 +108,12 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     fill: { flex: 1, pointerEvents: "box-none" },
     overMap: { zIndex: 1 },
-    panel: { width: PANEL_WIDTH, pointerEvents: "auto", backgroundColor: colors.background, ...shadow.floating },
+    panel: {
+      width: PANEL_WIDTH,
+      pointerEvents: "auto",
+      backgroundColor: colors.background,
+      ...shadow.floating,
+    },
     summary: { padding: space.md, paddingBottom: space.xs },
     banner: { marginHorizontal: space.md, marginTop: space.xs },
   }),

@@ -21,7 +21,13 @@ export default function RouteMap({ points, destination, step, insets, cover, bar
   const map = useRef(null);
   const position = useLivePosition();
   const turn = useMemo(() => step && positionAt(points[step.pointIndex]), [step, points]);
-  const camera = useRouteCamera(map, { points, destination, turn, position, covered: insets.bottom });
+  const camera = useRouteCamera(map, {
+    points,
+    destination,
+    turn,
+    position,
+    covered: insets.bottom,
+  });
   const { lat, lon } = destination;
 
   const controls = camera.view && !bare && (
@@ -34,7 +40,11 @@ export default function RouteMap({ points, destination, step, insets, cover, bar
           style={styles.control}
         />
       )}
-      <MapControls view={camera.view} onShow={(target) => map.current?.show(target)} />
+      <MapControls
+        view={camera.view}
+        livePosition={position}
+        onShow={(target) => map.current?.show(target)}
+      />
     </>
   );
 

@@ -8,6 +8,7 @@ import plus from "../screens/plus/routes";
 import profile from "../screens/profile/routes";
 import proposals from "../screens/proposals/routes";
 import reviews from "../screens/reviews/routes";
+import routes from "../screens/routes/routes";
 import signIn from "../screens/signIn/routes";
 
 const notFound = { name: "NotFound", path: "*", load: () => import("../screens/NotFoundScreen") };
@@ -27,6 +28,7 @@ export const ROUTES = [
   ...profile,
   ...proposals,
   ...reviews,
+  ...routes,
   ...signIn,
   notFound,
 ];

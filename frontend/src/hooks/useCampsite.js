@@ -1,6 +1,9 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { fetchCampsite } from "../services/api/campsites";
+import { isWholeCampsite } from "../utils/collectionWrites";
+import useKnownSites from "./useKnownSites";
+import { withFallback } from "./useOfflineCopy";
 
 function alreadyListed(queryClient, id) {
   const listed = queryClient
@@ -24,6 +27,13 @@ export const campsiteQuery = (queryClient, id) => ({
 /** The server has no such campsite, or the id in a link is not one at all. Retrying cannot help. */
 export const isUnlisted = (query) => [400, 404].includes(query.error?.status);
 
+/** Gives the function that backs a campsite's query with the device's copy of it, if it is saved. */
+export function useSavedFallback() {
+  const findSite = useKnownSites();
+  return (query, id) => withFallback(query, isWholeCampsite(findSite(id)) && findSite(id));
+}
+
 export default function useCampsite(id) {
-  return useQuery(campsiteQuery(useQueryClient(), id));
+  const orSaved = useSavedFallback();
+  return orSaved(useQuery(campsiteQuery(useQueryClient(), id)), id);
 }

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { useDialogs } from "../context/DialogContext";
 import { comparisonStore, removeFromComparison } from "../services/comparison";
 import { campsiteName } from "../utils/campsiteName";
-import { campsiteQuery, isUnlisted } from "./useCampsite";
+import { campsiteQuery, isUnlisted, useSavedFallback } from "./useCampsite";
 
 /** The `chosen` campsites as far as the device knows them, and one `query` for all their facts. */
 export default function useComparison() {
@@ -14,7 +14,9 @@ export default function useComparison() {
   const { toast } = useDialogs();
   const queryClient = useQueryClient();
   const { sites } = useStore(comparisonStore);
-  const queries = useQueries({ queries: sites.map(({ id }) => campsiteQuery(queryClient, id)) });
+  const orSaved = useSavedFallback();
+  const asked = useQueries({ queries: sites.map(({ id }) => campsiteQuery(queryClient, id)) });
+  const queries = asked.map((query, index) => orSaved(query, sites[index].id));
 
   const unlisted = sites[queries.findIndex(isUnlisted)];
   useEffect(() => {

@@ -15,9 +15,17 @@ const INK = {
 };
 
 /** An icon alone. `label` is what a screen reader says. */
-export default function RoundButton({ icon, label, variant = "floating", busy, style, ...props }) {
+export default function RoundButton({
+  icon,
+  label,
+  variant = "floating",
+  color = INK[variant],
+  outline,
+  busy,
+  style,
+  ...props
+}) {
   const styles = useStyles();
-  const ink = INK[variant];
   return (
     <Tappable
       aria-label={label}
@@ -25,7 +33,11 @@ export default function RoundButton({ icon, label, variant = "floating", busy, s
       style={[styles.button, styles[variant], style]}
       {...props}
     >
-      {busy ? <Spinner aria-hidden color={ink} /> : <Icon name={icon} size={17} color={ink} />}
+      {busy ? (
+        <Spinner aria-hidden color={color} />
+      ) : (
+        <Icon name={icon} size={17} color={color} outline={outline} />
+      )}
     </Tappable>
   );
 }

@@ -1,1 +1,8 @@
-export default [];
+export default [
+  {
+    name: "Collection",
+    path: "collections/:id",
+    load: () => import("./CollectionScreen"),
+    needsAccount: true,
+  },
+];

@@ -1,0 +1,98 @@
+import { boxOf } from "@campfern/common/geo";
+import { useEffect, useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import useBottomClearance from "../../hooks/useBottomClearance";
+import useLocation from "../../hooks/useLocation";
+import { themed } from "../../theme/themed";
+import { column, radius, shadow, space } from "../../theme/tokens";
+import { markersOf } from "../../utils/map/clusters";
+import { pinsAtSpot } from "../../utils/map/markers";
+import { clusterTarget } from "../../utils/map/targets";
+import SitePreview from "../explore/SitePreview";
+import CampsiteMarkers from "../map/CampsiteMarkers";
+import MapControls from "../map/MapControls";
+import OfflineBanner from "../map/OfflineBanner";
+import TileMap from "../map/TileMap";
+import UserDot from "../map/UserDot";
+import LoadFailure from "../ui/LoadFailure";
+import QueryState from "../ui/QueryState";
+
+const CLOSEST_OPENING_ZOOM = 12;
+const ROOM_FOR_BANNER = 64;
+
+/** A collection's campsites, as `useCollectionSites` gives them. It opens on all of them. */
+export default function SavedMap({ saved: { query, sites, complete } }) {
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const loading = !complete && !isError && (isFetching || hasNextPage);
+  useEffect(() => {
+    if (loading && !isFetching) fetchNextPage();
+  }, [loading, isFetching, fetchNextPage]);
+
+  if (loading || sites.length === 0) return <QueryState query={{ ...query, data: undefined }} />;
+  const failure = <LoadFailure inline error={query.error} onRetry={query.refetch} />;
+  return <Pins sites={sites} notice={!complete && isError ? failure : <OfflineBanner />} />;
+}
+
+function Pins({ sites, notice }) {
+  const styles = useStyles();
+  const { position } = useLocation();
+  const bottom = useBottomClearance() + space.xs;
+  const map = useRef(null);
+  const [view, setView] = useState(null);
+  const [spot, setSpot] = useState(null);
+  const [opening] = useState(() => ({ box: boxOf(sites), maxZoom: CLOSEST_OPENING_ZOOM }));
+  const markers = useMemo(() => (view ? markersOf(sites, view.area) : undefined), [sites, view]);
+  const show = (target) => map.current.show(target);
+  const closePreview = () => setSpot(null);
+
+  const preview = spot && (
+    <SitePreview
+      spot={spot}
+      onNext={() => setSpot({ ...spot, index: (spot.index + 1) % spot.pins.length })}
+      onClose={closePreview}
+      style={styles.preview}
+    />
+  );
+
+  return (
+    <View style={styles.frame}>
+      <TileMap
+        ref={map}
+        initialTarget={opening}
+        insets={{ top: radius.xl + ROOM_FOR_BANNER, bottom }}
+        controls={preview ?? (view && <MapControls view={view} onShow={show} />)}
+        onViewChange={setView}
+        onPress={closePreview}
+        style={StyleSheet.absoluteFill}
+      >
+        {position && <UserDot position={position} />}
+        <CampsiteMarkers
+          markers={markers}
+          chosen={spot?.pins[spot.index]}
+          onSitePress={(pin) => setSpot({ pins: pinsAtSpot(pin, sites, view.zoom), index: 0 })}
+          onClusterPress={(cluster) => show(clusterTarget(cluster, view.zoom))}
+        />
+      </TileMap>
+      <View style={styles.notice}>{notice}</View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    // The map runs on behind the header's rounded corners.
+    frame: { flex: 1, marginTop: -radius.xl },
+    notice: { ...column, marginTop: radius.xl, padding: space.sm, pointerEvents: "box-none" },
+    preview: {
+      alignSelf: "center",
+      width: "100%",
+      maxWidth: 420,
+      marginBottom: space.xxs,
+      padding: space.xs,
+      borderRadius: radius.xl,
+      backgroundColor: colors.background,
+      ...shadow.floating,
+    },
+  }),
+);

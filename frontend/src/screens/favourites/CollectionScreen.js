@@ -1,0 +1,103 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import useLatestCallback from "use-latest-callback";
+
+import CollectionMenu from "../../components/favourites/CollectionMenu";
+import SavedList from "../../components/favourites/SavedList";
+import SavedMap from "../../components/favourites/SavedMap";
+import Page from "../../components/layout/Page";
+import OfflineQueryState from "../../components/offline/OfflineQueryState";
+import BlankState from "../../components/ui/BlankState";
+import Notice from "../../components/ui/Notice";
+import Segments from "../../components/ui/Segments";
+import useCollections from "../../hooks/useCollections";
+import useCollectionSites from "../../hooks/useCollectionSites";
+import useOfflineLock from "../../hooks/useOfflineLock";
+import useSaving from "../../hooks/useSaving";
+import { campsiteName } from "../../utils/campsiteName";
+import { targetOf } from "../../utils/collectionWrites";
+
+export default function CollectionScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { id, view } = route.params;
+  const { query, collections } = useCollections();
+  const locked = useOfflineLock(query);
+  // If its hearts end up in a collection that the account already had, the screen follows them.
+  const [opened] = useState(() => targetOf(collections, { id }));
+  const collection = targetOf(collections, opened?.id === id ? opened : { id });
+
+  if (collection && !locked) {
+    return <Collection key={collection.id} {...{ collection, view, navigation }} />;
+  }
+  const toFavourites = () => navigation.popTo("Tabs", { screen: "Favourites" });
+  const action = { label: t("favourites.title"), onPress: toFavourites };
+  return (
+    <Page title={t("favourites.title")}>
+      <OfflineQueryState query={query}>
+        {() => <BlankState icon="signs-post" title={t("errors.not_found")} action={action} />}
+      </OfflineQueryState>
+    </Page>
+  );
+}
+
+function Collection({ collection, view, navigation }) {
+  const { t } = useTranslation();
+  const saved = useCollectionSites(collection);
+  const setSaved = useSaving();
+  const [removed, setRemoved] = useState(null);
+  const { name, campsiteIds } = collection;
+  const isEmpty = campsiteIds.length === 0;
+  const onMap = view === "map";
+  const openTab = (screen) => () => navigation.popTo("Tabs", { screen });
+
+  const remove = useLatestCallback(async (site) => {
+    if (await setSaved(collection, site, false)) setRemoved(site);
+  });
+  const undo = removed && !onMap && !campsiteIds.includes(removed.id) && (
+    <Notice
+      icon="heart-crack"
+      text={t("favourites.removed", { name: campsiteName(t, removed) })}
+      action={{ label: t("favourites.undo"), onPress: () => setSaved(collection, removed, true) }}
+    />
+  );
+
+  const views = (
+    <Segments
+      label={t("explore.showAs")}
+      options={[
+        { value: "list", icon: "list-ul", label: t("explore.list") },
+        { value: "map", icon: "map", label: t("map.label") },
+      ]}
+      value={onMap ? "map" : "list"}
+      onChange={(next) => navigation.setParams({ view: next })}
+    />
+  );
+
+  return (
+    <Page
+      title={name}
+      subtitle={t("map.campsites", { count: campsiteIds.length })}
+      actions={
+        <CollectionMenu
+          collection={collection}
+          variant="onBrand"
+          onDeleted={openTab("Favourites")}
+        />
+      }
+      header={!isEmpty && views}
+      footer={undo}
+      scroll={isEmpty}
+    >
+      {isEmpty && (
+        <BlankState
+          icon="heart"
+          title={t("favourites.empty")}
+          text={t("favourites.emptyHint")}
+          action={{ label: t("errors.noPage.action"), onPress: openTab("Explore") }}
+        />
+      )}
+      {!isEmpty &&
+        (onMap ? <SavedMap saved={saved} /> : <SavedList saved={saved} onRemove={remove} />)}
+    </Page>
+  );
+}

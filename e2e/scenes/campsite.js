@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { addSampleSites } from "../support/sampleSites.js";
+import { addSampleSites, scrollToSection } from "../support/sampleSites.js";
 
 /** One of the sample sites, scrolled to a `section` if one is named. */
 const detailOf =
@@ -9,14 +9,7 @@ const detailOf =
     const sites = await addSampleSites(server, patch);
     const page = await openApp(`/campsites/${sites[sample].id}`, { position: patch.centre });
     await page.getByRole("button", { name: t("campsite.share") }).waitFor();
-    if (section) {
-      const heading = page.getByRole("heading", { name: t(`campsite.sections.${section}`) });
-      await heading.evaluate((element) => {
-        element.style.scrollMarginTop = "90px";
-        element.scrollIntoView();
-      });
-    }
-    return page;
+    return section ? scrollToSection(page, t(`campsite.sections.${section}`)) : page;
   };
 
 export default {

@@ -53,3 +53,12 @@ export async function chooseToCompare(page, t, sites) {
     await page.getByRole("checkbox", { name: t("compare.title"), exact: true }).check();
   }
 }
+
+/** Brings a section of Campsite Detail to just below the bar, and gives the page back. */
+export async function scrollToSection(page, name) {
+  await page.getByRole("heading", { name, exact: true }).evaluate((heading) => {
+    heading.style.scrollMarginTop = "90px";
+    heading.scrollIntoView();
+  });
+  return page;
+}

@@ -9,6 +9,13 @@ export const newReview = newRecord({
 });
 export const reviewChanges = newReview.omit({ id: true }).partial();
 
+// In a form, a photo is one that the device has kept until it is sent.
+const keptPhotos = z
+  .array(z.object({ id, width: z.number(), height: z.number() }))
+  .max(PHOTO_LIMITS.perUpload, "rules.photoCount");
+export const chosenPhotos = z.object({ photos: keptPhotos.min(1, "rules.photoCount") });
+export const reviewWithPhotos = newReview.extend({ photos: keptPhotos });
+
 export const newReply = newRecord({ text: prose({ ...REPLY_LENGTH, error: "rules.replyText" }) });
 export const replyChanges = newReply.omit({ id: true });
 

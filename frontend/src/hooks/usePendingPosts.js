@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { KINDS } from "../services/outbox/kinds";
 import { POST_WRITES } from "../utils/postWrites";
 import useAccount from "./useAccount";
 import useOutboxRows from "./useOutboxRows";
@@ -16,6 +17,7 @@ export default function usePendingPosts(list, campsiteId, data) {
 
   return useMemo(() => {
     function write(pages, row) {
+      if (row.refusal && KINDS[row.kind].deletes) return pages;
       const byUser = { userId: row.userId, author: user, createdAt: row.queuedAt };
       return writes[row.kind](pages, { ...row.payload, ...byUser, row });
     }

@@ -13,14 +13,17 @@ export default function Picture({ source, failed, label, resizeMode, fallback, s
   const lost = failed || lostAttempt === attempt;
 
   return (
-    <View style={[styles.frame, style]}>
+    <View
+      accessible={Boolean(label)}
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
+      style={[styles.frame, style]}
+    >
       {lost && (fallback ?? <Icon name="image" size={22} color="outline" />)}
       {source && !lost && (
         <Image
           source={source}
-          aria-label={label}
-          aria-hidden={!label}
-          accessible={Boolean(label)}
           resizeMode={resizeMode}
           onError={() => setLostAttempt(attempt)}
           style={StyleSheet.absoluteFill}

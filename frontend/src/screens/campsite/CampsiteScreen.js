@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import Cover from "../../components/campsite/Cover";
 import ContactSection from "../../components/campsite/detail/ContactSection";
 import FacilitiesSection from "../../components/campsite/detail/FacilitiesSection";
+import Hero from "../../components/campsite/detail/Hero";
 import Overview from "../../components/campsite/detail/Overview";
 import ShareButton from "../../components/campsite/detail/ShareButton";
 import SourceNote from "../../components/campsite/detail/SourceNote";
@@ -12,6 +11,8 @@ import SuitabilitySection from "../../components/campsite/detail/SuitabilitySect
 import CompareTray from "../../components/compare/CompareTray";
 import HeroPage from "../../components/layout/HeroPage";
 import Page from "../../components/layout/Page";
+import PhotosSection from "../../components/photos/PhotosSection";
+import ReviewsSection from "../../components/reviews/ReviewsSection";
 import BlankState from "../../components/ui/BlankState";
 import QueryState from "../../components/ui/QueryState";
 import useCampsite, { isUnlisted } from "../../hooks/useCampsite";
@@ -48,7 +49,7 @@ export default function CampsiteScreen({ navigation, route }) {
     <HeroPage
       key={site.id}
       title={campsiteName(t, site)}
-      picture={<Cover site={site} style={StyleSheet.absoluteFill} />}
+      picture={<Hero site={site} />}
       actions={<ShareButton site={site} />}
       floating={<CompareTray />}
     >
@@ -56,6 +57,8 @@ export default function CampsiteScreen({ navigation, route }) {
       <SuitabilitySection site={site} />
       <FacilitiesSection site={site} />
       <StaySection site={site} />
+      <PhotosSection site={site} />
+      <ReviewsSection site={site} />
       <ContactSection site={site} />
       <SourceNote site={site} />
     </HeroPage>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,6 +10,7 @@ import { campsiteName } from "../../../utils/campsiteName";
 import { dotted } from "../../../utils/format";
 import Icon from "../../ui/Icon";
 import Stars from "../../ui/Stars";
+import Tappable from "../../ui/Tappable";
 import Text from "../../ui/Text";
 import CampsiteTags from "../CampsiteTags";
 import QuickActions from "./QuickActions";
@@ -40,11 +42,13 @@ export default function Overview({ site }) {
   );
 }
 
-function Rating({ site: { ratingAvg, ratingCount: count } }) {
+function Rating({ site: { id, ratingAvg, ratingCount: count } }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
+  const openReviews = () => navigation.navigate("Reviews", { campsiteId: id });
   return (
-    <View style={styles.rating}>
+    <Tappable onPress={openReviews} style={styles.rating}>
       {count > 0 ? (
         <>
           <Text aria-hidden variant="heading">
@@ -59,12 +63,22 @@ function Rating({ site: { ratingAvg, ratingCount: count } }) {
       <Text variant="small" color="textSoft">
         {count > 0 ? t("campsite.reviews", { count }) : t("campsite.noReviews")}
       </Text>
-    </View>
+      <Icon name="chevron-right" size={10} color="textSoft" />
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   overview: { gap: space.md },
   words: { gap: space.xs, paddingHorizontal: space.xxs },
-  rating: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  rating: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    alignSelf: "flex-start",
+    columnGap: 6,
+    // The target is taller than the line, and borrows the space around it.
+    marginVertical: -11,
+  },
 });

@@ -1,0 +1,93 @@
+import { addSite } from "@campfern/backend/testing/campsites";
+import { A_REVIEW, reportThrice } from "@campfern/backend/testing/community";
+
+import { goOffline } from "../support/device.js";
+import { addReviewedSite, drawViews, pickPhotos, writeReview } from "../support/posts.js";
+import { scrollToSection } from "../support/sampleSites.js";
+
+const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
+
+export default {
+  async section({ server, openApp, patch, t }) {
+    const page = await openApp((await addReviewedSite(server, patch, 3)).path);
+    await page.getByRole("article").first().waitFor();
+    return scrollToSection(page, t("photos.title"));
+  },
+
+  async none({ server, openApp, patch, t }) {
+    const page = await openApp(`/campsites/${(await addSite(server, patch.centre)).id}`);
+    await page.getByText(t("reviews.first")).waitFor();
+    return scrollToSection(page, t("photos.title"));
+  },
+
+  async listForOwner({ server, openApp, patch }) {
+    const { path, owner } = await addReviewedSite(server, patch);
+    const page = await openApp(`${path}/reviews`, { as: owner });
+    await page.getByRole("article").first().waitFor();
+    return page;
+  },
+
+  async underReview({ server, openApp, patch, t }) {
+    const { path, reviewers, reviews } = await addReviewedSite(server, patch);
+    await reportThrice(server, "review", reviews[1]);
+    const page = await openApp(`${path}/reviews`, { as: reviewers[1] });
+    await page.getByText(t("reviews.hidden.under_review")).waitFor();
+    return page;
+  },
+
+  async menu({ server, openApp, patch, t }) {
+    const { path, reviewers } = await addReviewedSite(server, patch);
+    const page = await openApp(`${path}/reviews`, { as: reviewers[3] });
+    await press(page, t("reviews.options", { name: reviewers[3].displayName }));
+    await page.getByRole("dialog").waitFor();
+    return page;
+  },
+
+  async editorInvalid({ server, openApp, patch, t }) {
+    const { id } = await addSite(server, patch.centre);
+    const page = await openApp(`/campsites/${id}/review`, { as: await server.addPerson() });
+    await press(page, t("reviews.post"));
+    await page.getByText(t("rules.rating")).waitFor();
+    return page;
+  },
+
+  async editor({ server, openApp, patch, t }) {
+    const { path, reviewers } = await addReviewedSite(server, patch);
+    const page = await openApp(`${path}/review`, { as: reviewers[2] });
+    await pickPhotos(page, t, await drawViews(2));
+    await page.getByRole("button", { name: t("photos.remove", { number: 2 }) }).waitFor();
+    return page;
+  },
+
+  async replyEditor({ server, openApp, patch }) {
+    const { path, owner, reviews } = await addReviewedSite(server, patch);
+    const page = await openApp(`${path}/reviews/${reviews[2].id}/reply`, { as: owner });
+    await page.getByText(reviews[2].text).waitFor();
+    return page;
+  },
+
+  async waiting({ server, openApp, patch, t }) {
+    const { path } = await addReviewedSite(server, patch, 2);
+    const page = await openApp(path, { as: await server.addPerson() });
+    await page.getByRole("article").first().waitFor();
+    await goOffline(page);
+    await press(page, t("reviews.add"));
+    await writeReview(page, t, A_REVIEW);
+    await pickPhotos(page, t, await drawViews(1));
+    await page.getByRole("button", { name: t("photos.remove", { number: 1 }) }).waitFor();
+    await press(page, t("reviews.post"));
+    await page.getByText(t("outbox.waiting")).last().waitFor();
+    return scrollToSection(page, t("photos.title"));
+  },
+
+  async refused({ server, openApp, patch, t }) {
+    const { path, owner } = await addReviewedSite(server, patch);
+    const page = await openApp(`${path}/review`, { as: owner });
+    await writeReview(page, t, A_REVIEW);
+    await press(page, t("reviews.post"));
+    await page.getByText(t("reviews.thanks")).waitFor();
+    await page.goto(`${path}/reviews`);
+    await page.getByText(t("rules.ownSite")).waitFor();
+    return page;
+  },
+};

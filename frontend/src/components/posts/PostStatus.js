@@ -1,0 +1,12 @@
+import PendingMark from "../outbox/PendingMark";
+import HiddenTag from "./HiddenTag";
+
+/** What only its author sees of a post: that it is hidden, or not sent yet. */
+export default function PostStatus({ post, brief }) {
+  return (
+    <>
+      <HiddenTag post={post} />
+      <PendingMark row={post.row} brief={brief} />
+    </>
+  );
+}

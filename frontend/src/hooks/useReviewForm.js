@@ -1,0 +1,30 @@
+import { reviewWithPhotos } from "@campfern/common/schemas/posts";
+
+import { newId } from "../utils/newId";
+import useDraftForm from "./useDraftForm";
+import usePosting from "./usePosting";
+import useReviews from "./useReviews";
+
+/** The form that writes the user's review of `site`, or edits it. `onSent` learns if it `isNew`. */
+export default function useReviewForm(site, onSent) {
+  const { query, mine } = useReviews(site.id);
+  const { saveReview, addPhotos, deletion } = usePosting(site);
+  // A second review, written where the first could not be seen, goes again as an edit of the first.
+  const first = mine?.row?.refusal?.code === "already_reviewed" && query.data?.pages[0].mine;
+  const edited = first || mine;
+
+  const form = useDraftForm(reviewWithPhotos, {
+    draftName: `review.${site.id}`,
+    // The form does not wait for a weak signal, so the user's review may load while they type.
+    values: { rating: mine?.rating ?? 0, text: mine?.text ?? "", photos: [] },
+    resetOptions: { keepDirtyValues: true },
+    async onSubmit({ photos, ...written }) {
+      await saveReview({ ...written, id: edited?.id ?? newId() }, mine?.row);
+      await addPhotos(photos);
+      return { isNew: !mine };
+    },
+    onSent,
+  });
+
+  return { form, mine, deletion: mine && deletion("review", mine, form.abandon) };
+}

@@ -1,0 +1,57 @@
+import { REVIEW_LENGTH } from "@campfern/common/community";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import ProseField from "../../components/form/ProseField";
+import SubmitButton from "../../components/form/SubmitButton";
+import Page from "../../components/layout/Page";
+import PhotoField from "../../components/photos/PhotoField";
+import HiddenTag from "../../components/posts/HiddenTag";
+import RatingField from "../../components/reviews/RatingField";
+import Button from "../../components/ui/Button";
+import { useDialogs } from "../../context/DialogContext";
+import useCampsiteOrId from "../../hooks/useCampsiteOrId";
+import useReviewForm from "../../hooks/useReviewForm";
+import { campsiteName } from "../../utils/campsiteName";
+
+export default function ReviewEditorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { toast } = useDialogs();
+  const site = useCampsiteOrId(route.params.campsiteId);
+  const [preparing, setPreparing] = useState(false);
+
+  /** Every review ends here, once it is safe in the outbox. */
+  function finish({ isNew }) {
+    if (isNew) toast(t("reviews.thanks"));
+    navigation.goBack();
+  }
+
+  const { form, mine, deletion } = useReviewForm(site, finish);
+  const label = t(mine ? "ui.save" : "reviews.post");
+
+  return (
+    <Page
+      title={t(mine ? "reviews.edit" : "reviews.add")}
+      subtitle={campsiteName(t, site)}
+      footer={<SubmitButton form={form} label={label} disabled={preparing} />}
+    >
+      {mine && <HiddenTag post={mine} />}
+      <RatingField form={form} name="rating" label={t("reviews.rating")} />
+      <ProseField
+        form={form}
+        name="text"
+        label={t("reviews.yours")}
+        placeholder={t("reviews.prompt")}
+        max={REVIEW_LENGTH.max}
+      />
+      <PhotoField
+        form={form}
+        name="photos"
+        label={t("photos.title")}
+        hint={t("photos.privacy")}
+        onBusyChange={setPreparing}
+      />
+      {deletion && <Button compact {...deletion} />}
+    </Page>
+  );
+}

@@ -10,10 +10,13 @@ import { glob } from "tinyglobby";
 import { expect, test } from "../support/fixtures.js";
 import { ROOT, startScript } from "./startScript.js";
 
+const sourcesOf = ({ sources, sections }) =>
+  sources ?? sections.flatMap(({ map }) => sourcesOf(map));
+
 async function sourcesIn(folder) {
   const files = await glob("**/*.map", { cwd: folder, absolute: true });
   const maps = await Promise.all(files.map((file) => readFile(file, "utf8")));
-  return maps.flatMap((map) => JSON.parse(map).sources);
+  return maps.flatMap((map) => sourcesOf(JSON.parse(map)));
 }
 
 for (const platform of ["ios", "android", "web"]) {
@@ -28,7 +31,7 @@ for (const platform of ["ios", "android", "web"]) {
     });
 
     const sources = await sourcesIn(folder);
-    expect(sources).toContainEqual(expect.stringContaining("frontend/App.js"));
+    expect(sources).toContain("/frontend/App.js");
     expect(sources.filter((file) => /(^|@campfern)\/dev\//.test(file))).toEqual([]);
   });
 }

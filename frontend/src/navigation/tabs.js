@@ -8,6 +8,13 @@ export const TABS = [
     load: () => import("../screens/explore/ExploreScreen"),
   },
   {
+    name: "Favourites",
+    path: "favourites",
+    title: "favourites.title",
+    icon: "heart",
+    load: () => import("../screens/favourites/FavouritesScreen"),
+  },
+  {
     name: "Profile",
     path: "profile",
     title: "tabs.profile",

@@ -5,6 +5,7 @@ import { restoreComparison } from "./comparison";
 import { watchConnection } from "./connection";
 import { onResume } from "./foreground";
 import { refreshLocation } from "./location";
+import { startOfflineStore } from "./offline/keepCurrent";
 import { startOutbox } from "./outbox/outbox";
 import { restorePreferences } from "./preferences";
 
@@ -18,4 +19,5 @@ export async function startUp({ apiUrl }) {
   await Promise.allSettled([restorePreferences(), restoreAccount(), restoreComparison()]);
   keepAccountFresh();
   startOutbox();
+  startOfflineStore();
 }

@@ -1,5 +1,6 @@
 export const MAX_MESSAGE_LENGTH = 1000;
 export const MAX_MENTIONS = 10;
+export const MAX_SUGGESTED = 20;
 export const MESSAGE_RATE = { count: 5, perMs: 30_000 };
 
 export const CHAT_COLOURS = ["fern", "teal", "sky", "indigo", "plum", "rose", "amber", "slate"];

@@ -49,6 +49,8 @@ export function createFormats({ t, language, region }) {
 
   const dated = (moment, parts) => intlFormat(moment, parts, { locale });
 
+  const clock = new Intl.DateTimeFormat(locale, { hour: "numeric", minute: "2-digit" });
+
   const dayOfYear = (monthDay) =>
     dated(dateInAnyYear(monthDay), { day: "numeric", month: "short" });
 
@@ -59,6 +61,7 @@ export function createFormats({ t, language, region }) {
     longUnitM: METRES_IN[long],
     rating: (value) => number(value, 1, 1),
     date: (moment) => dated(moment, { day: "numeric", month: "short", year: "numeric" }),
+    time: (moment) => clock.format(new Date(moment)),
     monthInitial: (index) => dated(new Date(LEAP_YEAR, index), { month: "narrow" }),
     season: (start, end) =>
       isAllYear({ seasonStart: start, seasonEnd: end })

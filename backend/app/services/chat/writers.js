@@ -1,3 +1,4 @@
+import { MAX_SUGGESTED } from "@campfern/common/chat";
 import { foldText } from "@campfern/common/fold";
 import { and, desc, eq, like, sql } from "drizzle-orm";
 
@@ -5,8 +6,6 @@ import { users } from "../../models/accounts.js";
 import { roomWriters } from "../../models/chat.js";
 import { reachableBy } from "../inbox/notify.js";
 import { PERSON } from "../records/names.js";
-
-const MAX_SUGGESTED = 20;
 
 export const noteWriter = (tx, user, country) =>
   tx.db

@@ -12,6 +12,7 @@ const INK = {
   sunken: "text",
   onBrand: "onBrand",
   accent: "onAccent",
+  primary: "onPrimary",
 };
 
 /** An icon alone. `label` is what a screen reader says. */
@@ -55,5 +56,6 @@ const useStyles = themed((colors) =>
     sunken: { backgroundColor: colors.surfaceSunken },
     onBrand: { backgroundColor: colors.brandRaised },
     accent: { backgroundColor: colors.accent },
+    primary: { backgroundColor: colors.primary },
   }),
 );

@@ -1,6 +1,8 @@
+import { CHAT_COLOURS } from "@campfern/common/chat";
 import { LANGUAGES } from "@campfern/common/languages";
 
 import i18n from "../../i18n";
+import { bubbleTone } from "../../theme/bubbleTone";
 import { palettes, tones } from "../../theme/tokens";
 import { createFormats } from "../../utils/format";
 
@@ -86,6 +88,21 @@ describe.each(Object.entries(palettes))("the %s palette", (_, colors) => {
       ["onAccent", "accent"],
     ];
     expect(weakerThan(4.5, text)).toEqual([]);
+  });
+
+  test("keeps every chat bubble readable", () => {
+    const bubbles = [null, ...CHAT_COLOURS].flatMap((colour) => [
+      bubbleTone(colour, true),
+      bubbleTone(colour, false),
+    ]);
+    const text = bubbles.flatMap(({ ground, inset, ...inks }) =>
+      pairs(Object.values(inks), [ground, inset]),
+    );
+    const names = pairs(
+      CHAT_COLOURS.map((colour) => bubbleTone(colour).ink),
+      ["background", "surface"],
+    );
+    expect(weakerThan(4.5, [...text, ...names])).toEqual([]);
   });
 
   test("gives stars and the edges of controls a contrast of 3", () => {

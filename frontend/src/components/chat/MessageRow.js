@@ -1,0 +1,74 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { bubbleTone } from "../../theme/bubbleTone";
+import { themed } from "../../theme/themed";
+import { column, space } from "../../theme/tokens";
+import PendingMark from "../outbox/PendingMark";
+import HiddenTag from "../posts/HiddenTag";
+import Monogram from "../ui/Monogram";
+import Tappable from "../ui/Tappable";
+import Text from "../ui/Text";
+import Bubble from "./Bubble";
+import DayMark from "./DayMark";
+
+function MessageRow({ message, isOwn, startsDay, startsRun, spotlit, actions }) {
+  const styles = useStyles();
+  const { author, outboxRow } = message;
+
+  return (
+    <View style={column}>
+      {startsDay && <DayMark day={message.createdAt} />}
+      <View style={[styles.row, startsRun && isOwn && styles.apart, spotlit && styles.spotlit]}>
+        {startsRun && !isOwn && (
+          <Tappable
+            aria-haspopup="dialog"
+            onPress={() => actions.onSender(author)}
+            style={styles.sender}
+          >
+            <Monogram name={author.displayName} size={24} />
+            <Text variant="smallStrong" color={bubbleTone(message.colour).ink} style={styles.name}>
+              {author.displayName}
+            </Text>
+          </Tappable>
+        )}
+        <Bubble
+          message={message}
+          isOwn={isOwn}
+          onPress={() => actions.onMenu(message)}
+          onShowQuoted={actions.onShowQuoted}
+        />
+        {message.hiddenAs && <HiddenTag post={message} style={styles.tag} />}
+        {outboxRow?.state === "refused" && (
+          <View style={styles.refusal}>
+            <PendingMark
+              row={outboxRow}
+              onEdit={actions.onEdit && (() => actions.onEdit(message))}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export default memo(MessageRow);
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    row: { paddingHorizontal: space.md, paddingVertical: 2 },
+    apart: { marginTop: space.sm },
+    spotlit: { paddingBottom: space.xs, backgroundColor: colors.accentSoft },
+    sender: {
+      flexDirection: "row",
+      alignItems: "center",
+      alignSelf: "flex-start",
+      gap: space.xs,
+      maxWidth: "100%",
+      paddingTop: space.xs,
+    },
+    name: { flexShrink: 1 },
+    tag: { alignSelf: "flex-end", marginTop: space.xxs },
+    refusal: { marginTop: space.xs },
+  }),
+);

@@ -1,0 +1,29 @@
+import { useMemo } from "react";
+
+import useAccount from "./useAccount";
+import useOutboxRows from "./useOutboxRows";
+
+const NONE = [];
+
+/** A timeline's messages, and after them those still unsent, each of which has its `outboxRow`. */
+export default function useChatMessages(country, timeline) {
+  const { user, isPlus } = useAccount();
+  const rows = useOutboxRows(
+    (row) => row.kind === "sendMessage" && row.payload.country === country,
+  );
+  const received = timeline?.messages ?? NONE;
+  const showsEnd = !timeline?.hasNewer;
+
+  return useMemo(() => {
+    const asMessage = (row) => ({
+      ...row.payload,
+      userId: user.id,
+      author: user,
+      colour: isPlus ? user.chatColour : null,
+      createdAt: row.queuedAt,
+      outboxRow: row,
+    });
+    const isAwaited = ({ payload }) => showsEnd && !received.some(({ id }) => id === payload.id);
+    return [...received, ...rows.filter(isAwaited).map(asMessage)];
+  }, [received, showsEnd, rows, user, isPlus]);
+}

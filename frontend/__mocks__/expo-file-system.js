@@ -1,9 +1,12 @@
+import { Buffer } from "node:buffer";
+
 /** The phone's files by URI, each a Buffer. Like the real module, this throws where one is missing. */
 export const disk = new Map();
 const folders = new Set(["file:///documents", "file:///cache"]);
 
 const joined = (parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, "")).join("/");
 const parentOf = (path) => path.slice(0, path.lastIndexOf("/"));
+const filesUnder = (folder) => [...disk.keys()].filter((uri) => uri.startsWith(folder.uri));
 
 function mustExist({ exists, uri }) {
   if (!exists) throw new Error(`${uri} does not exist`);
@@ -22,7 +25,16 @@ export class File {
   get size() {
     return disk.get(this.uri)?.length ?? 0;
   }
-  async move(destination) {
+  async write(content) {
+    mustExist(new Directory(parentOf(this.uri)));
+    disk.set(this.uri, Buffer.from(content));
+  }
+  async text() {
+    mustExist(this);
+    return disk.get(this.uri).toString();
+  }
+  async move(destination, { overwrite } = {}) {
+    if (destination.exists && !overwrite) throw new Error(`${destination.uri} exists already`);
     mustExist(this);
     mustExist(new Directory(parentOf(destination.uri)));
     disk.set(destination.uri, disk.get(this.uri));
@@ -53,6 +65,14 @@ export class Directory {
     mustExist(this);
     const inside = [...disk.keys()].filter((uri) => parentOf(uri) === joined([this]));
     return inside.map((uri) => new File(uri));
+  }
+  get size() {
+    return filesUnder(this).reduce((sum, uri) => sum + disk.get(uri).length, 0);
+  }
+  delete() {
+    mustExist(this);
+    for (const uri of filesUnder(this)) disk.delete(uri);
+    for (const path of folders) if (`${path}/`.startsWith(this.uri)) folders.delete(path);
   }
 }
 

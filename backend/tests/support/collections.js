@@ -2,6 +2,7 @@ import { insertAll } from "../../app/db/bulk.js";
 import { savedCampsites } from "../../app/models/collections.js";
 import { setEntitlement } from "../../app/services/plus/entitlements.js";
 import { ok } from "./community.js";
+import { routeTo } from "./roads.js";
 
 export const save = (person, { id }, site) => person.put(`/collections/${id}/campsites/${site.id}`);
 
@@ -21,9 +22,4 @@ export function fillCollection({ ctx }, collection, sites) {
 export const endPlus = ({ ctx }, person, expiresAt = new Date(Date.now() - 1000)) =>
   setEntitlement(ctx, person.id, { plan: "monthly", expiresAt });
 
-/** Saves a made-up route that ends at `site`. */
-export function addRouteTo(person, site) {
-  const offsets = [0.03, 0.024, 0.011, 0.008, 0];
-  const points = offsets.map((offset, index) => [site.lat - offset, site.lon - 0.01 * (4 - index)]);
-  return ok(person.post("/me/routes", { campsiteId: site.id, points, distanceM: 4800 }));
-}
+export const addRouteTo = (person, site) => ok(person.post("/me/routes", routeTo(site)));

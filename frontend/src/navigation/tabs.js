@@ -15,6 +15,13 @@ export const TABS = [
     load: () => import("../screens/favourites/FavouritesScreen"),
   },
   {
+    name: "Chat",
+    path: "chat/:country?",
+    title: "chat.title",
+    icon: "comments",
+    load: () => import("../screens/chat/ChatScreen"),
+  },
+  {
     name: "Profile",
     path: "profile",
     title: "tabs.profile",

@@ -218,8 +218,11 @@ describe("build-routing", () => {
     assert.deepEqual(await reach(), ["routed", "no_road_at_start"]);
 
     // Neighbouring extracts both hold the roads that cross their border.
-    const halves = [other.roads.slice(0, 8), other.roads.slice(4)];
-    await build(...(await Promise.all(halves.map((roads) => writeOsmFile(dataDir, roads)))));
+    const halves = [other.roads.slice(0, 8), other.roads.slice(4)].map((roads) => {
+      const nodes = roads.flatMap((road) => road.nodes).sort((a, b) => a.id - b.id);
+      return writeOsmFile(dataDir, [...nodes, ...roads]);
+    });
+    assert.equal((await build(...(await Promise.all(halves)))).stderr, "");
     assert.deepEqual(await reach(), ["no_road_at_start", "routed"]);
     assert.equal((await router.route(otherTrip)).steps[1].exit, 2);
   });

@@ -1,4 +1,5 @@
 import { isUnlisted } from "./useCampsite";
+import useOfflineLock from "./useOfflineLock";
 import useOutboxRows from "./useOutboxRows";
 import { useWholeRoute } from "./useRouteQueries";
 import { isAboutRoute } from "./useSavedRoutes";
@@ -7,6 +8,8 @@ import { isAboutRoute } from "./useSavedRoutes";
 export default function useSavedRoute(id) {
   const row = useOutboxRows((one) => isAboutRoute(one) && one.payload.id === id).at(-1);
   const query = useWholeRoute(id, { enabled: !row });
+  const locked = useOfflineLock(query);
   if (row?.kind === "saveRoute") return { query, route: row.payload, unsent: row };
-  return row || isUnlisted(query) ? { query, gone: true } : { query, route: query.data };
+  if (row || isUnlisted(query)) return { query, gone: true };
+  return { query, route: locked ? undefined : query.data };
 }

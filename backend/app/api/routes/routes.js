@@ -16,6 +16,8 @@ const MAX_ROUTE_BYTES = 4 * 2 ** 20;
 export default async function routeRoutes(api, { ctx }) {
   api.post("/routes", {
     config: { access: "public" },
+    // Packing most routes at once is quicker than waiting for the threads that Valhalla works in.
+    compress: { syncThreshold: 64 * 1024 },
     schema: { summary: "Plan a route, without storing it", body: routeRequest },
     handler: ({ body }) => planRoute(ctx, body),
   });

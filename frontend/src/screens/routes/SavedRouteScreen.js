@@ -2,6 +2,7 @@ import { positionAt } from "@campfern/common/route";
 import { useTranslation } from "react-i18next";
 
 import Page from "../../components/layout/Page";
+import OfflineQueryState from "../../components/offline/OfflineQueryState";
 import PendingMark from "../../components/outbox/PendingMark";
 import NavigateButton from "../../components/routes/NavigateButton";
 import RouteLayout from "../../components/routes/RouteLayout";
@@ -10,7 +11,6 @@ import RouteSummary from "../../components/routes/RouteSummary";
 import TripCard from "../../components/routes/TripCard";
 import BlankState from "../../components/ui/BlankState";
 import Button from "../../components/ui/Button";
-import QueryState from "../../components/ui/QueryState";
 import RoundButton from "../../components/ui/RoundButton";
 import useFormat from "../../hooks/useFormat";
 import useRouteActions from "../../hooks/useRouteActions";
@@ -25,17 +25,25 @@ export default function SavedRouteScreen({ navigation, route: { params } }) {
   const { remove } = useRouteActions();
 
   if (!route) {
-    const toList = { label: t("route.saved.title"), onPress: () => navigation.popTo("SavedRoutes") };
+    const toList = {
+      label: t("route.saved.title"),
+      onPress: () => navigation.popTo("SavedRoutes"),
+    };
     return (
       <Page title={t("route.title")}>
-        {gone ? <BlankState icon="route" title={t("route.saved.gone")} action={toList} /> : <QueryState query={query} />}
+        {gone ? (
+          <BlankState icon="route" title={t("route.saved.gone")} action={toList} />
+        ) : (
+          <OfflineQueryState query={query} />
+        )}
       </Page>
     );
   }
 
   const destination = destinationOf(route);
   const { campsite, ...place } = destination;
-  const planAgain = () => navigation.navigate("Route", campsite ? { campsiteId: campsite.id } : place);
+  const planAgain = () =>
+    navigation.navigate("Route", campsite ? { campsiteId: campsite.id } : place);
   const deleteAndLeave = async () => (await remove({ ...route, unsent })) && navigation.goBack();
 
   return (
@@ -43,7 +51,14 @@ export default function SavedRouteScreen({ navigation, route: { params } }) {
       destination={destination}
       route={route}
       subtitle={dotted(t(`route.modes.${route.mode}`), format.date(new Date(route.createdAt)))}
-      actions={<RoundButton icon="trash-can" variant="onBrand" label={t("route.saved.delete")} onPress={deleteAndLeave} />}
+      actions={
+        <RoundButton
+          icon="trash-can"
+          variant="onBrand"
+          label={t("route.saved.delete")}
+          onPress={deleteAndLeave}
+        />
+      }
       summary={
         <RouteSummary route={route}>
           <NavigateButton destination={destination} mode={route.mode} />
@@ -57,7 +72,13 @@ export default function SavedRouteScreen({ navigation, route: { params } }) {
         vehicle={route.vehicle}
       />
       <RouteNotes route={route} destination={destination} />
-      <Button compact variant="secondary" icon="rotate-right" label={t("route.saved.planAgain")} onPress={planAgain} />
+      <Button
+        compact
+        variant="secondary"
+        icon="rotate-right"
+        label={t("route.saved.planAgain")}
+        onPress={planAgain}
+      />
     </RouteLayout>
   );
 }

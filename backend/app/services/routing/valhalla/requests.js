@@ -11,8 +11,8 @@ export const MEASURES = {
   weightT: "weight",
 };
 
-/** The pole itself lies outside Valhalla's grid. */
-const NORTHERNMOST = 89.99;
+/** A search around the pole itself runs off Valhalla's grid. */
+const NORTHERNMOST = 89.9;
 
 const nearRoad = ({ lat, lon }) => ({
   lat: Math.min(lat, NORTHERNMOST),

@@ -1,4 +1,5 @@
 import { createSavedRoute, deleteSavedRoute } from "../../api/routes";
+import { dropRoute, keepRoute } from "../../offline/keep";
 import { queryClient } from "../../queryClient";
 
 export const ROUTE_SUMMARIES = ["routes", "summaries"];
@@ -20,6 +21,7 @@ export default {
     onSent(route) {
       queryClient.setQueryData(wholeRouteKey(route.id), route);
       replaceSummary(route.id, route);
+      keepRoute(route);
     },
   },
   deleteRoute: {
@@ -28,6 +30,9 @@ export default {
     deletes: true,
     send: deleteSavedRoute,
     invalidates: ({ id }) => [ROUTE_SUMMARIES, wholeRouteKey(id)],
-    onSent: (_, { id }) => replaceSummary(id),
+    onSent(_, { id }) {
+      replaceSummary(id);
+      dropRoute(id);
+    },
   },
 };

@@ -1,3 +1,4 @@
+import { loadFavourites } from "./steps/loadFavourites.js";
 import { loadMap } from "./steps/loadMap.js";
 import { loadRoutes } from "./steps/loadRoutes.js";
 import { createWorld } from "./world/createWorld.js";
@@ -6,6 +7,7 @@ import { createWorld } from "./world/createWorld.js";
 const STEPS = [
   { name: "map", load: loadMap },
   { name: "routes", load: loadRoutes },
+  { name: "favourites", load: loadFavourites },
 ];
 
 /**

@@ -37,7 +37,7 @@ export default {
   async preview(fixtures) {
     const { t } = fixtures;
     const page = await openValley(fixtures);
-    await pinOf(page, t, "Willow Bend").click();
+    await pinOf(page, t, "Willow Bend").press("Enter");
     await previewOf(page, t).getByText(t("campsite.priceBands.2")).waitFor();
     return page;
   },

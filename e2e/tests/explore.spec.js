@@ -38,9 +38,15 @@ test("a camper finds a campsite on the map and in the List", async ({
   await expectCreditInView(page);
   await button(page, "See details").click();
   await expect(page.getByRole("heading", { name: "Willow Bend" })).toBeVisible();
-  await page.goBack();
+  await button(page, "Show on the map").first().click();
+  await expect(previewOf(page, t)).toContainText("Willow Bend");
   await button(previewOf(page, t), "Close").click();
+  await expect(page.getByText("1 campsite")).toBeVisible();
+  await expect(pinOf(page, t, "Willow Bend")).toBeInViewport();
+  await button(page, "Zoom out").click();
+  await expect(page).not.toHaveURL(/lat=/);
 
+  await restartApp(page);
   await radio(page, "List").press("Space");
   await expect(page).toHaveURL(/view=list/);
   await expect(listOf(page, t)).toContainText(/Fern Hollow.*Willow Bend.*Old Mill.*Heron.*High/);
@@ -87,7 +93,12 @@ test("clusters open down to campsites that share a spot, and the List pages", as
   const pairs = await pinOf(page, t, "2 campsites").all();
   const heights = await Promise.all(pairs.map(async (pair) => (await pair.boundingBox()).y));
   await pairs[heights.indexOf(Math.min(...heights))].click();
-  await pinOf(page, t, "Twin Oaks").press("Enter");
+  const twin = pinOf(page, t, "Twin Oaks");
+  await expect(async () => {
+    if (await twin.isHidden()) await pinOf(page, t, "2 campsites").click({ timeout: 1000 });
+    await expect(twin).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await twin.press("Enter");
   await expect(previewOf(page, t)).toContainText("1 of 2 at this spot");
   await button(page, "Next campsite").click();
   await expect(previewOf(page, t)).toContainText("Twin Oaks Stopover");
@@ -143,8 +154,13 @@ test("pins stay through slow, late and failed answers, and offline", async ({
   t,
 }) => {
   await addValley(server, patch);
-  const page = await openApp(patch.link());
+  const hangingTiles = [];
+  const page = await openApp(patch.link(), {
+    beforeLoad: (opened) => opened.route("**/tiles/**", (route) => hangingTiles.push(route)),
+  });
   const pin = await pinOf(page, t, "Willow Bend").elementHandle();
+  const waiting = () => hangingTiles.filter((route) => !route.request().failure()).length;
+  await expect.poll(waiting, "tiles leave connections free for the API").toBe(4);
   const expectSamePin = async () => expect(await pin.isVisible()).toBe(true);
 
   const held = new Promise((hold) => page.route(MAP_CALL, hold, { times: 1 }));

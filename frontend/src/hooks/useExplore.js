@@ -1,17 +1,18 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 
-import { MAX_ZOOM } from "../utils/map/camera";
+import { MAX_ZOOM, pixelsBetween } from "../utils/map/camera";
 import { pinsAtSpot, tally } from "../utils/map/markers";
 import { clusterTarget, placeTarget } from "../utils/map/targets";
 import useBackPress from "./useBackPress";
 import useExploreCamera from "./useExploreCamera";
 import useMapMarkers from "./useMapMarkers";
 
-/** A pin in this lowest share of the view would end up under its own preview. */
-const PREVIEW_SHARE = 0.3;
+/** A pin this near the bottom of the view would end up under its own preview. */
+const PREVIEW_PX = 200;
 
-const liesLow = ({ lat }, [, south, , north]) => lat < south + (north - south) * PREVIEW_SHARE;
+const liesLow = (pin, { box: [, south], zoom }) =>
+  pixelsBetween(pin, { lat: south, lon: pin.lon }, zoom) < PREVIEW_PX;
 
 /** The Explore screen's state. What is open (`view`, `filters`) lives in its link. */
 export default function useExplore(mapRef) {
@@ -36,8 +37,9 @@ export default function useExplore(mapRef) {
   function pressPin(pin) {
     setSpot({ pins: pinsAtSpot(pin, markers?.sites ?? [], view.zoom), index: 0 });
     setStop("map");
-    if (liesLow(pin, view.box))
+    if (liesLow(pin, view)) {
       mapRef.current.show({ lat: pin.lat, lon: view.lon, zoom: view.zoom });
+    }
   }
 
   function pressCluster(cluster) {

@@ -1,5 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { onlineManager } from "@tanstack/react-query";
+import { Platform } from "react-native";
 
 export const isOnline = () => onlineManager.isOnline();
 
@@ -19,6 +20,10 @@ export function watchConnection(healthUrl) {
       else if (isInternetReachable) setOnline(true);
     }),
   );
+  if (Platform.OS !== "web") return;
+  // Where there is a navigator.connection, NetInfo listens only to that, and it misses changes.
+  for (const change of ["online", "offline"])
+    window.addEventListener(change, () => NetInfo.refresh());
 }
 
 /** A call often learns of a change before the next probe is due. */

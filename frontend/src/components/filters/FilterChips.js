@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { useFilters } from "../../context/FiltersContext";
 import useFormat from "../../hooks/useFormat";
+import useWideScreen from "../../hooks/useWideScreen";
 import { space } from "../../theme/tokens";
 import Chip from "../ui/Chip";
 import SuitabilityChips from "./SuitabilityChips";
@@ -13,13 +14,15 @@ const WELL_RATED = 4;
 export default function FilterChips({ onOpenAll }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const wide = useWideScreen();
   const { filters, filterCount, setFilter } = useFilters();
   return (
     <ScrollView
-      horizontal
+      // A mouse cannot swipe, so in the side panel they wrap.
+      horizontal={!wide}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, wide && styles.wrapped]}
     >
       <Chip
         role="button"
@@ -48,4 +51,5 @@ export default function FilterChips({ onOpenAll }) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, alignSelf: "flex-start", maxWidth: "100%" },
   chips: { gap: 6, paddingHorizontal: space.md, paddingVertical: space.xs },
+  wrapped: { flexDirection: "row", flexWrap: "wrap" },
 });

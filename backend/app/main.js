@@ -9,6 +9,7 @@ import { SECOND } from "./core/time.js";
 import { migrateDatabase } from "./db/migrate.js";
 import { buildServer } from "./server.js";
 import { createSmtpMailer } from "./services/mail/smtpMailer.js";
+import { createPushSender } from "./services/notifications/pushSender.js";
 import { createRouter } from "./services/routing/router.js";
 import { createUpstreamTiles } from "./services/tiles/upstreamTiles.js";
 
@@ -16,6 +17,7 @@ const WEB_BUILD = fileURLToPath(new URL("../../frontend/dist", import.meta.url))
 
 await runProgram(async () => {
   const settings = readSettings(process.env);
+  const pushSender = createPushSender(settings);
   await migrateDatabase(settings.databaseUrl);
   const app = await buildServer({
     settings,
@@ -23,6 +25,7 @@ await runProgram(async () => {
       mailer: createSmtpMailer(settings),
       tileSource: createUpstreamTiles(settings),
       router: createRouter(settings),
+      pushSender,
     },
     webAppFolder: existsSync(WEB_BUILD) ? WEB_BUILD : undefined,
   });
@@ -30,6 +33,7 @@ await runProgram(async () => {
   closeWithGrace({ delay: 20 * SECOND, logger: app.log }, async ({ err }) => {
     if (err) app.log.error({ err }, "Stopping after an error");
     await app.close();
+    await pushSender.close();
   });
 
   await app.listen({ host: settings.host, port: settings.port }).catch((error) => {

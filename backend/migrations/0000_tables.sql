@@ -204,6 +204,21 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notification_prefs" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"replies" boolean NOT NULL,
+	"mentions" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"registered_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "push_devices_session" UNIQUE("session_id")
+);
+--> statement-breakpoint
 CREATE TABLE "campsite_outlines" (
 	"campsite_id" uuid PRIMARY KEY NOT NULL,
 	"outline" jsonb NOT NULL,
@@ -370,6 +385,9 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_outlines" ADD CONSTRAINT "campsite_outlines_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -423,6 +441,7 @@ CREATE INDEX "reports_queue" ON "reports" USING btree ("status","created_at","id
 CREATE INDEX "reports_target" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "push_devices_user" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "place_terms_anywhere" ON "place_terms" USING btree ("term","cell","tier","place_id","lat","lon","weight","country","wording","shown_in");--> statement-breakpoint
 CREATE INDEX "place_terms_large" ON "place_terms" USING btree ("tier","term","place_id","lat","lon","weight","country","wording","shown_in") WHERE tier > 0;--> statement-breakpoint
 CREATE INDEX "place_terms_small" ON "place_terms" USING btree ("cell","term","place_id","lat","lon","weight","country","wording","shown_in") WHERE tier = 0;--> statement-breakpoint

@@ -13,6 +13,11 @@ const wholeNumber = (min, max) => {
 
 const matching = (pattern, error) => z.string({ error }).regex(pattern, error);
 
+const appleId = (what) => matching(/^[A-Z0-9]{10}$/, `the 10 characters of ${what}`);
+
+// A key that was pasted in place of its path must not be printed as a missing file's name.
+const keyFile = () => matching(/^(?![^]*PRIVATE KEY)/, "the path of a key, not the key itself");
+
 const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"];
 
 // Each message ends the sentence "Set NAME to …".
@@ -31,9 +36,25 @@ const environment = z.object({
   TILE_CACHE_MB: wholeNumber(1, 10_000_000).default(2000),
   VALHALLA_URL: webAddress("http://valhalla.internal:8002").optional(),
   TRANSLATE_URL: webAddress("http://libretranslate.internal:5000").optional(),
+  APNS_KEY_FILE: keyFile().optional(),
+  APNS_KEY_ID: appleId("that key's id").optional(),
+  APNS_TEAM_ID: appleId("your Apple team's id").optional(),
+  APNS_TOPIC: z.string().default("app.campfern.mobile"),
+  APNS_ENVIRONMENT: z
+    .enum(["production", "sandbox"], "production or sandbox")
+    .default("production"),
+  FCM_KEY_FILE: keyFile().optional(),
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `one of ${LOG_LEVELS.join(", ")}`).default("info"),
 });
+
+const APNS_CREDENTIALS = ["APNS_KEY_FILE", "APNS_KEY_ID", "APNS_TEAM_ID"];
+
+function requireAllOrNone(data, names) {
+  const given = names.filter((name) => data[name]).join(" and ");
+  const missing = names.filter((name) => !data[name]).join(" and ");
+  if (given && missing) throw new OperatorError(`Set ${missing} as well as ${given}.`);
+}
 
 const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_, next) => next.toUpperCase());
 
@@ -45,6 +66,7 @@ function parse(schema, env) {
     const fixes = error.issues.map((issue) => `Set ${issue.path[0]} to ${issue.message}.`);
     throw new OperatorError([...new Set(fixes)].join("\n"));
   }
+  requireAllOrNone(data, APNS_CREDENTIALS);
   return {
     ...Object.fromEntries(Object.entries(data).map(([name, value]) => [camelCase(name), value])),
     dataDir: path.resolve(data.DATA_DIR),

@@ -7,7 +7,7 @@ import { note } from "./proposals.js";
 export const newReport = newRecord({
   targetType: z.enum(REPORT_TARGETS),
   targetId: id,
-  reason: z.enum(REPORT_REASONS),
+  reason: z.enum(REPORT_REASONS, "report.chooseReason"),
   note,
 });
 

@@ -1,0 +1,12 @@
+import { newReport } from "@campfern/common/schemas/moderation";
+
+import ReportForm from "../../components/safety/ReportForm";
+import NotFoundScreen from "../NotFoundScreen";
+
+const reportTarget = newReport.pick({ targetType: true, targetId: true });
+
+export default function ReportScreen(props) {
+  const { data: target } = reportTarget.safeParse(props.route.params);
+  if (!target) return <NotFoundScreen {...props} />;
+  return <ReportForm key={target.targetId} target={target} />;
+}

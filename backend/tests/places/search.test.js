@@ -118,6 +118,16 @@ test("cities' names in other languages do not crowd out a village's own", async 
   assert.match((await first("tru", { language: "fi" })).name, /^Trulinna/);
 });
 
+test("a crowd of campsites does not hide a mistyped town", async () => {
+  await savePlaces(server.ctx, [place("Dover", "town", 51.13, 1.31, { population: 30_000 })]);
+  await addSites(
+    server,
+    grid(30).map((position) => ({ name: "Dovre Fjell", ...position })),
+  );
+  const found = await names("dovr");
+  assert.deepEqual([found[0], found.includes("Dover")], ["Dovre Fjell", true]);
+});
+
 test("names are in the asked language, where a place has one", async () => {
   const nameIn = async (language) => (await first("munich", { language })).name;
   assert.deepEqual([await nameIn("it"), await nameIn("sv")], ["Monaco di Baviera", "München"]);

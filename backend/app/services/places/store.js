@@ -31,7 +31,14 @@ async function readFingerprints(ctx, ids) {
 
 const idsOf = (records) => records.map(({ id }) => id);
 
-const deleteTerms = (ctx, ids) => ctx.db.delete(placeTerms).where(isAnyOf(placeTerms.placeId, ids));
+/**
+ * Only for places that were stored. During a first import the table has no statistics, and
+ * PostgreSQL would read all of it to look for many ids.
+ */
+async function deleteTerms(ctx, rows) {
+  if (rows.length === 0) return;
+  await ctx.db.delete(placeTerms).where(isAnyOf(placeTerms.placeId, idsOf(rows)));
+}
 
 async function write(ctx, records) {
   const json = JSON.stringify(records);
@@ -47,7 +54,8 @@ async function write(ctx, records) {
       excluded.near_town, excluded.fingerprint
     )
     returning id, xmax <> 0 as existed`);
-  await deleteTerms(ctx, idsOf(rows.filter(({ existed }) => existed)));
+  const replaced = rows.filter(({ existed }) => existed);
+  await deleteTerms(ctx, replaced);
   await ctx.db.execute(sql`
     insert into ${placeTerms} (place_id, lat, lon, weight, cell, tier, country, term, wording, shown_in)
     select id, lat, lon, weight, cell, tier, country, term ->> 0, term ->> 1, term ->> 2
@@ -81,7 +89,10 @@ export function storePlaces(ctx, entries) {
 export async function removePlaces(ctx, ids) {
   if (ids.length === 0) return;
   await inTransaction(ctx, async (tx) => {
-    await tx.db.delete(places).where(isAnyOf(places.id, ids));
-    await deleteTerms(tx, ids);
+    const removed = await tx.db
+      .delete(places)
+      .where(isAnyOf(places.id, ids))
+      .returning({ id: places.id });
+    await deleteTerms(tx, removed);
   });
 }

@@ -20,6 +20,14 @@ const ENOUGH = 10;
 /** The database picks by prominence alone, so it gives a few more than are shown. */
 const SPARE_CANDIDATES = 5;
 
+/** A mistyped town with fewer letters is, by chance, the start of many campsites' names. */
+const SHORT_TEXT_LETTERS = 7;
+
+function seemsRightlySpelt({ words }, matches) {
+  const isShort = words.join("").length < SHORT_TEXT_LETTERS;
+  return matches.filter(({ kind }) => !isShort || kind !== "campsite").length >= ENOUGH;
+}
+
 /** Looks in up to three rounds, each more forgiving and more costly than the last. */
 async function findByName(ctx, { q, near, language, limit }) {
   const plain = plainReadings(q);
@@ -33,9 +41,16 @@ async function findByName(ctx, { q, near, language, limit }) {
   }
 
   await lookUp(plain, [...plain.flatMap(asSpelt), ...(near ? [nearestNamesakes(plain)] : [])]);
-  if (found.filter(({ isVisibleMatch }) => isVisibleMatch).length >= ENOUGH) return found;
-
+  const visible = found.filter(({ isVisibleMatch }) => isVisibleMatch);
   const [typed] = plain;
+  if (seemsRightlySpelt(typed, visible)) return found;
+
+  if (visible.length >= ENOUGH) {
+    const [wholeNames] = await withTypoInPhrase(ctx, [typed]);
+    await lookUp([typed], [wholeNames]);
+    return found;
+  }
+
   const loose = looseReadings(q);
   const all = [...plain, ...loose];
   await lookUp(all, [...loose.flatMap(asSpelt), ...(await withTypoInPhrase(ctx, [typed]))]);

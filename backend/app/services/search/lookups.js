@@ -70,6 +70,7 @@ async function corrected(ctx, suspects) {
   });
 }
 
+/** Two lookups for each reading: for whole names, then for parts of names. */
 export const withTypoInPhrase = (ctx, readings) =>
   corrected(
     ctx,

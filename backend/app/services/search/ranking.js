@@ -7,6 +7,9 @@ import { readWording, wordsOf } from "../places/terms.js";
 /** A city has names in scores of languages, and the start of one of them means little. */
 export const UNSEEN_NAME_COST = { exact: 0.7, partial: 2.5 };
 
+/** For each campsite above it, so that those named after a town do not push the town off the list. */
+const FURTHER_CAMPSITE_COST = 0.25;
+
 function judge(place, readings) {
   const possible = readings.filter(({ country }) => !country || country === place.country);
   const costOf = (spellings) =>
@@ -24,8 +27,9 @@ function judge(place, readings) {
   return { ...place, isExact, isVisibleMatch: seenCost === cost, score: place.prominence - cost };
 }
 
-/** Of the places with exactly the typed name: a city, or else the nearest that people live or stay in. */
+/** Of the places with exactly the typed name: a city, or else the nearest. */
 function likeliest(ranked, near) {
+  // Fields, islets and lone houses have no weight, and are seldom what was meant.
   const namesakes = ranked.filter(({ isExact, weight }) => isExact && weight > 0);
   const [best] = namesakes;
   if (!near || !best || best.weight >= CITY_WEIGHT) return best;
@@ -36,12 +40,22 @@ function likeliest(ranked, near) {
 export const scoreCandidates = (candidates, readings) =>
   candidates.map((place) => judge(place, readings)).filter(({ score }) => score > -Infinity);
 
+const bestFirst = (a, b) => b.score - a.score || (a.id < b.id ? -1 : 1);
+
+function thinOutCampsites(ranked) {
+  let above = 0;
+  const costOf = ({ kind }) => (kind === "campsite" ? FURTHER_CAMPSITE_COST * above++ : 0);
+  return ranked
+    .map((place) => ({ place, score: place.score - costOf(place) }))
+    .sort((a, b) => b.score - a.score)
+    .map(({ place }) => place);
+}
+
 /** Each scored place once, best first. */
 export function rank(scored, near) {
   const seen = new Set();
-  const ranked = scored
-    .toSorted((a, b) => b.score - a.score || (a.id < b.id ? -1 : 1))
-    .filter(({ id }) => !seen.has(id) && seen.add(id));
+  const distinct = scored.toSorted(bestFirst).filter(({ id }) => !seen.has(id) && seen.add(id));
+  const ranked = thinOutCampsites(distinct);
   const first = likeliest(ranked, near);
   return first ? [first, ...ranked.filter((place) => place !== first)] : ranked;
 }

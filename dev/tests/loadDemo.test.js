@@ -9,11 +9,13 @@ test("the importer takes the whole demo, and the API shows a lifelike mix", asyn
   t.after(() => server.stop());
   const onProgress = t.mock.fn();
 
-  const { map } = await loadDemo(server.ctx, { onProgress });
+  const { map, routes } = await loadDemo(server.ctx, { onProgress });
 
   assert.ok(map.campsites.added > 10_000);
   assert.deepEqual([map.campsites.skipped, map.places.skipped], [{}, {}]);
   assert.ok(onProgress.mock.callCount() > 0);
+
+  assert.ok(routes.campsite.name && routes.fromName && routes.steps.length > 2, "No saved route");
 
   const found = await server.guest.get("/geocode?q=salzburg");
   const [{ name, lat, lon }] = found.body.items;

@@ -52,10 +52,10 @@ export default function RouteLayout({ destination, route, subtitle, summary, act
       : { icon: "expand", label: t("route.largerMap"), onPress: () => setStop("map") };
 
   function framing({ y, height }) {
-    if (wide) return { insets: { top: space.lg, start: PANEL_WIDTH, end: TOUCH } };
+    if (wide) return { insets: { top: space.lg, start: PANEL_WIDTH } };
     const bottom = stop === "map" ? lowered : Math.round((height - gapAbove) * SHEET_SHARE);
     const bare = stop === "list" || height - bottom < CONTROLS_HEIGHT;
-    return { insets: { top: y + space.lg, end: TOUCH, bottom }, cover: sheetHeight, bare };
+    return { insets: { top: y + space.lg, bottom }, cover: sheetHeight, bare };
   }
 
   return (

@@ -1,4 +1,5 @@
 import { positionAt } from "@campfern/common/route";
+import { useNavigation } from "@react-navigation/native";
 import { useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -18,6 +19,7 @@ import RouteLine from "./RouteLine";
 /** The destination, the user, and the `points` of the route with its chosen `step`, if there are any. */
 export default function RouteMap({ points, destination, step, insets, cover, bare }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const map = useRef(null);
   const position = useLivePosition();
   const turn = useMemo(() => step && positionAt(points[step.pointIndex]), [step, points]);
@@ -28,7 +30,8 @@ export default function RouteMap({ points, destination, step, insets, cover, bar
     position,
     covered: insets.bottom,
   });
-  const { lat, lon } = destination;
+  const { lat, lon, campsite } = destination;
+  const openCampsite = () => navigation.navigate("Campsite", { id: campsite.id }, { pop: true });
 
   const controls = camera.view && !bare && (
     <>
@@ -65,8 +68,9 @@ export default function RouteMap({ points, destination, step, insets, cover, bar
         lat={lat}
         lon={lon}
         label={destinationName(t, destination)}
-        icons={[destination.campsite ? "campground" : "flag-checkered"]}
+        icons={[campsite ? "campground" : "flag-checkered"]}
         chosen
+        onPress={campsite && openCampsite}
       />
     </TileMap>
   );

@@ -35,7 +35,10 @@ export default function RoutePlanner({ destination }) {
       <NavigateButton destination={destination} mode={mode} />
     </RouteSummary>
   ) : (
-    <RouteSummary busy={!problem} status={problem ? t(`route.problems.${problem}.title`) : t(`route.waiting.${waitingFor}`)} />
+    <RouteSummary
+      busy={!problem}
+      status={problem ? t(`route.problems.${problem}.title`) : t(`route.waiting.${waitingFor}`)}
+    />
   );
 
   return (
@@ -48,12 +51,16 @@ export default function RoutePlanner({ destination }) {
         )}
         <Segments
           label={t("route.modes.label")}
-          options={TRAVEL_MODES.map((value) => ({ value, icon: MODE_ICONS[value], label: t(`route.modes.${value}`) }))}
+          options={TRAVEL_MODES.map((value) => ({
+            value,
+            icon: MODE_ICONS[value],
+            label: t(`route.modes.${value}`),
+          }))}
           value={mode}
           onChange={plan.setMode}
         />
         <TripCard
-          from={start?.name ?? t(start || waitingFor ? "map.myLocation" : "ui.notKnown")}
+          from={start?.name ?? t(start || waitingFor ? "map.myLocation" : "route.chooseStart")}
           mode={mode}
           vehicle={plan.vehicle}
           onChangeStart={askForStart}

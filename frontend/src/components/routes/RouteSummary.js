@@ -22,7 +22,7 @@ export default function RouteSummary({ route, status, busy, children }) {
     <View style={styles.summary}>
       {busy && <Spinner aria-hidden />}
       <View role="status" style={styles.figures}>
-        <Text variant={route ? "title" : "heading"}>{headline}</Text>
+        <Text variant="title">{headline}</Text>
         {detail && (
           <Text variant="small" color="textSoft">
             {detail}
@@ -35,7 +35,14 @@ export default function RouteSummary({ route, status, busy, children }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", alignContent: "center", gap: space.xs, minHeight: TOUCH },
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    gap: space.xs,
+    minHeight: TOUCH,
+  },
   figures: { flexGrow: 1, flexShrink: 1, paddingStart: space.xxs },
   buttons: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, gap: space.xs },
 });

@@ -61,6 +61,12 @@ export default function SavedRouteScreen({ navigation, route: { params } }) {
       }
       summary={
         <RouteSummary route={route}>
+          <Button
+            compact
+            variant="secondary"
+            label={t("route.saved.planAgain")}
+            onPress={planAgain}
+          />
           <NavigateButton destination={destination} mode={route.mode} />
         </RouteSummary>
       }
@@ -72,13 +78,6 @@ export default function SavedRouteScreen({ navigation, route: { params } }) {
         vehicle={route.vehicle}
       />
       <RouteNotes route={route} destination={destination} />
-      <Button
-        compact
-        variant="secondary"
-        icon="rotate-right"
-        label={t("route.saved.planAgain")}
-        onPress={planAgain}
-      />
     </RouteLayout>
   );
 }

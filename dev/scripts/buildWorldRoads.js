@@ -1,12 +1,9 @@
 // `npm run dev` runs this beside itself, with its data folder as the argument.
-import os from "node:os";
 import { stopSignal } from "@campfern/backend/commands/buildRouting";
 import { runProgram } from "@campfern/backend/core/program";
 
 import { buildRoads } from "../demo/roads.js";
 import { createWorld } from "../demo/world/createWorld.js";
-
-os.setPriority(os.constants.priority.PRIORITY_LOW);
 
 await runProgram(() =>
   buildRoads({ dataDir: process.argv[2] }, createWorld().towns, { signal: stopSignal() }),

@@ -25,6 +25,8 @@ export async function buildServer({ settings, parts, plugins = [], webAppFolder,
     bodyLimit: MAX_BODY_BYTES,
     // Five photos over one bar of signal take a while.
     requestTimeout: 15 * MINUTE,
+    // A slow or busy machine must still start.
+    pluginTimeout: 0,
     frameworkErrors: replyWithError,
   });
   const ctx = { ...parts, settings, db: openDatabase(settings.databaseUrl), log: app.log };

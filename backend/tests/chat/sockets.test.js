@@ -119,7 +119,7 @@ test("a hidden message leaves open rooms, stays for its author, and comes back",
   const [room, author, reader] = await gather(2);
   const message = await say(author, room, "Disputed");
   const { report } = await reportThrice(server, "message", message);
-  assert.deepEqual(await reader.next("hidden"), { type: "hidden", id: message.id });
+  assert.deepEqual(await reader.next("hidden"), { type: "hidden", id: message.id, revision: 2 });
   assert.equal((await author.next("updated")).message.hiddenAs, "under_review");
 
   await ok(decide(moderator, "reports", report, "reject"));

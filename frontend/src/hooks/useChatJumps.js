@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import useLatestCallback from "use-latest-callback";
 
 import { useDialogs } from "../context/DialogContext";
+import { holds } from "../utils/chat/timeline";
 import { errorText } from "../utils/errorText";
 
 /** Moves the `list` to a message, which becomes the `spotlight`, or to the newest, loading what it must. */
@@ -12,18 +13,21 @@ export default function useChatJumps({ query: { data: timeline }, opening }) {
   const list = useRef(null);
   const [spotlight, setSpotlight] = useState({ id: null, turn: 0 });
 
-  const open = (id) => opening.mutateAsync(id).catch((error) => toast(errorText(t, error)));
+  const showFailure = (error) => toast(errorText(t, error));
 
   const showMessage = useLatestCallback(async (id) => {
-    const holdsIt = (candidate) => candidate?.messages.some((message) => message.id === id);
-    const shown = holdsIt(timeline) ? timeline : await open(id);
-    if (holdsIt(shown))
-      setSpotlight(({ turn }) => ({ id, turn: turn + 1, edition: shown.edition }));
-    else if (shown) toast(t("chat.deleted"));
+    try {
+      const shown =
+        timeline && holds(timeline.messages, id) ? timeline : await opening.mutateAsync(id);
+      if (shown) setSpotlight(({ turn }) => ({ id, turn: turn + 1, edition: shown.edition }));
+      else toast(t("chat.deleted"));
+    } catch (error) {
+      showFailure(error);
+    }
   });
 
   function showNewest() {
-    if (timeline?.hasNewer) open(null);
+    if (timeline?.hasNewer) opening.mutateAsync(null).catch(showFailure);
     else list.current?.scrollToEnd({ animated: false });
   }
 

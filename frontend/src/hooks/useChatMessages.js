@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { holds } from "../utils/chat/timeline";
 import useAccount from "./useAccount";
 import useOutboxRows from "./useOutboxRows";
 
@@ -12,7 +13,6 @@ export default function useChatMessages(country, timeline) {
     (row) => row.kind === "sendMessage" && row.payload.country === country,
   );
   const received = timeline?.messages ?? NONE;
-  const showsEnd = !timeline?.hasNewer;
 
   return useMemo(() => {
     const asMessage = (row) => ({
@@ -23,7 +23,7 @@ export default function useChatMessages(country, timeline) {
       createdAt: row.queuedAt,
       outboxRow: row,
     });
-    const isAwaited = ({ payload }) => showsEnd && !received.some(({ id }) => id === payload.id);
+    const isAwaited = ({ payload }) => !holds(received, payload.id);
     return [...received, ...rows.filter(isAwaited).map(asMessage)];
-  }, [received, showsEnd, rows, user, isPlus]);
+  }, [received, rows, user, isPlus]);
 }

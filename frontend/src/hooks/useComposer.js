@@ -17,6 +17,7 @@ import { newId } from "../utils/newId";
 import useDraft from "./useDraft";
 import useMentionSuggestions from "./useMentionSuggestions";
 import useSchemaForm from "./useSchemaForm";
+import { SLIDE_MS } from "./useSheetMotion";
 
 const SCHEMA = newMessage.pick({ text: true }).loose();
 const BLANK = { text: "", replyTo: null, picked: [] };
@@ -80,7 +81,12 @@ export default function useComposer({ user, country, messages, onSent }) {
     selection: caret.isPlaced ? { start: caret.at, end: caret.at } : undefined,
     moveCaret: (at) => setCaret({ at, isPlaced: false }),
     type: (typed) => change({ text: typed }),
-    reply: (message) => change({ replyTo: message && quoteOf(message) }),
+
+    reply(message) {
+      change({ replyTo: message && quoteOf(message) });
+      // The message's menu holds the focus until it has slid away.
+      setTimeout(() => input.current?.focus(), 2 * SLIDE_MS);
+    },
 
     pick(person) {
       const completed = completeMention(text, mention, person);

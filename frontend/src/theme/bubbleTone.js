@@ -6,8 +6,8 @@ const PLAIN = {
   soft: "textSoft",
 };
 const OWN = {
-  ground: "brand",
-  inset: "brandRaised",
+  ground: "brandRaised",
+  inset: "brand",
   ink: "accent",
   text: "onBrand",
   soft: "onBrandSoft",

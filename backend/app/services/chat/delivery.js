@@ -38,12 +38,15 @@ export function createDeliveries(ctx, { users, rooms }) {
       broadcast(rooms.of(country), row, frameFor);
     },
 
-    async revised({ country, ids }) {
+    async revised({ country, ids, revision }) {
       if (!rooms.has(country)) return;
       const rows = byId(await withIds.execute({ ids }));
       for (const id of ids) {
         const row = rows.get(id);
-        broadcast(rooms.of(country), row, (reader) => revisionFrame(reader, id, row));
+        broadcast(rooms.of(country), row, (reader) => ({
+          ...revisionFrame(reader, id, row),
+          revision,
+        }));
       }
     },
 

@@ -9,6 +9,7 @@ import { distinctValues, findRow, insertRow } from "../../db/rows.js";
 import { users } from "../../models/accounts.js";
 import { mentions, messages, revisedMessages } from "../../models/chat.js";
 import { reachableBy } from "../inbox/notify.js";
+import { notifyOfMessage } from "../notifications/notifyOfMessage.js";
 import { createOnce } from "../records/createOnce.js";
 import { languageOf } from "../translation/languageOf.js";
 import { getMessage } from "./history.js";
@@ -83,7 +84,8 @@ export function saveMessage(ctx, user, country, input) {
       createdAt: CLOCK,
     });
     const mentionIds = input.mentions?.length ? await saveMentions(tx, row, input.mentions) : [];
-    return { ...row, mentions: mentionIds, parentAuthorId, isNew: true };
+    await notifyOfMessage(tx, { ...row, mentions: mentionIds }, { parentAuthorId });
+    return { ...row, isNew: true };
   });
 }
 

@@ -39,6 +39,6 @@ export async function noteRevised(tx, rows) {
     await tx.db.delete(revisedMessages).where(isAnyOf(revisedMessages.id, ids));
     await insertAll(tx, revisedMessages, revised);
     const event = ids.length > MAX_REVISED ? { type: "stale" } : { type: "revised", ids };
-    await announce(tx, { ...event, country });
+    await announce(tx, { ...event, country, revision });
   }
 }

@@ -27,7 +27,9 @@ export default function Bubble({
     backgroundColor: colors[tone.ground],
     borderColor: colors[colour ? tone.ink : "border"],
   };
-  const quote = replyToId && <Quote quote={replyTo} tone={tone} style={styles.quote} />;
+  const quote = replyToId && (
+    <Quote quote={replyTo} tone={tone} style={[styles.quote, !isOwn && styles.inTail]} />
+  );
   const words = (
     <View style={styles.words}>
       <MessageText text={text} mentioned={message.mentioned} tone={tone} style={styles.text} />
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
   own: { alignSelf: "flex-end", borderBottomEndRadius: TAIL },
   received: { alignSelf: "flex-start", borderTopStartRadius: TAIL },
   quote: { marginHorizontal: space.xxs, marginTop: space.xxs },
+  inTail: { borderTopStartRadius: TAIL / 2 },
   words: {
     flexDirection: "row",
     flexWrap: "wrap",

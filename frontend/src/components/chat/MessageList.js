@@ -1,8 +1,9 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { isSameDay } from "date-fns/isSameDay";
-import { useState } from "react";
+import { Activity, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { radius, space } from "../../theme/tokens";
 import ListEdge from "./ListEdge";
@@ -38,10 +39,12 @@ export default function MessageList({
   const [startIndex] = useState(() => messages.findIndex(({ id }) => id === spotlightId));
   // The newest position at the moment when the reader scrolled away from the end.
   const [leftAt, setLeftAt] = useState(null);
+  // In a browser a covered screen has no size, and a list that measured it would lose its place.
+  const mode = useIsFocused() || Platform.OS !== "web" ? "visible" : "hidden";
 
   function noteScroll({ nativeEvent }) {
     if (isNearEnd(nativeEvent)) setLeftAt(null);
-    else if (leftAt === null) setLeftAt(query.data?.revision ?? 0);
+    else if (leftAt === null) setLeftAt(query.data?.messages.at(-1)?.position ?? 0);
   }
 
   function renderMessage({ item: message, index }) {
@@ -63,7 +66,7 @@ export default function MessageList({
   const isUnseen = ({ position, userId }) => position > (leftAt ?? Infinity) && userId !== user.id;
 
   return (
-    <>
+    <Activity mode={mode}>
       <FlashList
         ref={ref}
         role="region"
@@ -98,7 +101,7 @@ export default function MessageList({
           onPress={onShowNewest}
         />
       )}
-    </>
+    </Activity>
   );
 }
 

@@ -1,4 +1,11 @@
-import { firstPage, mustReload, withFrame, withNewer, withOlder } from "../../utils/chat/timeline";
+import {
+  firstPage,
+  holds,
+  mustReload,
+  withFrame,
+  withNewer,
+  withOlder,
+} from "../../utils/chat/timeline";
 import { fetchMessages } from "../api/chat";
 import { queryClient } from "../queryClient";
 
@@ -30,7 +37,10 @@ export function createRoom(userId, country) {
     return turn;
   }
 
-  /** A page may be older than the frames that overtook it, so they are laid over it again. */
+  /**
+   * Resolves to the new timeline, or to null if `merge` turns the page down. A page may be older
+   * than the frames that overtook it, so they are laid over it again.
+   */
   async function load(query, merge, signal) {
     const askedIn = spell;
     heardMeanwhile = [];
@@ -48,8 +58,10 @@ export function createRoom(userId, country) {
     }
   }
 
-  const open = (around, signal) =>
-    load({ around }, (previous, page) => firstPage(previous, page, around), signal);
+  function open(around, signal) {
+    const isFound = ({ items }) => !around || holds(items, around);
+    return load({ around }, (old, page) => isFound(page) && firstPage(old, page, around), signal);
+  }
 
   async function loadNewer(signal) {
     const { last, revision } = held() ?? {};
@@ -65,7 +77,7 @@ export function createRoom(userId, country) {
     country,
     queryKey,
     catchUp,
-    loadOlder: () => inTurn(() => load({ before: held().firstId }, withOlder)),
+    loadOlder: () => inTurn(() => load({ before: held().first?.id }, withOlder)),
     /** Starts the timeline afresh: around a message, or with no `messageId` at the newest. */
     openAt: (messageId) => inTurn(() => open(messageId)),
 

@@ -1,10 +1,10 @@
 /*
  * A timeline is the stretch of a room that the app holds: its `messages` in order, whether it
  * `hasOlder` and `hasNewer` ones, and an `edition` that changes when it starts afresh. Nothing is
- * missing from `firstId` up to the message `last`, which is where the next catch-up starts.
+ * missing from the message `first` up to `last`, which is where the next catch-up starts.
  */
 
-const holds = (messages, id) => messages.some((message) => message.id === id);
+export const holds = (messages, id) => messages.some((message) => message.id === id);
 
 function joined(messages, more) {
   if (more.length === 0) return messages;
@@ -35,20 +35,15 @@ function withArrival(timeline, message, spell) {
   if (timeline.hasNewer) return timeline;
   // Unless the timeline has caught up since the socket joined, there may be a gap before this one.
   const followsOn = Boolean(spell) && timeline.spell === spell;
-  return {
-    ...timeline,
-    messages: holds(timeline.messages, message.id)
-      ? timeline.messages
-      : joined(timeline.messages, [message]),
-    ...(followsOn && { last: message, revision: message.position }),
-  };
+  const last = followsOn ? message : timeline.last;
+  return { ...timeline, last, messages: joined([message], timeline.messages) };
 }
 
 function withUpdate(timeline, updated) {
-  const { messages, hasOlder, hasNewer } = timeline;
+  const { messages, first, last, hasOlder, hasNewer } = timeline;
   const isOutside =
-    (hasOlder && updated.position < messages[0]?.position) ||
-    (hasNewer && updated.position > messages.at(-1)?.position);
+    (hasOlder && updated.position < first.position) ||
+    (hasNewer && updated.position > last.position);
   const requoted = messages.map((message) =>
     message.replyToId === updated.id ? { ...message, replyTo: quoteOf(updated) } : message,
   );
@@ -56,6 +51,8 @@ function withUpdate(timeline, updated) {
 }
 
 export function withFrame(timeline, frame, spell) {
+  // A page that overtook this frame knows better.
+  if ((frame.revision ?? frame.message?.position) <= timeline.revision) return timeline;
   switch (frame.type) {
     case "message":
       return withArrival(timeline, frame.message, spell);
@@ -80,7 +77,7 @@ export const firstPage = (
 ) => ({
   edition: (previous?.edition ?? 0) + 1,
   messages: items,
-  firstId: items[0]?.id ?? around ?? null,
+  first: items[0] ?? null,
   last: items.at(-1) ?? null,
   hasOlder: Boolean(around || nextCursor),
   hasNewer: Boolean(around && nextCursor),
@@ -92,7 +89,7 @@ export const firstPage = (
 export const withOlder = (timeline, { items, nextCursor }) => ({
   ...timeline,
   messages: joined(timeline.messages, items),
-  firstId: items[0]?.id ?? timeline.firstId,
+  first: items[0] ?? timeline.first,
   hasOlder: Boolean(nextCursor),
 });
 
@@ -110,9 +107,11 @@ export function withNewer(timeline, { items, nextCursor, revised, revision, bloc
     messages: joined(kept, items),
     last: items.at(-1) ?? timeline.last,
     hasNewer: Boolean(nextCursor),
-    revision,
     blockedIds,
     spell,
   };
-  return revised.reduce((result, frame) => withFrame(result, frame), extended);
+  return {
+    ...revised.reduce((result, frame) => withFrame(result, { ...frame, revision }), extended),
+    revision,
+  };
 }

@@ -415,6 +415,7 @@ CREATE INDEX "messages_user" ON "messages" USING btree ("user_id","created_at");
 CREATE INDEX "revised_messages_in_order" ON "revised_messages" USING btree ("country","revision");--> statement-breakpoint
 CREATE INDEX "room_writers_latest" ON "room_writers" USING btree ("country","wrote_at");--> statement-breakpoint
 CREATE INDEX "collections_user" ON "collections" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "saved_campsites_campsite" ON "saved_campsites" USING btree ("campsite_id");--> statement-breakpoint
 CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_actor" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "notifications_post" ON "notifications" USING btree ("post_id");--> statement-breakpoint

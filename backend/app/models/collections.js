@@ -25,5 +25,8 @@ export const savedCampsites = pgTable(
     campsiteId: aboutCampsite(),
     createdAt: momentNow(),
   },
-  (table) => [primaryKey({ columns: [table.collectionId, table.campsiteId] })],
+  (table) => [
+    primaryKey({ columns: [table.collectionId, table.campsiteId] }),
+    index("saved_campsites_campsite").on(table.campsiteId),
+  ],
 );

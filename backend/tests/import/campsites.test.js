@@ -4,6 +4,7 @@ import { after, test } from "node:test";
 import { addCampsite, editCampsite } from "../../app/services/campsites/store.js";
 import { importFiles } from "../../app/services/import/importFiles.js";
 import { rateSites } from "../support/campsites.js";
+import { addCollection } from "../support/collections.js";
 import { camp, newPatch } from "../support/importing.js";
 import { node, osmIdOf, relation, square } from "../support/osmFiles.js";
 import { startServer } from "../support/server.js";
@@ -141,6 +142,16 @@ test("of two stored sites that turn out to be one, the one with reviews stays", 
   assert.deepEqual(await load([objects[0]]), { unchanged: 1 });
   assert.deepEqual(await load([objects[1]]), { updated: 1 });
   assert.deepEqual(each(await shown(), "id"), [id]);
+});
+
+test("of two stored sites that turn out to be one, the one in a collection stays", async () => {
+  const { at, load, shown } = newPatch(server);
+  const objects = [square(at, [0, 0], 300, camp("Wide")), node(at(0, 250), camp("Wide"))];
+  await load(objects, "out center");
+  const [, saved] = await shown();
+  await addCollection(await server.addPerson(), [saved]);
+  await load(objects);
+  assert.deepEqual(each(await shown(), "id"), [saved.id]);
 });
 
 test("a site that turns private or disused is hidden, and comes back when that ends", async () => {

@@ -2,6 +2,7 @@ import { eq, sql } from "drizzle-orm";
 
 import { insertAll, isAnyOf } from "../../db/bulk.js";
 import { campsiteOwners, campsiteRatings, campsites } from "../../models/campsites.js";
+import { savedCampsites } from "../../models/collections.js";
 import { campsiteOutlines } from "../../models/outlines.js";
 
 const PAGE_SIZE = 10_000;
@@ -18,10 +19,11 @@ export const findByOsmIds = (ctx, osmIds) =>
     .leftJoin(campsiteOutlines, ITS_OUTLINE)
     .where(isAnyOf(osmId, osmIds));
 
-/** Resolves to a map by id. A campsite `isInUse` once people have rated, edited or claimed it. */
+/** Resolves to a map by id. A campsite `isInUse` once people have rated, edited, claimed or saved it. */
 export async function readStoredSites(ctx, ids) {
   const owners = ctx.db.$count(campsiteOwners, eq(campsiteOwners.campsiteId, id));
-  const isInUse = sql`${campsiteRatings.count} > 0 or ${edited} <> '{}' or ${owners} > 0`;
+  const saves = ctx.db.$count(savedCampsites, eq(savedCampsites.campsiteId, id));
+  const isInUse = sql`${campsiteRatings.count} > 0 or ${edited} <> '{}' or ${owners} + ${saves} > 0`;
   const isHidden = sql`${imported} @> '{"status": "hidden"}'`;
   const rows = await ctx.db
     .select({ id, osmId, imported, edited, outline, isInUse, isHidden })

@@ -21,21 +21,20 @@ export default function Cover({ site, thumbnail = false, style }) {
   );
 }
 
-/** The offline store's thumbnail shows at once, and lies under the full photo while that loads. */
+/** The thumbnail, from the offline store if it is there, lies under the full photo while that loads. */
 function Photo({ cover, thumbnail, drawing }) {
-  const [failed, setFailed] = useState(false);
+  const [failedUri, setFailedUri] = useState(null);
   const name = coverFile(cover.id);
-  const { isKept, content: keptUri } = useOfflineFile(name, (files) => files.imageUri(name));
-  if (failed && !isKept) return drawing;
+  const { isKept, content } = useOfflineFile(name, (files) => files.imageUri(name));
+  const uri = isKept ? content : serverLink(cover.thumbnailUrl);
+  if (uri === failedUri) return drawing;
   return (
     <>
-      {keptUri && <Image source={{ uri: keptUri }} style={StyleSheet.absoluteFill} />}
-      {!failed && !(thumbnail && isKept) && (
-        <Image
-          source={{ uri: serverLink(thumbnail ? cover.thumbnailUrl : cover.url) }}
-          onError={() => setFailed(true)}
-          style={StyleSheet.absoluteFill}
-        />
+      {uri && (
+        <Image source={{ uri }} onError={() => setFailedUri(uri)} style={StyleSheet.absoluteFill} />
+      )}
+      {!thumbnail && (
+        <Image source={{ uri: serverLink(cover.url) }} style={StyleSheet.absoluteFill} />
       )}
     </>
   );

@@ -6,7 +6,8 @@ import Spinner from "../ui/Spinner";
 import Text from "../ui/Text";
 
 function wordsFor(t, { query, count, exact }) {
-  if (count) return exact ? t("map.campsites", { count }) : t("explore.about", { count });
+  if (count || query.savedOnly)
+    return exact ? t("map.campsites", { count }) : t("explore.about", { count });
   // The last area's answer says nothing of this one, so only its own can call it empty.
   if (query.data) return t("explore.empty");
   return query.isError ? t("ui.loadFailed") : t("explore.looking");

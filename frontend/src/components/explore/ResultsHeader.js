@@ -5,6 +5,7 @@ import { useFilters } from "../../context/FiltersContext";
 import { space } from "../../theme/tokens";
 import Button from "../ui/Button";
 import LoadFailure from "../ui/LoadFailure";
+import Notice from "../ui/Notice";
 import ResultsCount from "./ResultsCount";
 
 /** How many campsites are in view, with `children` beside it, and a way on when there are none. */
@@ -18,7 +19,16 @@ export default function ResultsHeader({ results, children }) {
         <ResultsCount results={results} />
         {children}
       </View>
-      {query.isError && <LoadFailure inline error={query.error} onRetry={query.refetch} />}
+      {query.savedOnly && (
+        <Notice
+          icon="heart"
+          text={t("offline.savedOnly")}
+          action={{ label: t("ui.retry"), onPress: () => query.refetch() }}
+        />
+      )}
+      {query.isError && !query.savedOnly && (
+        <LoadFailure inline error={query.error} onRetry={query.refetch} />
+      )}
       {query.isSuccess && count === 0 && filterCount > 0 && (
         <Button variant="secondary" compact label={t("filters.clear")} onPress={clearFilters} />
       )}

@@ -43,7 +43,13 @@ const aWrite = { icon: "heart", invalidates: () => [COLLECTIONS_KEY], onSent: ta
 export default {
   createCollection: { ...aWrite, title: "favourites.newCollection", send: postCollection },
 
-  renameCollection: { ...aWrite, title: "favourites.unsent.rename", send: patchCollection },
+  renameCollection: {
+    ...aWrite,
+    title: "favourites.unsent.rename",
+    // A collection that is gone, or was never needed, needs no new name.
+    deletes: true,
+    send: patchCollection,
+  },
 
   deleteCollection: {
     ...aWrite,

@@ -24,6 +24,14 @@ export function statedFact(campsite, name) {
   return campsite.missingFacilities.includes(name) ? false : null;
 }
 
+/** Facts that are stored as two fields, and shown and changed as one. */
+export const PAIRED_FACTS = { position: ["lat", "lon"], season: ["seasonStart", "seasonEnd"] };
+
+export const factOfField = (field) =>
+  Object.keys(PAIRED_FACTS).find((fact) => PAIRED_FACTS[fact].includes(field)) ?? field;
+
+export const asFields = (fact, value) => (PAIRED_FACTS[fact] ? value : { [fact]: value });
+
 export const PAID_FILTERS = ["facilities", "priceBands", "openNow", "radiusKm"];
 export const SORTS = ["rating", "distance"];
 

@@ -1,8 +1,9 @@
 import * as z from "zod";
 
 import { FACILITIES, PRICE_BANDS, RESTRICTIONS, SUITABILITY } from "../campsite.js";
+import { MAX_DESCRIPTION_LENGTH } from "../community.js";
 import { readPhone, readWebsite } from "../contact.js";
-import { id, latitude, line, longitude, prose, typedNumber } from "./fields.js";
+import { id, latitude, line, longitude, position, prose, typedNumber } from "./fields.js";
 
 /** A fact that is null, or left blank, becomes not known. */
 const fact = (schema) =>
@@ -39,7 +40,7 @@ export const FACT_RULES = {
   seasonEnd: fact(dayOfYear),
   phone: fact(readBy(readPhone, "rules.phone")),
   website: fact(readBy(readWebsite, "rules.website")),
-  description: fact(prose({ max: 2000, error: "rules.description" })),
+  description: fact(prose({ max: MAX_DESCRIPTION_LENGTH, error: "rules.description" })),
   charge: shortText,
   openingHours: shortText,
   maxStay: shortText,
@@ -48,6 +49,13 @@ export const FACT_RULES = {
   maxWidthM: measure("maxWidthM", 1.5, 5),
   maxLengthM: measure("maxLengthM", 3, 30),
   maxWeightT: measure("maxWeightT", 1, 60),
+};
+
+export const PAIR_RULES = {
+  position,
+  season: z
+    .object({ seasonStart: FACT_RULES.seasonStart, seasonEnd: FACT_RULES.seasonEnd })
+    .refine(({ seasonStart, seasonEnd }) => !seasonStart === !seasonEnd, "rules.day"),
 };
 
 export const NOT_BOTH_WAYS = z.refine(

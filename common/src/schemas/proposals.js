@@ -7,6 +7,7 @@ import {
   facilityList,
   FACT_RULES,
   NOT_BOTH_WAYS,
+  PAIR_RULES,
   yesOrNo,
 } from "./campsiteChanges.js";
 import { id, newRecord, position, prose } from "./fields.js";
@@ -22,15 +23,8 @@ export const newSuggestion = newRecord({
   note,
 }).check(NOT_BOTH_WAYS);
 
-const { seasonStart, seasonEnd } = FACT_RULES;
-
-/** What `proposed` must be for each `field`. The last three stand for more than one plain fact. */
-const CORRECTION_RULES = {
-  ...FACT_RULES,
-  position,
-  season: z.object({ seasonStart, seasonEnd }),
-  closed: z.literal(true),
-};
+/** What `proposed` must be for each `field`. */
+const CORRECTION_RULES = { ...FACT_RULES, ...PAIR_RULES, closed: z.literal(true) };
 
 export const newCorrection = newRecord({
   campsiteId: id,

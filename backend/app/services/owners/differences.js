@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
-import { FACILITIES } from "@campfern/common/campsite";
+import { FACILITIES, factOfField, PAIRED_FACTS } from "@campfern/common/campsite";
 
-// These change together. Were only one kept, a later import could move the other and spoil both.
-const PARTNERS = { lat: "lon", lon: "lat", seasonStart: "seasonEnd", seasonEnd: "seasonStart" };
+// A pair changes together. Were only one kept, a later import could move the other and spoil both.
+const withPartner = (field) => PAIRED_FACTS[factOfField(field)] ?? [field];
 
 /** A list that is given takes the place of the old one: what it leaves out becomes not known. */
 function listedFacility(name, was, { facilities, missingFacilities }) {
@@ -20,6 +20,6 @@ export function differences(facts, { facilities, missingFacilities, ...input }) 
   const to = (field) => (field in wanted ? wanted[field] : from(field));
   const fields = Object.keys(wanted)
     .filter((field) => !isDeepStrictEqual(from(field), to(field)))
-    .flatMap((field) => [field, PARTNERS[field] ?? field]);
+    .flatMap(withPartner);
   return [...new Set(fields)].map((field) => ({ field, from: from(field), to: to(field) }));
 }

@@ -1,3 +1,5 @@
+import { asFields } from "@campfern/common/campsite";
+
 import { isAnyOf } from "../../db/bulk.js";
 import { byId, distinctValues, insertRow } from "../../db/rows.js";
 import { campsites } from "../../models/campsites.js";
@@ -16,8 +18,7 @@ const present = ({ change, ...row }) => ({ field: null, proposed: null, ...chang
 function asEdit(change) {
   if (!change) return {};
   const { field, proposed } = change;
-  if (field === "closed") return { status: "hidden" };
-  return ["position", "season"].includes(field) ? proposed : { [field]: proposed };
+  return field === "closed" ? { status: "hidden" } : asFields(field, proposed);
 }
 
 export async function createCorrection(ctx, user, { field, proposed, ...input }) {

@@ -65,7 +65,9 @@ export function createRoom(userId, country) {
 
   async function loadNewer(signal) {
     const { last, revision } = held() ?? {};
-    const merge = (timeline, page) => !mustReload(timeline, page) && withNewer(timeline, page);
+    // Frames may move `last` on while the page is on its way.
+    const merge = (timeline, page) =>
+      !mustReload(timeline, page) && withNewer({ ...timeline, last }, page);
     const extended =
       last && (await load({ after: last.id, revision, limit: CATCH_UP_SIZE }, merge, signal));
     return extended ?? open(null, signal);

@@ -125,7 +125,7 @@ test("however frames, pages and drops interleave, the app ends with the server's
     }
     expect(held().messages).toEqual(server.visible());
   });
-  await fc.assert(property, { seed: 5, numRuns: 1000 });
+  await fc.assert(property, { seed: 5, numRuns: 1200 });
 });
 
 describe("the link", () => {

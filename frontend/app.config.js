@@ -24,6 +24,8 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    // Firebase's file for this app. Without it Android gets no pushes.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: asset("adaptive-icon"),
       monochromeImage: asset("monochrome-icon"),
@@ -66,6 +68,7 @@ module.exports = {
         microphonePermission: false,
       },
     ],
+    ["expo-notifications", { icon: asset("notification-icon"), color: FERN }],
     ["expo-secure-store", { faceIDPermission: false }],
     // Android's map view needs a key even to show only OpenStreetMap tiles.
     ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],

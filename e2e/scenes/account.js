@@ -33,13 +33,6 @@ export default {
     return page;
   },
 
-  guestProfile: (stage) => pageAt(stage, "/profile"),
-
-  async profile(stage) {
-    const as = await stage.server.addPerson({ name: "Zoë Ann", plus: true });
-    return pageAt(stage, "/profile", { as });
-  },
-
   displayName: async (stage) =>
     pageAt(stage, "/profile/name", { as: await stage.server.addPerson() }),
   terms: (stage) => pageAt(stage, "/terms"),

@@ -54,6 +54,7 @@ test("a newcomer signs in with a mailed code, stays signed in offline, and signs
   await restartApp(page, "/profile");
   await expect(page.getByText(`New ${takenName}`)).toBeVisible();
 
+  await press(page, "Settings");
   await press(page, "Sign out");
   await press(page.getByRole("dialog"), "Sign out");
   await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
@@ -78,6 +79,7 @@ test("a guest's link to a screen that needs an account lands there after signing
   await page.getByRole("tab", { name: "Profile" }).click();
   await expect(page.getByText(newName)).toBeVisible();
 
+  await press(page, "Settings");
   await press(page, "Home country");
   await page.getByRole("radio", { name: "Andorra" }).click();
   await expect

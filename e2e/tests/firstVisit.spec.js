@@ -26,7 +26,7 @@ test("onboarding starts from the device's language and region, and leads to the 
   await page.getByRole("button", { name: "Use my location" }).click();
   await expect(mapTab(page)).toBeVisible();
 
-  await restartApp(page, "/profile");
+  await restartApp(page, "/settings");
   await expect(page.getByRole("button", { name: "Home country" })).toContainText("United States");
 });
 

@@ -32,6 +32,7 @@ const pictures = {
   icon: (await markOnSquare({ size: 1024, share: 0.72, ground: FERN })).removeAlpha(),
   "adaptive-icon": await markOnSquare(ADAPTIVE),
   "monochrome-icon": (await markOnSquare(ADAPTIVE)).linear(0, 255),
+  "notification-icon": (await markOnSquare({ size: 96, share: 0.9 })).linear(0, 255),
   splash: await markOnSquare({ size: 1024, share: 0.8 }),
   favicon: await markOnSquare({ size: 96, share: 0.86, ground: FERN }),
   mark: await markOnSquare({ size: 320, share: 0.72 }),

@@ -1,6 +1,7 @@
 import { getLocales } from "expo-localization";
 import { useTranslation } from "react-i18next";
 
+import { dateLocaleOf } from "../i18n/dateLocales";
 import { createFormats } from "../utils/format";
 
 const byLanguage = new Map();
@@ -8,7 +9,9 @@ const byLanguage = new Map();
 function formatsOf(i18n, language) {
   if (!byLanguage.has(language)) {
     const region = getLocales()[0].regionCode;
-    byLanguage.set(language, createFormats({ t: i18n.getFixedT(language), language, region }));
+    const t = i18n.getFixedT(language);
+    const dateLocale = dateLocaleOf(language);
+    byLanguage.set(language, createFormats({ t, language, region, dateLocale }));
   }
   return byLanguage.get(language);
 }

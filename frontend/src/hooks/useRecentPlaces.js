@@ -1,9 +1,8 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { settings } from "../database/settings";
+import { RECENT_PLACES as KEY, settings } from "../database/settings";
 import useAccount from "./useAccount";
 
-const KEY = "recentPlaces";
 const KEPT = 8;
 
 /** The places last picked on this device. A guest's pass to an account, but an account's to no one. */

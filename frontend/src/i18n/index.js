@@ -6,6 +6,7 @@ import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { loadCountryNames } from "./countries";
+import { loadDateLocale } from "./dateLocales";
 
 i18next.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
@@ -17,7 +18,9 @@ i18next.use(initReactI18next).init({
 
 /** Loads all that a language needs, then switches the app to it. */
 export async function applyLanguage(language) {
-  if (language !== DEFAULT_LANGUAGE) await loadCountryNames(language);
+  if (language !== DEFAULT_LANGUAGE) {
+    await Promise.all([loadCountryNames(language), loadDateLocale(language)]);
+  }
   await i18next.changeLanguage(language);
 }
 

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 
 import usePreferences from "../hooks/usePreferences";
+import usePushes from "../hooks/usePushes";
 import useSignedOutNotice from "../hooks/useSignedOutNotice";
 import { layoutDirection } from "../i18n/direction";
 import { useScheme } from "../theme/themed";
@@ -19,6 +20,7 @@ const Onboarding = screenFor({ load: () => import("../screens/onboarding/Onboard
 /** Onboarding stands in for the tabs only, so a shared link opens at once on a first visit too. */
 function Home() {
   const { onboarded } = usePreferences();
+  usePushes();
   return onboarded ? <HomeTabs /> : <Onboarding />;
 }
 

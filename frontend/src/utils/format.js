@@ -1,4 +1,6 @@
 import { isAllYear } from "@campfern/common/season";
+import { millisecondsInMinute, millisecondsInWeek } from "date-fns/constants";
+import { formatDistanceToNowStrict } from "date-fns/formatDistanceToNowStrict";
 import { intlFormat } from "date-fns/intlFormat";
 
 const METRES_IN = { m: 1, km: 1000, ft: 0.3048, yd: 0.9144, mi: 1609.344 };
@@ -20,7 +22,7 @@ export function dateInAnyYear(monthDay) {
  * How figures and dates are written for a language and the device's region. Units are texts, not
  * Intl's `unit` style, which Hermes does not give faithfully on every phone.
  */
-export function createFormats({ t, language, region }) {
+export function createFormats({ t, language, region, dateLocale }) {
   // Seasons are Gregorian dates, and counts inside texts use 0 to 9, whatever the region prefers.
   const locale = `${[language, region].filter(Boolean).join("-")}-u-ca-gregory-nu-latn`;
 
@@ -49,6 +51,17 @@ export function createFormats({ t, language, region }) {
 
   const dated = (moment, parts) => intlFormat(moment, parts, { locale });
 
+  const date = (moment) => dated(moment, { day: "numeric", month: "short", year: "numeric" });
+
+  function ago(moment) {
+    // Negative when the device's clock is behind the server's.
+    const age = Date.now() - new Date(moment);
+    if (age < millisecondsInMinute) return t("ui.justNow");
+    if (age >= millisecondsInWeek) return date(moment);
+    const options = { locale: dateLocale, addSuffix: true, roundingMethod: "floor" };
+    return formatDistanceToNowStrict(moment, options);
+  }
+
   const clock = new Intl.DateTimeFormat(locale, { hour: "numeric", minute: "2-digit" });
 
   const dayOfYear = (monthDay) =>
@@ -60,7 +73,8 @@ export function createFormats({ t, language, region }) {
     distance,
     longUnitM: METRES_IN[long],
     rating: (value) => number(value, 1, 1),
-    date: (moment) => dated(moment, { day: "numeric", month: "short", year: "numeric" }),
+    date,
+    ago,
     time: (moment) => clock.format(new Date(moment)),
     monthInitial: (index) => dated(new Date(LEAP_YEAR, index), { month: "narrow" }),
     season: (start, end) =>

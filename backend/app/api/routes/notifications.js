@@ -1,6 +1,6 @@
 import { prefsChanges, pushDevice } from "@campfern/common/schemas/notifications";
 
-import { registerDevice } from "../../services/notifications/devices.js";
+import { registerDevice, withdrawDevice } from "../../services/notifications/devices.js";
 import { changePrefs, getPrefs } from "../../services/notifications/prefs.js";
 import { noContent } from "../noContent.js";
 
@@ -21,5 +21,11 @@ export default async function notificationRoutes(api, { ctx }) {
     config: { access: "signedIn" },
     schema: { summary: "Push to this phone until it signs out", body: pushDevice },
     handler: noContent(({ user, body }) => registerDevice(ctx, user, body)),
+  });
+
+  api.post("/push-token/withdraw", {
+    config: { access: "public" },
+    schema: { summary: "Stop pushing to a phone that signed out with no signal", body: pushDevice },
+    handler: noContent(({ body }) => withdrawDevice(ctx, body)),
   });
 }

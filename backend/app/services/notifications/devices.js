@@ -36,6 +36,10 @@ export function registerDevice(ctx, user, { platform, token }) {
   });
 }
 
+/** The phone has thrown its session away by now. Knowing the token shows that it is that phone. */
+export const withdrawDevice = (ctx, { token }) =>
+  ctx.db.delete(pushDevices).where(eq(pushDevices.token, token));
+
 /** Each comes with its user's `language`. */
 export const devicesOf = (ctx, userIds) =>
   ctx.db

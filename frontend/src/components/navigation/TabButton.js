@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { themed } from "../../theme/themed";
 import { radius, space } from "../../theme/tokens";
+import Badge from "../ui/Badge";
 import Icon from "../ui/Icon";
 import Tappable from "../ui/Tappable";
 import Text from "../ui/Text";
 
-const LARGEST_BADGE = 99;
 // Four labels share one line. Beyond this, iOS shows a label enlarged while it is held.
 const LARGEST_TEXT_SCALE = 1.3;
 
@@ -30,13 +30,7 @@ export default function TabButton({ label, icon, useBadge = useNoBadge, selected
     >
       <View style={[styles.well, selected && styles.selectedWell]}>
         <Icon name={icon} size={17} color={selected ? "onPrimary" : "textSoft"} />
-        {badge > 0 && (
-          <View style={styles.badge}>
-            <Text variant="caption" color="onAccent" center allowFontScaling={false}>
-              {badge > LARGEST_BADGE ? `${LARGEST_BADGE}+` : badge}
-            </Text>
-          </View>
-        )}
+        <Badge count={badge} allowFontScaling={false} style={styles.badge} />
       </View>
       <Text
         variant="caption"
@@ -71,16 +65,6 @@ const useStyles = themed((colors) =>
       backgroundColor: colors.surface,
     },
     selectedWell: { backgroundColor: colors.primary },
-    badge: {
-      position: "absolute",
-      top: -5,
-      start: 32,
-      minWidth: 20,
-      paddingHorizontal: space.xxs,
-      borderRadius: radius.pill,
-      borderWidth: 2,
-      borderColor: colors.surface,
-      backgroundColor: colors.accent,
-    },
+    badge: { position: "absolute", top: -5, start: 32, borderColor: colors.surface },
   }),
 );

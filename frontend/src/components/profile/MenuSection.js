@@ -1,28 +1,23 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import useAccount from "../../hooks/useAccount";
+import useUnsentRows from "../../hooks/useUnsentRows";
 import Card from "../ui/Card";
-import MenuRow from "../ui/MenuRow";
 import Section from "../ui/Section";
+import ScreenRow from "./ScreenRow";
 
+/**
+ * Each of `rows` is the props of a `ScreenRow`, or names a `Row` component of its own. Its `shownTo`
+ * is given `{ user, isPlus, hasUnsent }`. A section with no rows to show is left out.
+ */
 export default function MenuSection({ title, rows }) {
   const { t } = useTranslation();
-  const account = useAccount();
+  const viewer = { ...useAccount(), hasUnsent: useUnsentRows().length > 0 };
   const shown = rows.flatMap(({ shownTo = () => true, Row = ScreenRow, ...row }, index) =>
-    shownTo(account) ? <Row key={index} {...row} /> : [],
+    shownTo(viewer) ? <Row key={index} {...row} /> : [],
   );
 
   if (shown.length === 0) return null;
-  return (
-    <Section title={t(title)}>
-      <Card rows>{shown}</Card>
-    </Section>
-  );
-}
-
-function ScreenRow({ icon, title, screen }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return <MenuRow icon={icon} title={t(title)} onPress={() => navigation.navigate(screen)} />;
+  const card = <Card rows>{shown}</Card>;
+  return title ? <Section title={t(title)}>{card}</Section> : card;
 }

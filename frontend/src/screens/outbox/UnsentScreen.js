@@ -5,13 +5,13 @@ import UnsentCard from "../../components/outbox/UnsentCard";
 import BlankState from "../../components/ui/BlankState";
 import Notice from "../../components/ui/Notice";
 import useOnline from "../../hooks/useOnline";
-import useOutboxRows from "../../hooks/useOutboxRows";
+import useUnsentRows from "../../hooks/useUnsentRows";
 import { sendNow } from "../../services/outbox/sender";
 
 export default function UnsentScreen() {
   const { t } = useTranslation();
   const online = useOnline();
-  const rows = useOutboxRows(({ state }) => state !== "sent");
+  const rows = useUnsentRows();
   const retry = online ? { label: t("ui.retry"), onPress: sendNow } : undefined;
 
   return (

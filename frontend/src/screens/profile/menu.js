@@ -1,18 +1,50 @@
-import HomeCountryRow from "../../components/profile/HomeCountryRow";
-import LanguageRow from "../../components/profile/LanguageRow";
-import SignOutRow from "../../components/profile/SignOutRow";
+import useUnreadCount from "../../hooks/useUnreadCount";
+import useUnsentRows from "../../hooks/useUnsentRows";
 
-const signedIn = ({ user }) => user !== null;
+export const signedIn = ({ user }) => user !== null;
+const moderators = ({ user }) => user?.role === "moderator";
+// A moderator who owns a campsite keeps their role.
+const mayOwn = (viewer) => viewer.user?.role === "owner" || moderators(viewer);
 
-/**
- * The Profile tab's sections. A row either opens a `screen`, with an `icon` and a `title`, or is a
- * `Row` component of its own. `shownTo` is given `{ user, isPlus }`. An empty section is left out.
- */
+const useUnsentCount = () => useUnsentRows().length;
+
+/** The props of each `MenuSection` on the Profile tab. */
 export const PROFILE_MENU = [
-  { title: "profile.preferences", rows: [{ Row: LanguageRow }, { Row: HomeCountryRow }] },
   {
-    title: "profile.about",
-    rows: [{ icon: "file-lines", title: "legal.terms.title", screen: "Terms" }],
+    rows: [
+      {
+        icon: "inbox",
+        title: "inbox.title",
+        screen: "Inbox",
+        useBadge: useUnreadCount,
+        shownTo: signedIn,
+      },
+      {
+        icon: "seedling",
+        title: "contributions.title",
+        screen: "Contributions",
+        shownTo: signedIn,
+      },
+      {
+        icon: "clock",
+        title: "outbox.title",
+        screen: "Unsent",
+        useBadge: useUnsentCount,
+        shownTo: ({ hasUnsent }) => hasUnsent,
+      },
+      { icon: "shield-halved", title: "profile.queue", screen: "Queue", shownTo: moderators },
+    ],
   },
-  { title: "profile.account", rows: [{ Row: SignOutRow, shownTo: signedIn }] },
+  {
+    rows: [
+      { icon: "campground", title: "profile.myCampsites", screen: "MyCampsites", shownTo: mayOwn },
+      { icon: "location-dot", title: "profile.suggest", screen: "Suggest" },
+    ],
+  },
+  {
+    rows: [
+      { icon: "crown", title: "profile.plus", screen: "Paywall" },
+      { icon: "gear", title: "settings.title", screen: "Settings" },
+    ],
+  },
 ];

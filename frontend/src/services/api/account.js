@@ -11,3 +11,5 @@ export const endToken = (token) => api.post("/auth/sign-out", {}, withToken(toke
 export const fetchMe = () => api.get("/me");
 
 export const patchMe = (changes, token) => api.patch("/me", changes, withToken(token));
+
+export const deleteMe = () => api.delete("/me");

@@ -1,0 +1,30 @@
+const listeners = { token: new Set(), received: new Set(), tapped: new Set() };
+
+const listeningTo = (event) => (listener) => {
+  listeners[event].add(listener);
+  return { remove: () => listeners[event].delete(listener) };
+};
+
+/** What the phone's system knows and does. */
+const system = {
+  reset: () =>
+    Object.assign(system, { permission: { granted: false, canAskAgain: true }, lastTap: null }),
+  emit: (event, value) => listeners[event].forEach((listener) => listener(value)),
+};
+
+module.exports = {
+  system: system.reset(),
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(async () => {}),
+  getPermissionsAsync: async () => system.permission,
+  requestPermissionsAsync: jest.fn(async () => (system.permission = { granted: true })),
+  getDevicePushTokenAsync: jest.fn(async () => ({ type: "ios", data: "device-token" })),
+  unregisterForNotificationsAsync: jest.fn(async () => {}),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
+  setNotificationHandler: jest.fn(),
+  getLastNotificationResponse: () => system.lastTap,
+  clearLastNotificationResponse: () => void (system.lastTap = null),
+  addPushTokenListener: listeningTo("token"),
+  addNotificationReceivedListener: listeningTo("received"),
+  addNotificationResponseReceivedListener: listeningTo("tapped"),
+};

@@ -1,0 +1,65 @@
+import Constants from "expo-constants";
+import { useTranslation } from "react-i18next";
+
+import Page from "../../components/layout/Page";
+import HomeCountryRow from "../../components/profile/HomeCountryRow";
+import LanguageRow from "../../components/profile/LanguageRow";
+import MenuSection from "../../components/profile/MenuSection";
+import SignOutRow from "../../components/profile/SignOutRow";
+import Text from "../../components/ui/Text";
+import VehicleRow from "../../components/vehicle/VehicleRow";
+import { signedIn } from "./menu";
+
+const SECTIONS = [
+  {
+    title: "settings.preferences",
+    rows: [
+      { Row: LanguageRow },
+      { Row: HomeCountryRow },
+      { Row: VehicleRow },
+      { icon: "bell", title: "notifications.title", screen: "Notifications", shownTo: signedIn },
+    ],
+  },
+  {
+    title: "settings.privacy",
+    rows: [
+      {
+        icon: "user-slash",
+        title: "report.blockedUsers",
+        screen: "BlockedUsers",
+        shownTo: signedIn,
+      },
+    ],
+  },
+  {
+    title: "settings.about",
+    rows: [{ icon: "file-lines", title: "legal.terms.title", screen: "Terms" }],
+  },
+  {
+    title: "settings.account",
+    rows: [
+      { Row: SignOutRow, shownTo: signedIn },
+      {
+        icon: "trash",
+        title: "settings.delete.title",
+        screen: "DeleteAccount",
+        danger: true,
+        shownTo: signedIn,
+      },
+    ],
+  },
+];
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Page title={t("settings.title")}>
+      {SECTIONS.map((section) => (
+        <MenuSection key={section.title} {...section} />
+      ))}
+      <Text variant="small" color="textSoft" center>
+        {t("settings.version", { version: Constants.expoConfig.version })}
+      </Text>
+    </Page>
+  );
+}

@@ -1,3 +1,5 @@
+import useUnreadCount from "../hooks/useUnreadCount";
+
 /** A tab is a route with a `title` and an `icon`. A `useBadge` hook gives the count on its icon. */
 export const TABS = [
   {
@@ -26,6 +28,7 @@ export const TABS = [
     path: "profile",
     title: "tabs.profile",
     icon: "user",
+    useBadge: useUnreadCount,
     load: () => import("../screens/profile/ProfileScreen"),
   },
 ];

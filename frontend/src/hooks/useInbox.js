@@ -2,16 +2,19 @@ import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { refreshAccount } from "../services/account/session";
 import { fetchInbox, markInboxRead } from "../services/api/notifications";
 import { refreshUnread } from "../services/inbox";
 import { itemsOf } from "../utils/pages";
+import useBlockedIds from "./useBlockedIds";
 import usePagedQuery from "./usePagedQuery";
 import useUnreadCount from "./useUnreadCount";
 
-/** The inbox's query. What it shows counts as read, but is marked as new until it is next fetched. */
+/** What the inbox shows counts as read, but is marked as new until it is next fetched. */
 export default function useInbox() {
   const focused = useIsFocused();
   const unread = useUnreadCount();
+  const blockedIds = useBlockedIds();
   const query = usePagedQuery({
     queryKey: ["inbox", "entries"],
     fetchPage: fetchInbox,
@@ -19,7 +22,8 @@ export default function useInbox() {
   });
   const { mutate: markRead } = useMutation({ mutationFn: markInboxRead, onSuccess: refreshUnread });
   const { data, dataUpdatedAt, refetch } = query;
-  const newestUnreadAt = itemsOf(data).find(({ readAt }) => !readAt)?.createdAt;
+  const entries = itemsOf(data);
+  const newestUnreadAt = entries.find(({ readAt }) => !readAt)?.createdAt;
 
   useEffect(() => {
     if (focused && unread > 0) refetch({ cancelRefetch: false });
@@ -30,5 +34,10 @@ export default function useInbox() {
     if (focused && newestUnreadAt) markRead(newestUnreadAt);
   }, [focused, newestUnreadAt, dataUpdatedAt, markRead]);
 
-  return query;
+  // The news may be that the user is now an owner, or suspended.
+  useEffect(() => {
+    if (newestUnreadAt) refreshAccount();
+  }, [newestUnreadAt]);
+
+  return { query, entries: entries.filter(({ actorId }) => !blockedIds.includes(actorId)) };
 }

@@ -20,4 +20,4 @@ export function withUnsent(items, row) {
 
 /** The campsite that a contribution is about. A suggestion's has no id until it is approved. */
 export const siteOf = ({ campsite, campsiteId, name, row }) =>
-  campsite ?? { id: campsiteId, name: name ?? row.label };
+  campsite ?? { id: campsiteId, name: name ?? row?.label };

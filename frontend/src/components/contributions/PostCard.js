@@ -41,5 +41,5 @@ export default function PostCard({ list, item }) {
 
 const styles = StyleSheet.create({
   menu: { marginEnd: -space.xs },
-  photo: { width: "100%", maxWidth: 360, aspectRatio: 2 },
+  photo: { width: 192, minHeight: 128 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import PendingMark from "../outbox/PendingMark";
 import RefusedNotice from "../outbox/RefusedNotice";
 import Excerpt from "../posts/Excerpt";
+import FactChanges from "../proposals/FactChanges";
 import Tag from "../ui/Tag";
 import ContributionCard from "./ContributionCard";
 import ModeratorNote from "./ModeratorNote";
@@ -29,6 +30,7 @@ export default function ProposalCard({ item }) {
 
   return (
     <ContributionCard item={item} trailing={state}>
+      {item.field && <FactChanges changes={[{ field: item.field, to: item.proposed }]} />}
       <Excerpt text={item.note ?? item.evidenceNote} />
       <ModeratorNote note={item.decisionNote} />
       {row?.refusal && <RefusedNotice row={row} />}

@@ -34,14 +34,14 @@ export default function InboxEntry({ entry }) {
     <Card style={styles.card}>
       <IconWell icon={icon} tone={tone} />
       <View style={styles.body}>
-        <View style={styles.head}>
-          <View style={styles.words}>
-            <Text variant="strong">{t(title, { name: actor?.displayName })}</Text>
-            <Text variant="small" color="textSoft">
+        <View>
+          <Text variant="strong">{t(title, { name: actor?.displayName })}</Text>
+          <View style={styles.line}>
+            <Text variant="small" color="textSoft" style={styles.words}>
               {dotted(place, format.ago(entry.createdAt))}
             </Text>
+            {!entry.readAt && <Tag tone="accent" label={t("inbox.unread")} />}
           </View>
-          {!entry.readAt && <Tag tone="accent" label={t("inbox.unread")} />}
         </View>
         {post?.rating && <Stars value={post.rating} size={12} />}
         <Excerpt text={post?.text} lang={post?.language} />
@@ -61,7 +61,7 @@ export default function InboxEntry({ entry }) {
 const styles = StyleSheet.create({
   card: { flexDirection: "row" },
   body: { flex: 1, gap: space.xs },
-  head: { flexDirection: "row", gap: space.xs },
+  line: { flexDirection: "row", alignItems: "center", gap: space.xs },
   words: { flex: 1 },
   photo: { width: 96, height: 72, borderRadius: radius.sm },
 });

@@ -22,7 +22,7 @@ export default function ContributionsScreen({ navigation, route }) {
 
   const firstStep =
     list === "suggestions"
-      ? { label: t("profile.suggest"), onPress: () => navigation.navigate("Suggest") }
+      ? { label: t("suggest.title"), onPress: () => navigation.navigate("Suggest") }
       : {
           label: t("errors.noPage.action"),
           onPress: () => navigation.popTo("Tabs", { screen: "Explore" }),

@@ -8,11 +8,12 @@ import useInbox from "../../hooks/useInbox";
 
 export default function InboxScreen() {
   const { t } = useTranslation();
-  const query = useInbox();
+  const { query, entries } = useInbox();
   return (
     <Page title={t("inbox.title")} scroll={false}>
       <PagedList
         query={query}
+        data={entries}
         renderItem={({ item }) => <InboxEntry entry={item} />}
         empty={<BlankState icon="inbox" title={t("inbox.empty")} text={t("inbox.emptyHint")} />}
       />

@@ -37,8 +37,8 @@ export const PROFILE_MENU = [
   },
   {
     rows: [
-      { icon: "campground", title: "profile.myCampsites", screen: "MyCampsites", shownTo: mayOwn },
-      { icon: "location-dot", title: "profile.suggest", screen: "Suggest" },
+      { icon: "campground", title: "owner.myCampsites", screen: "MyCampsites", shownTo: mayOwn },
+      { icon: "location-dot", title: "suggest.title", screen: "Suggest" },
     ],
   },
   {

@@ -1,11 +1,52 @@
 import { fillRoom, letTimePass, newRoom, readRoom, say } from "@campfern/backend/testing/chat";
-import { addPeople, ok, reportThrice } from "@campfern/backend/testing/community";
+import { addPeople, itemsAt, ok, reportThrice } from "@campfern/backend/testing/community";
+import { pushesTo, registerPhone } from "@campfern/backend/testing/push";
 
 import { actOn, bubbleOf, composerOf, openRoom, write } from "../support/chatting.js";
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 
 const lastIn = async (person, room) => (await readRoom(person, room)).items.at(-1);
+
+test("a blocked person's message is not shown, and their mention notifies nobody", async ({
+  server,
+  openApp,
+  t,
+}) => {
+  const [[blocker, pest, friend], room] = [await addPeople(server, 3), newRoom()];
+  const phone = await registerPhone(blocker);
+  const page = await openRoom({ openApp }, blocker, room);
+  const pestering = { page: await openRoom({ openApp }, pest, room), t };
+  await write({ page, t }, "Good evening");
+  await write(pestering, "A first jeer");
+  await expect(bubbleOf(pestering, "Good evening")).toBeVisible();
+
+  await page.getByRole("button", { name: pest.displayName }).click();
+  const block = page.getByRole("dialog").getByRole("button", { name: t("report.block") });
+  await block.click();
+  await expect(page.getByText(t("report.blockEffect"))).toBeVisible();
+  await block.click();
+  await expect.poll(() => itemsAt(blocker, "/me/blocks")).toHaveLength(1);
+
+  const posted = pestering.page.waitForResponse((response) => response.status() === 201);
+  await composerOf(pestering).fill(`@${blocker.displayName} a second jeer`);
+  await composerOf(pestering).press("Enter");
+  const { id, mentions } = (await posted).request().postDataJSON();
+  expect(mentions).toEqual([blocker.id]);
+
+  // A later mention that does arrive shows that the earlier one is not merely slow.
+  await say(friend, room, "Never mind them", { replyToId: id, mentions });
+  await expect(bubbleOf({ page, t }, "Never mind them")).toBeVisible();
+  await expect(page.getByText("jeer")).toHaveCount(0);
+  await expect.poll(() => JSON.stringify(pushesTo(server, phone))).toContain("Never mind them");
+  expect(pushesTo(server, phone)).toHaveLength(1);
+  expect(await itemsAt(blocker, "/me/notifications")).toMatchObject([{ actorId: friend.id }]);
+
+  await actOn({ page, t }, "Never mind them", "report.title.message");
+  await expect(
+    page.getByRole("heading", { level: 1, name: t("report.title.message") }),
+  ).toBeVisible();
+});
 
 test("two people talk, with a reply, mentions and a colour, until one of them leaves", async ({
   server,

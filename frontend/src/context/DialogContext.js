@@ -27,7 +27,17 @@ export function DialogProvider({ children }) {
       return Boolean(await choose({ ...asked, options: [yes] }));
     }
 
-    return { choose, confirm, toast: (text) => setToast({ text }) };
+    async function offer({ actions, ...asked }) {
+      const options = actions.map(({ label, icon, variant }, value) => ({
+        value,
+        label,
+        icon,
+        variant,
+      }));
+      actions[await choose({ ...asked, options })]?.onPress();
+    }
+
+    return { choose, confirm, offer, toast: (text) => setToast({ text }) };
   }, []);
 
   useEffect(() => {
@@ -53,6 +63,7 @@ export function DialogProvider({ children }) {
 /**
  * - `confirm({ title, text?, confirmLabel, cancelLabel?, danger? })` resolves to true or false.
  * - `choose({ title, text?, options })` resolves to an option's `value`, or null.
+ * - `offer({ title, actions })` runs the `onPress` of the action that is chosen.
  * - `toast(text)` says in passing that something happened.
  */
 export const useDialogs = () => use(DialogContext);

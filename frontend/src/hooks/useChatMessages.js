@@ -1,7 +1,8 @@
 import { useMemo } from "react";
 
-import { holds } from "../utils/chat/timeline";
+import { holds, withoutAuthors } from "../utils/chat/timeline";
 import useAccount from "./useAccount";
+import useBlockedIds from "./useBlockedIds";
 import useOutboxRows from "./useOutboxRows";
 
 const NONE = [];
@@ -12,6 +13,7 @@ export default function useChatMessages(country, timeline) {
   const rows = useOutboxRows(
     (row) => row.kind === "sendMessage" && row.payload.country === country,
   );
+  const blockedIds = useBlockedIds();
   const received = timeline?.messages ?? NONE;
 
   return useMemo(() => {
@@ -24,6 +26,6 @@ export default function useChatMessages(country, timeline) {
       outboxRow: row,
     });
     const isAwaited = ({ payload }) => !holds(received, payload.id);
-    return [...received, ...rows.filter(isAwaited).map(asMessage)];
-  }, [received, rows, user, isPlus]);
+    return withoutAuthors([...received, ...rows.filter(isAwaited).map(asMessage)], blockedIds);
+  }, [received, rows, blockedIds, user, isPlus]);
 }

@@ -30,10 +30,18 @@ export default function useChatRoom(user, country) {
     return link.current.stop;
   }, [room, focused]);
 
+  const older = useMutation({ mutationFn: room.loadOlder, gcTime: 0 });
+  const { mutate: loadOlder } = older;
+  // A block can take away every message at hand, which leaves nothing to scroll back from.
+  const isEmptied = query.data?.hasOlder && query.data.messages.length === 0;
+  useEffect(() => {
+    if (isEmptied && state === "live") loadOlder();
+  }, [isEmptied, state, loadOlder]);
+
   return {
     query,
     link: { state, retry: () => link.current.reconnect() },
-    older: useMutation({ mutationFn: room.loadOlder, gcTime: 0 }),
+    older,
     newer: useMutation({ mutationFn: () => room.catchUp(), gcTime: 0 }),
     opening: useMutation({ mutationFn: room.openAt, gcTime: 0 }),
   };

@@ -4,6 +4,7 @@ import { useDebounce } from "use-debounce";
 
 import { fetchWriters } from "../services/api/chat";
 import { distinctPeople, matchingPeople } from "../utils/chat/mentions";
+import useBlockedIds from "./useBlockedIds";
 
 const TYPING_PAUSE_MS = 250;
 
@@ -25,7 +26,9 @@ export default function useMentionSuggestions(country, typed, authors) {
   const [q] = useDebounce(typed, TYPING_PAUSE_MS);
   const latest = useWriters(country, "", isTyping);
   const found = useWriters(country, q || null, Boolean(q) && latest?.length === MAX_SUGGESTED);
-  const writers = distinctPeople([...(latest ?? authors), ...(found ?? [])]);
+  const blockedIds = useBlockedIds();
+  const known = distinctPeople([...(latest ?? authors), ...(found ?? [])]);
+  const writers = known.filter(({ id }) => !blockedIds.includes(id));
   return {
     writers,
     suggested: isTyping ? matchingPeople(writers, typed).slice(0, MAX_SUGGESTED) : [],

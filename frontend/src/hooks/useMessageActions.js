@@ -4,29 +4,37 @@ import { useTranslation } from "react-i18next";
 import useLatestCallback from "use-latest-callback";
 
 import { useDialogs } from "../context/DialogContext";
+import { discardRow } from "../services/outbox/outbox";
+import useSafetyActions from "./useSafetyActions";
 
 /** What a tap on a message's parts does. The handlers never change, so rows need not redraw. */
 export default function useMessageActions({ user, composer, showMessage }) {
   const { t } = useTranslation();
-  const { choose, toast } = useDialogs();
+  const { offer, toast } = useDialogs();
+  const { forPost, forPerson } = useSafetyActions();
   const canWrite = !user.suspended;
 
-  const onMenu = useLatestCallback(async (message) => {
+  const onMenu = useLatestCallback((message) => {
     const { author, text, outboxRow } = message;
-    const copy = () => setStringAsync(text).then(() => toast(t("ui.copied")));
-    const entries = [
-      canWrite &&
-        !outboxRow && {
-          icon: "reply",
-          label: t("chat.reply"),
-          act: () => composer.current?.reply(message),
-        },
-      { icon: "copy", label: t("chat.copy"), act: copy },
-    ].filter(Boolean);
-    const options = entries.map(({ icon, label }, value) => ({ icon, label, value }));
-    entries[await choose({ title: author.displayName, options })]?.act();
+    const reply = () => composer.current?.reply(message);
+    const copy = () => setStringAsync(text).then((copied) => copied && toast(t("ui.copied")));
+    const discard = () => discardRow(outboxRow);
+    const actions = [
+      canWrite && !outboxRow && { icon: "reply", label: t("chat.reply"), onPress: reply },
+      { icon: "copy", label: t("chat.copy"), onPress: copy },
+      outboxRow?.state === "waiting" && {
+        icon: "trash",
+        label: t("outbox.discard"),
+        variant: "danger",
+        onPress: discard,
+      },
+      ...forPost("message", message),
+    ];
+    offer({ title: author.displayName, actions: actions.filter(Boolean) });
   });
-  const onSender = useLatestCallback(() => {});
+  const onSender = useLatestCallback((person) =>
+    offer({ title: person.displayName, actions: forPerson(person) }),
+  );
   const onEdit = useLatestCallback((message) => composer.current.edit(message));
 
   return useMemo(

@@ -24,7 +24,7 @@ const waypointOf = (t, site) => ({
 });
 
 async function trackOf(t, route) {
-  const whole = route.points ? route : await readKeptRoute(route.id);
+  const whole = route.points ? route : await readKeptRoute(route.id).catch(() => null);
   const { points } = whole ?? (await fetchSavedRoute(route.id));
   return { name: routeTitle(t, route), points };
 }

@@ -1,4 +1,4 @@
-import { isCollectionWrite } from "../utils/collectionWrites";
+import { isWriteTo } from "../utils/collectionWrites";
 import { newId } from "../utils/newId";
 import { discardRow, enqueue } from "./outbox/outbox";
 import { outboxRows } from "./outbox/rows";
@@ -18,8 +18,7 @@ export async function createCollection(name) {
 export const renameCollection = ({ id }, name) => queue("renameCollection", name, { id, name });
 
 export async function removeCollection({ id, name }) {
-  const isAboutIt = ({ payload }) => (payload.collection ?? payload).id === id;
-  const overtaken = outboxRows().filter((row) => isCollectionWrite(row) && isAboutIt(row));
+  const overtaken = outboxRows().filter((row) => isWriteTo({ id }, row));
   await queue("deleteCollection", name, { id });
   await Promise.all(overtaken.map(discardRow));
 }

@@ -54,6 +54,9 @@ const WRITES = {
 
 export const isCollectionWrite = (row) => row.kind in WRITES;
 
+export const isWriteTo = ({ id }, row) =>
+  isCollectionWrite(row) && (row.payload.collection ?? row.payload).id === id;
+
 export const applyWrites = (collections, rows) =>
   rows.reduce((soFar, { kind, payload }) => WRITES[kind](soFar, payload), collections);
 

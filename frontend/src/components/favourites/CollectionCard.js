@@ -4,11 +4,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import useKnownSites from "../../hooks/useKnownSites";
+import useOnline from "../../hooks/useOnline";
+import useOutboxRows from "../../hooks/useOutboxRows";
 import { themed } from "../../theme/themed";
 import { radius, space } from "../../theme/tokens";
 import { campsiteName } from "../../utils/campsiteName";
 import { sitesOf } from "../../utils/collectionSites";
+import { isWriteTo } from "../../utils/collectionWrites";
 import Cover from "../campsite/Cover";
+import PendingMark from "../outbox/PendingMark";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import Tappable from "../ui/Tappable";
@@ -22,6 +26,8 @@ export default function CollectionCard({ collection }) {
   const navigation = useNavigation();
   const findSite = useKnownSites();
   const { id, name, campsiteIds, preview } = collection;
+  const online = useOnline();
+  const [waiting] = useOutboxRows((row) => row.state === "waiting" && isWriteTo(collection, row));
   const newest = sitesOf({ preview, campsiteIds: campsiteIds.slice(-PREVIEW_SIZE) }, findSite);
   const slots = Array.from({ length: PREVIEW_SIZE }, (_, index) => newest[index]);
 
@@ -39,6 +45,7 @@ export default function CollectionCard({ collection }) {
         </Tappable>
         <CollectionMenu collection={collection} variant="sunken" />
       </View>
+      {!online && <PendingMark row={waiting} />}
       {campsiteIds.length === 0 ? (
         <View style={[styles.vacant, styles.invitation]}>
           <Icon name="heart" outline color="textSoft" />
@@ -50,7 +57,13 @@ export default function CollectionCard({ collection }) {
         <View style={styles.line}>
           {slots.map((site, index) => (
             <View key={site?.id ?? index} style={styles.fill}>
-              {site ? <Tile site={site} /> : <View style={[styles.picture, styles.vacant]} />}
+              {site ? (
+                <Tile site={site} />
+              ) : (
+                <View style={[styles.picture, styles.vacant]}>
+                  <Icon name="heart" size={20} outline color="borderStrong" />
+                </View>
+              )}
             </View>
           ))}
         </View>
@@ -81,12 +94,12 @@ const useStyles = themed((colors) =>
     count: { flexDirection: "row", alignItems: "center", gap: space.xxs },
     picture: { aspectRatio: 1.15, borderRadius: radius.sm },
     name: { paddingTop: 6, paddingHorizontal: 2 },
-    vacant: { borderRadius: radius.sm, backgroundColor: colors.background },
-    invitation: {
+    vacant: {
       alignItems: "center",
-      gap: space.xxs,
-      marginBottom: space.xxs,
-      padding: space.md,
+      justifyContent: "center",
+      borderRadius: radius.sm,
+      backgroundColor: colors.background,
     },
+    invitation: { gap: space.xxs, marginBottom: space.xxs, padding: space.md },
   }),
 );

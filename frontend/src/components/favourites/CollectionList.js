@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import useOnline from "../../hooks/useOnline";
@@ -8,15 +7,14 @@ import { space } from "../../theme/tokens";
 import { isCollectionWrite } from "../../utils/collectionWrites";
 import OfflineStatus from "../offline/OfflineStatus";
 import UnsentCard from "../outbox/UnsentCard";
-import BlankState from "../ui/BlankState";
 import LoadFailure from "../ui/LoadFailure";
 import PagedList from "../ui/PagedList";
 import CollectionCard from "./CollectionCard";
+import NothingSaved from "./NothingSaved";
 
 const renderItem = ({ item }) => <CollectionCard collection={item} />;
 
 export default function CollectionList({ query, collections, footer }) {
-  const { t } = useTranslation();
   const online = useOnline();
   const refused = useOutboxRows((row) => isCollectionWrite(row) && row.state === "refused");
   const newestFirst = useMemo(() => [...collections].reverse(), [collections]);
@@ -46,9 +44,7 @@ export default function CollectionList({ query, collections, footer }) {
       ListHeaderComponent={notices}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
-      empty={
-        <BlankState icon="heart" title={t("favourites.empty")} text={t("favourites.emptyHint")} />
-      }
+      empty={<NothingSaved />}
     />
   );
 }

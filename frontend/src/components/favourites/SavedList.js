@@ -1,8 +1,10 @@
 import { distanceM } from "@campfern/common/geo";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { StyleSheet } from "react-native";
 
 import useLocation from "../../hooks/useLocation";
+import { space } from "../../theme/tokens";
 import CampsiteCard from "../campsite/CampsiteCard";
 import PagedList from "../ui/PagedList";
 import Spinner from "../ui/Spinner";
@@ -29,8 +31,13 @@ export default function SavedList({ saved: { query, sites, complete }, onRemove 
       data={sites}
       renderItem={({ item }) => <SavedCard site={item} onRemove={onRemove} />}
       initialNumToRender={6}
+      contentContainerStyle={styles.content}
       {...(complete && { onEndReached: null, onRefresh: null })}
       {...((complete || query.isLoading) && { ListFooterComponent: ending })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.xxs },
+});

@@ -9,6 +9,7 @@ import { column, radius, shadow, space } from "../../theme/tokens";
 import { markersOf } from "../../utils/map/clusters";
 import { pinsAtSpot } from "../../utils/map/markers";
 import { clusterTarget } from "../../utils/map/targets";
+import CompareTray from "../compare/CompareTray";
 import SitePreview from "../explore/SitePreview";
 import CampsiteMarkers from "../map/CampsiteMarkers";
 import MapControls from "../map/MapControls";
@@ -19,7 +20,7 @@ import LoadFailure from "../ui/LoadFailure";
 import QueryState from "../ui/QueryState";
 
 const CLOSEST_OPENING_ZOOM = 12;
-const ROOM_FOR_BANNER = 64;
+const COVERED_AT_TOP = 150;
 
 /** A collection's campsites, as `useCollectionSites` gives them. It opens on all of them. */
 export default function SavedMap({ saved: { query, sites, complete } }) {
@@ -46,6 +47,11 @@ function Pins({ sites, notice }) {
   const show = (target) => map.current.show(target);
   const closePreview = () => setSpot(null);
 
+  function choose(pin) {
+    setSpot({ pins: pinsAtSpot(pin, sites, view.zoom), index: 0 });
+    show({ lat: pin.lat, lon: pin.lon, zoom: view.zoom });
+  }
+
   const preview = spot && (
     <SitePreview
       spot={spot}
@@ -56,34 +62,43 @@ function Pins({ sites, notice }) {
   );
 
   return (
-    <View style={styles.frame}>
+    <>
+      <View style={styles.notices}>
+        {notice}
+        <CompareTray />
+      </View>
       <TileMap
         ref={map}
         initialTarget={opening}
-        insets={{ top: radius.xl + ROOM_FOR_BANNER, bottom }}
+        insets={{ top: COVERED_AT_TOP, bottom }}
         controls={preview ?? (view && <MapControls view={view} onShow={show} />)}
         onViewChange={setView}
         onPress={closePreview}
-        style={StyleSheet.absoluteFill}
+        style={styles.map}
       >
         {position && <UserDot position={position} />}
         <CampsiteMarkers
           markers={markers}
           chosen={spot?.pins[spot.index]}
-          onSitePress={(pin) => setSpot({ pins: pinsAtSpot(pin, sites, view.zoom), index: 0 })}
+          onSitePress={choose}
           onClusterPress={(cluster) => show(clusterTarget(cluster, view.zoom))}
         />
       </TileMap>
-      <View style={styles.notice}>{notice}</View>
-    </View>
+    </>
   );
 }
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
     // The map runs on behind the header's rounded corners.
-    frame: { flex: 1, marginTop: -radius.xl },
-    notice: { ...column, marginTop: radius.xl, padding: space.sm, pointerEvents: "box-none" },
+    map: { position: "absolute", top: -radius.xl, bottom: 0, start: 0, end: 0 },
+    notices: {
+      ...column,
+      zIndex: 1,
+      gap: space.xs,
+      paddingHorizontal: space.md,
+      pointerEvents: "box-none",
+    },
     preview: {
       alignSelf: "center",
       width: "100%",

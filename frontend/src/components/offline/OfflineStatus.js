@@ -35,7 +35,7 @@ export default function OfflineStatus({ style }) {
     return <Notice tone="warning" text={t("offline.incomplete")} action={retry} style={style} />;
   }
 
-  const age = cachedAt && !online && t("offline.updated", { date: format.date(cachedAt) });
+  const age = cachedAt && !online && t("offline.updated", { when: format.ago(cachedAt) });
   const [icon, color] = cachedAt ? ["circle-check", "success"] : ["circle-down", "textSoft"];
   return (
     <View role="status" style={[styles.status, style]}>

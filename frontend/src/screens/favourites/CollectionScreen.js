@@ -1,8 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
 import CollectionMenu from "../../components/favourites/CollectionMenu";
+import NothingSaved from "../../components/favourites/NothingSaved";
 import SavedList from "../../components/favourites/SavedList";
 import SavedMap from "../../components/favourites/SavedMap";
 import Page from "../../components/layout/Page";
@@ -14,6 +16,7 @@ import useCollections from "../../hooks/useCollections";
 import useCollectionSites from "../../hooks/useCollectionSites";
 import useOfflineLock from "../../hooks/useOfflineLock";
 import useSaving from "../../hooks/useSaving";
+import { column, shadow, space } from "../../theme/tokens";
 import { campsiteName } from "../../utils/campsiteName";
 import { targetOf } from "../../utils/collectionWrites";
 
@@ -25,11 +28,11 @@ export default function CollectionScreen({ navigation, route }) {
   // If its hearts end up in a collection that the account already had, the screen follows them.
   const [opened] = useState(() => targetOf(collections, { id }));
   const collection = targetOf(collections, opened?.id === id ? opened : { id });
+  const toFavourites = () => navigation.popTo("Tabs", { screen: "Favourites" });
 
   if (collection && !locked) {
-    return <Collection key={collection.id} {...{ collection, view, navigation }} />;
+    return <Collection key={collection.id} {...{ collection, view, navigation, toFavourites }} />;
   }
-  const toFavourites = () => navigation.popTo("Tabs", { screen: "Favourites" });
   const action = { label: t("favourites.title"), onPress: toFavourites };
   return (
     <Page title={t("favourites.title")}>
@@ -40,7 +43,7 @@ export default function CollectionScreen({ navigation, route }) {
   );
 }
 
-function Collection({ collection, view, navigation }) {
+function Collection({ collection, view, navigation, toFavourites }) {
   const { t } = useTranslation();
   const saved = useCollectionSites(collection);
   const setSaved = useSaving();
@@ -48,7 +51,6 @@ function Collection({ collection, view, navigation }) {
   const { name, campsiteIds } = collection;
   const isEmpty = campsiteIds.length === 0;
   const onMap = view === "map";
-  const openTab = (screen) => () => navigation.popTo("Tabs", { screen });
 
   const remove = useLatestCallback(async (site) => {
     if (await setSaved(collection, site, false)) setRemoved(site);
@@ -62,15 +64,21 @@ function Collection({ collection, view, navigation }) {
   );
 
   const views = (
-    <Segments
-      label={t("explore.showAs")}
-      options={[
-        { value: "list", icon: "list-ul", label: t("explore.list") },
-        { value: "map", icon: "map", label: t("map.label") },
-      ]}
-      value={onMap ? "map" : "list"}
-      onChange={(next) => navigation.setParams({ view: next })}
-    />
+    <>
+      <View style={styles.switch}>
+        <Segments
+          style={onMap && shadow.floating}
+          label={t("explore.showAs")}
+          options={[
+            { value: "list", icon: "list-ul", label: t("explore.list") },
+            { value: "map", icon: "map", label: t("map.label") },
+          ]}
+          value={onMap ? "map" : "list"}
+          onChange={(next) => navigation.setParams({ view: next })}
+        />
+      </View>
+      {onMap ? <SavedMap saved={saved} /> : <SavedList saved={saved} onRemove={remove} />}
+    </>
   );
 
   return (
@@ -78,26 +86,16 @@ function Collection({ collection, view, navigation }) {
       title={name}
       subtitle={t("map.campsites", { count: campsiteIds.length })}
       actions={
-        <CollectionMenu
-          collection={collection}
-          variant="onBrand"
-          onDeleted={openTab("Favourites")}
-        />
+        <CollectionMenu collection={collection} variant="onBrand" onDeleted={toFavourites} />
       }
-      header={!isEmpty && views}
       footer={undo}
       scroll={isEmpty}
     >
-      {isEmpty && (
-        <BlankState
-          icon="heart"
-          title={t("favourites.empty")}
-          text={t("favourites.emptyHint")}
-          action={{ label: t("errors.noPage.action"), onPress: openTab("Explore") }}
-        />
-      )}
-      {!isEmpty &&
-        (onMap ? <SavedMap saved={saved} /> : <SavedList saved={saved} onRemove={remove} />)}
+      {isEmpty ? <NothingSaved /> : views}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  switch: { ...column, zIndex: 1, padding: space.md, paddingBottom: space.xs },
+});

@@ -44,8 +44,9 @@ test("with Plus, a cold start with no network has the campsites and the route", 
   await coldStart("favourites");
   expect(await screen.findByText("Old Mill")).toBeOnTheScreen();
   await press(/Millbrook/);
-  const [map] = await screen.findAllByLabelText("Map");
-  await fireEvent(map, "layout", { nativeEvent: { layout: { width: 390, height: 844 } } });
+  const measured = { nativeEvent: { layout: { y: 80, width: 390, height: 760 } } };
+  await fireEvent(await screen.findByTestId("route-room"), "layout", measured);
+  await fireEvent(screen.getByLabelText("Map"), "layout", measured);
   expect((await screen.findAllByTestId("polyline"))[0].props.coordinates).toHaveLength(2);
   expect(screen.getByTestId("url-tile").props.offlineMode).toBe(true);
 

@@ -2,10 +2,12 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
 import { addSite } from "../support/campsites.js";
+import { say } from "../support/chat.js";
 import {
   A_REVIEW,
   addPeople,
   addPhoto,
+  addReply,
   addReport,
   addReview,
   decide,
@@ -139,4 +141,35 @@ test("a block hides that person's reviews and photos, and neither side notifies 
   }
   await ok(reader.delete(`/me/blocks/${author.id}`));
   assert.deepEqual(await shownTo(reader), ["shown"]);
+});
+
+test("a reported reply or message comes with what it answers", async () => {
+  const { site, author, review } = await aReview();
+  const owner = await makeOwner(server, await server.addPerson(), site);
+  const question = await say(author, "AD", "Is the pass open?");
+  const answer = await say(owner, "AD", "Not to you.", { replyToId: question.id });
+  for (const [type, post, answered] of [
+    ["reply", await addReply(owner, review), review],
+    ["message", answer, question],
+  ]) {
+    await addReport(author, type, post);
+    assert.equal((await queued(post))[0].answered.text, answered.text);
+  }
+  const { counts } = await ok(moderator.get("/moderation/claims"));
+  assert.deepEqual(counts, await ok(moderator.get("/moderation")));
+});
+
+test("the log offers no undo for a post that has gone, or a suspension that has ended", async () => {
+  const { author, review } = await aReview();
+  await ok(decide(moderator, "reports", await addReport(moderator, "review", review), "hide"));
+  assert.equal((await lastLogEntry()).canUndo, true);
+  await ok(author.delete(`/reviews/${review.id}`));
+  assert.equal((await lastLogEntry()).canUndo, false);
+
+  for (const method of ["put", "delete", "put"])
+    await ok(moderator[method](`/suspensions/${author.id}`));
+  const [second, , first] = await itemsAt(moderator, "/audit-log");
+  assert.deepEqual([first.canUndo, second.canUndo], [false, true]);
+  assert.equal((await moderator.post(`/audit-log/${first.id}/undo`)).status, 409);
+  assert.equal((await ok(author.get("/me"))).suspended, true);
 });

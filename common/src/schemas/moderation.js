@@ -13,5 +13,5 @@ export const newReport = newRecord({
 
 export const queueParams = z.object({ queue: z.enum(QUEUES) });
 
-/** The `note` goes to the author of a suggestion, correction or claim, with the outcome. */
+/** The `note` goes to the author with the outcome, unless that is to dismiss reports. */
 export const decision = z.object({ action: z.enum(["approve", "reject", "hide"]), note });

@@ -12,6 +12,7 @@ import {
 } from "../services/api/moderation";
 import { refreshModerated } from "../services/moderated";
 import { errorText } from "../utils/errorText";
+import useOnline from "./useOnline";
 
 /**
  * What a moderator can do outside the queues. Each tool gives an action for a menu or a button,
@@ -20,6 +21,7 @@ import { errorText } from "../utils/errorText";
 export default function useModeratorTools() {
   const { t } = useTranslation();
   const { confirm, toast } = useDialogs();
+  const online = useOnline();
   const { mutate, isPending } = useMutation({
     mutationFn: ({ call }) => call(),
     onSuccess: (_, { done }) => toast(t(done)),
@@ -32,12 +34,10 @@ export default function useModeratorTools() {
     async function onPress() {
       if (!question || (await confirm({ ...question, ...danger }))) mutate(task);
     }
-    return { label: t(label), icon, onPress };
+    return { label: t(label), icon, onPress, busy: isPending, disabled: !online };
   }
 
   return {
-    busy: isPending,
-
     hidePost: (type, { id }) =>
       tool({
         label: "moderation.hideContent",
@@ -88,7 +88,7 @@ export default function useModeratorTools() {
         label: "moderation.removeOwner",
         question: {
           title: t("moderation.removeOwnerQuestion", { name: owner.displayName }),
-          text: t("moderation.removeOwnerEffect"),
+          text: t("moderation.ownerEffect"),
         },
         call: () => deleteOwner(site, owner),
         done: "moderation.actions.owner_removed",

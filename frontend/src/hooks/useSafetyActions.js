@@ -7,6 +7,7 @@ import { setReportSubject } from "../services/reportSubject";
 import { errorText } from "../utils/errorText";
 import useAccount from "./useAccount";
 import useAccountAction from "./useAccountAction";
+import useIsModerator from "./useIsModerator";
 import useModeratorTools from "./useModeratorTools";
 
 /**
@@ -18,6 +19,7 @@ export default function useSafetyActions() {
   const navigation = useNavigation();
   const { confirm, toast } = useDialogs();
   const { user } = useAccount();
+  const isModerator = useIsModerator();
   const tools = useModeratorTools();
 
   const askToBlock = useAccountAction(async (person) => {
@@ -46,8 +48,7 @@ export default function useSafetyActions() {
     },
   });
 
-  const forModerator = (action) =>
-    user?.role === "moderator" ? [{ ...action, variant: "danger" }] : [];
+  const forModerator = (action) => (isModerator ? [{ ...action, variant: "danger" }] : []);
 
   return {
     /** `type` is review, reply, photo or message. */

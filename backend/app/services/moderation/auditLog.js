@@ -4,15 +4,16 @@ import { impossible, notFound } from "../../core/errors.js";
 import { readPage } from "../../db/paging.js";
 import { lockRow, updateRow } from "../../db/rows.js";
 import { inTransaction } from "../../db/transaction.js";
+import { users } from "../../models/accounts.js";
 import { auditEntries } from "../../models/moderation.js";
 import { isModerator } from "../accounts/roles.js";
 import { revertEdit } from "../owners/edits.js";
 import { addOwner, requireOwner } from "../owners/ownership.js";
 import { withPosts } from "../posts/reading.js";
-import { withCampsites, withPeople } from "../records/names.js";
+import { PERSON, withCampsites, withPeople } from "../records/names.js";
 import { alreadyDecided, auditAndTell, changedSince } from "./audit.js";
 import { restorePost } from "./reportDecisions.js";
-import { setSuspended } from "./suspensions.js";
+import { isInForce, undoSuspension } from "./suspensions.js";
 
 async function restoreOwner(tx, moderator, { userId, campsiteId }) {
   if (!userId) throw changedSince();
@@ -20,22 +21,34 @@ async function restoreOwner(tx, moderator, { userId, campsiteId }) {
   await auditAndTell(tx, moderator, { action: "owner_restored", userId, campsiteId });
 }
 
-/** The actions that can be undone. Each undo is logged as an action of its own. */
+/**
+ * The actions that can be undone, each `offeredIf` there is still something to undo. Each undo is
+ * logged as an action of its own.
+ */
 const UNDO = {
-  campsite_edited: revertEdit,
-  content_hidden: (tx, moderator, { details }) => restorePost(tx, moderator, details),
-  owner_removed: restoreOwner,
-  user_suspended: (tx, moderator, { userId }) => setSuspended(tx, moderator, userId, false),
+  campsite_edited: { run: revertEdit, offeredIf: () => true },
+  content_hidden: {
+    run: (tx, moderator, { details }) => restorePost(tx, moderator, details),
+    offeredIf: ({ post }) => post,
+  },
+  owner_removed: { run: restoreOwner, offeredIf: ({ user }) => user },
+  user_suspended: { run: undoSuspension, offeredIf: (entry) => isInForce(entry, entry.user) },
 };
 
+const CONCERNED = { ...PERSON, suspendedAt: users.suspendedAt };
+
 async function presentEntries(ctx, rows) {
-  const entries = rows.map(({ details: { undo, ...details }, ...entry }) => ({
+  let entries = rows.map(({ details: { undo, ...details }, ...entry }) => ({
     ...entry,
     ...details,
-    canUndo: entry.action in UNDO && !entry.undoneAt,
   }));
-  const named = await withPeople(ctx, entries, { actor: "actorId", user: "userId" });
-  return withPosts(ctx, await withCampsites(ctx, named), "targetType", "targetId");
+  entries = await withPeople(ctx, entries, { actor: "actorId" });
+  entries = await withPeople(ctx, entries, { user: "userId" }, CONCERNED);
+  entries = await withPosts(ctx, await withCampsites(ctx, entries), "targetType", "targetId");
+  return entries.map((entry) => ({
+    ...entry,
+    canUndo: !entry.undoneAt && Boolean(UNDO[entry.action]?.offeredIf(entry)),
+  }));
 }
 
 export const listAuditLog = (ctx, query, where) =>
@@ -54,7 +67,7 @@ export function undoEntry(ctx, moderator, id) {
     if (!entry) throw notFound("log entry");
     if (!UNDO[entry.action]) throw impossible("no_undo", "This kind of entry cannot be undone.");
     if (entry.undoneAt) throw alreadyDecided();
-    await UNDO[entry.action](tx, moderator, entry);
+    await UNDO[entry.action].run(tx, moderator, entry);
     await updateRow(tx, auditEntries, id, { undoneAt: new Date() });
   });
 }

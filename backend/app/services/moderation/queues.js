@@ -26,12 +26,17 @@ export async function countQueues(ctx) {
   return counts;
 }
 
-/** Oldest first, each with its author and what a moderator needs in order to decide. */
-export function listQueue(ctx, moderator, name, query) {
+/**
+ * Oldest first, each with its author and what a moderator needs in order to decide. A page also has
+ * the `counts` of all four queues.
+ */
+export async function listQueue(ctx, moderator, name, query) {
   const { table, waiting, authorKey, withContext } = QUEUES[name];
-  return readPage(ctx, { table, where: waiting, oldestFirst: true }, query, async (rows) =>
+  const source = { table, where: waiting, oldestFirst: true };
+  const page = await readPage(ctx, source, query, async (rows) =>
     withContext(ctx, moderator, await withPeople(ctx, rows, { author: authorKey }, AUTHOR)),
   );
+  return { ...page, counts: await countQueues(ctx) };
 }
 
 export function decide(ctx, moderator, { queue: name, id }, decision) {

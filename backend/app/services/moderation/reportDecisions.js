@@ -15,16 +15,16 @@ const moveReports = (tx, target, from, to) =>
     .where(and(onTarget(target), eq(reports.status, from)))
     .returning();
 
-async function hideOrShow(tx, moderator, { targetType, targetId }, hiddenAs) {
+async function hideOrShow(tx, moderator, { targetType, targetId }, hiddenAs, note) {
   const { userId, campsiteId } = await setHidden(tx, targetType, targetId, hiddenAs);
   const action = hiddenAs ? "content_hidden" : "content_restored";
-  const entry = { action, userId, campsiteId, details: { targetType, targetId } };
+  const entry = { action, userId, campsiteId, details: { targetType, targetId, note } };
   await auditAndTell(tx, moderator, entry, { postType: targetType, postId: targetId });
 }
 
-function uphold(tx, moderator, report) {
-  if (report.targetType === "user") return setSuspended(tx, moderator, report.targetId, true);
-  return hideOrShow(tx, moderator, report, "removed");
+function uphold(tx, moderator, report, note) {
+  if (report.targetType !== "user") return hideOrShow(tx, moderator, report, "removed", note);
+  return setSuspended(tx, moderator, report.targetId, true, note);
 }
 
 /** Someone whose post was never hidden does not learn that it was reported. */
@@ -35,7 +35,7 @@ function dismiss(tx, moderator, { targetType, targetId }, { userId, campsiteId, 
 }
 
 /** Decides all open reports of one target. Hiding a reported user suspends them. */
-export async function decideReport(tx, moderator, id, { action }) {
+export async function decideReport(tx, moderator, id, { action, note }) {
   const report = await findRow(tx, reports, eq(reports.id, id));
   if (!report) throw notFound("report");
   const target = await lockTarget(tx, report);
@@ -47,7 +47,8 @@ export async function decideReport(tx, moderator, id, { action }) {
   );
   const decided = closed.find((row) => row.id === id);
   if (!decided) throw alreadyDecided();
-  await (action === "hide" ? uphold : dismiss)(tx, moderator, report, target);
+  if (action === "hide") await uphold(tx, moderator, report, note || undefined);
+  else await dismiss(tx, moderator, report, target);
   return decided;
 }
 

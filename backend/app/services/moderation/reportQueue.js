@@ -37,6 +37,15 @@ async function recentPostsOf(ctx, userId) {
   return posts.sort((one, other) => other.createdAt - one.createdAt).slice(0, RECENT_POSTS);
 }
 
+/** What a reported reply or chat message answers, since its meaning may depend on that. */
+async function postsAnsweredBy(ctx, rows) {
+  const parents = rows.map(({ post }) => {
+    if (post?.reviewId) return { type: "review", id: post.reviewId };
+    return post?.replyToId ? { type: "message", id: post.replyToId } : {};
+  });
+  return (await withPosts(ctx, parents, "type", "id")).map(({ post }) => post);
+}
+
 async function withContext(ctx, moderator, rows) {
   const open = await ctx.db
     .select()
@@ -44,12 +53,15 @@ async function withContext(ctx, moderator, rows) {
     .where(and(IS_OPEN, isAnyOf(reports.targetId, distinctValues(rows, "targetId"))))
     .orderBy(reports.createdAt);
   const all = await withPeople(ctx, open, { reporter: "reporterId" });
+  const targets = await withPosts(ctx, rows, "targetType", "targetId");
+  const answered = await postsAnsweredBy(ctx, targets);
   const items = [];
-  for (const row of await withPosts(ctx, rows, "targetType", "targetId")) {
+  for (const [index, row] of targets.entries()) {
     const { targetType, targetId, post } = row;
     items.push({
       ...row,
       campsiteId: post?.campsiteId,
+      answered: answered[index],
       reports: all.filter((one) => one.targetType === targetType && one.targetId === targetId),
       recentPosts: targetType === "user" ? await recentPostsOf(ctx, targetId) : undefined,
     });

@@ -6,18 +6,30 @@ import { lockRow, updateRow } from "../../db/rows.js";
 import { inTransaction } from "../../db/transaction.js";
 import { users } from "../../models/accounts.js";
 import { isModerator } from "../accounts/roles.js";
-import { auditAndTell } from "./audit.js";
+import { auditAndTell, changedSince } from "./audit.js";
 
-export function setSuspended(ctx, moderator, userId, suspended) {
+export function setSuspended(ctx, moderator, userId, suspended, note) {
   return inTransaction(ctx, async (tx) => {
     const user = await lockRow(tx, users, eq(users.id, userId));
     if (!user) throw notFound("user");
-    if (suspended && isModerator(user)) throw forbidden("A moderator cannot be suspended.");
+    if (suspended && isModerator(user)) {
+      throw forbidden("A moderator cannot be suspended.", "moderation.cannotSuspend");
+    }
     if (suspended === Boolean(user.suspendedAt)) return;
     await updateRow(tx, users, userId, { suspendedAt: suspended ? new Date() : null });
     const action = suspended ? "user_suspended" : "user_unsuspended";
-    await auditAndTell(tx, moderator, { action, userId });
+    await auditAndTell(tx, moderator, { action, userId, details: { note } });
   });
+}
+
+/** Whether the suspension that an audit entry logs still holds, and not a later one. */
+export const isInForce = (entry, user) =>
+  Boolean(user?.suspendedAt) && user.suspendedAt <= entry.createdAt;
+
+export async function undoSuspension(tx, moderator, entry) {
+  const user = await lockRow(tx, users, eq(users.id, entry.userId));
+  if (!isInForce(entry, user)) throw changedSince();
+  await setSuspended(tx, moderator, user.id, false);
 }
 
 export const listSuspended = (ctx, query) =>

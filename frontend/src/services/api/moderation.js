@@ -1,4 +1,4 @@
-import { api } from "./client";
+import { api, apiAddress } from "./client";
 import { postReport } from "./safety";
 
 /** Each item brings a map or a photo with it. */
@@ -37,3 +37,5 @@ export const patchCampsiteStatus = ({ id }, status) => api.patch(`/campsites/${i
 export const fetchOwners = ({ id }, signal) => api.get(`/campsites/${id}/owners`, { signal });
 
 export const deleteOwner = (site, owner) => api.delete(`/campsites/${site.id}/owners/${owner.id}`);
+
+export const fullPhotoAddress = (id) => apiAddress(`/photos/${encodeURIComponent(id)}/full.jpg`);

@@ -1,0 +1,39 @@
+import { MAX_NOTE_LENGTH } from "@campfern/common/community";
+import { decision as decisionInput } from "@campfern/common/schemas/moderation";
+import { useTranslation } from "react-i18next";
+
+import useSchemaForm from "../../hooks/useSchemaForm";
+import { campsiteName } from "../../utils/campsiteName";
+import ProseField from "../form/ProseField";
+import SubmitButton from "../form/SubmitButton";
+import PersonLine from "../safety/PersonLine";
+import ModalSheet from "../ui/ModalSheet";
+import Text from "../ui/Text";
+
+/** The last look before `decision` is made on `item`. Closing it keeps the note for that item. */
+export default function DecisionSheet({ visible, item, decision, onDecide, onClose }) {
+  const { t } = useTranslation();
+  const { label, effect, takesNote, danger } = decision;
+  const form = useSchemaForm(decisionInput.pick(takesNote ? { note: true } : {}), {
+    defaultValues: { note: "" },
+    onSubmit: ({ note }) => onDecide(note).then(onClose),
+  });
+
+  return (
+    <ModalSheet
+      visible={visible}
+      title={t(label)}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t(label)} variant={danger ? "danger" : "primary"} />}
+    >
+      <PersonLine
+        person={item.author}
+        detail={item.campsite ? campsiteName(t, item.campsite) : item.name}
+      />
+      {effect && <Text color="textSoft">{t(effect)}</Text>}
+      {takesNote && (
+        <ProseField form={form} name="note" label={t("moderation.note")} max={MAX_NOTE_LENGTH} />
+      )}
+    </ModalSheet>
+  );
+}

@@ -10,3 +10,6 @@ export default function useQueueCounts() {
   const enabled = useIsFocused();
   return useQuery({ queryKey: COUNTS_KEY, queryFn: fetchQueueCounts, enabled }).data;
 }
+
+export const useWaitingCount = () =>
+  Object.values(useQueueCounts() ?? {}).reduce((sum, count) => sum + count, 0);

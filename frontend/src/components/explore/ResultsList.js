@@ -29,7 +29,7 @@ function ResultsList({ box, sort: wantedSort, onSortChange }) {
       aria-label={t("explore.list")}
       query={query}
       renderItem={renderItem}
-      initialNumToRender={4}
+      initialNumToRender={2}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       ListHeaderComponent={

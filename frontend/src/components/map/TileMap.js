@@ -1,5 +1,13 @@
 import { isRightToLeft } from "@campfern/common/languages";
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from "react";
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
@@ -79,7 +87,7 @@ export default function TileMap({
           goal={goal}
           still={still}
           animated={!reducedMotion}
-          onCameraChange={setCamera}
+          onCameraChange={(next) => startTransition(() => setCamera(next))}
           onPress={onPress}
         >
           <TileLayer />

@@ -1,4 +1,6 @@
 import { addSite } from "@campfern/backend/testing/campsites";
+import { routeTo } from "@campfern/backend/testing/roads";
+import { MANOEUVRES } from "@campfern/common/route";
 import { buildRoads } from "@campfern/dev/demo/roads.js";
 import { createWorld } from "@campfern/dev/demo/world/createWorld.js";
 
@@ -12,7 +14,7 @@ const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 /** One district of the demo's world, so that a route follows the roads that the tiles show. */
 async function addDistrict(server) {
-  const town = createWorld().towns.find(({ name }) => name === "Salzburg");
+  const town = createWorld().towns.find(({ name }) => name === "Ljubljana");
   const { settlements, campsites } = town.district();
   await buildRoads(server.ctx.settings, [town]);
   await addPlaces(
@@ -96,6 +98,20 @@ export default {
     const page = await openSavedRoutes(fixtures);
     await page.getByText("Heron Lake Caravan Park").click();
     await page.getByText(fixtures.t("route.followSigns")).waitFor();
+    return page;
+  },
+
+  async everyTurn({ server, patch, openApp, t }) {
+    const [person, site] = await Promise.all([server.addPerson(), addSite(server, patch.centre)]);
+    const road = { street: "Lake Lane", pointIndex: 1, distanceM: 150, durationS: 12 };
+    const more = { roundabout: { exit: 2 }, exitRight: { towards: "Millbrook", toll: true } };
+    const steps = MANOEUVRES.map((type) => ({ type, ...road, ...more[type] }));
+    const { body } = await person.post(
+      "/me/routes",
+      routeTo({ ...site, ...patch.at(-0.4, 0.3) }, { steps }),
+    );
+    const page = await openApp(`/routes/${body.id}`, { as: person });
+    await page.getByText(t("route.steps.roundabout", more.roundabout)).scrollIntoViewIfNeeded();
     return page;
   },
 

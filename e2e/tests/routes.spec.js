@@ -4,6 +4,7 @@ import { buildValley } from "@campfern/backend/testing/roads";
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { addPlaces } from "../support/exploring.js";
 import { expect, test } from "../support/fixtures.js";
+import { enterMailedCode } from "../support/signIn.js";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const summary = (page, text) => page.getByRole("status").filter({ hasText: text });
@@ -98,6 +99,7 @@ test("a guest with no location starts from a place, and hears why a route fails"
   server,
   patch,
   openApp,
+  t,
 }) => {
   const valley = await buildValley(server, patch.centre);
   await addPlaces(server, [
@@ -140,5 +142,10 @@ test("a guest with no location starts from a place, and hears why a route fails"
   await expect(summary(page, "1 km")).toBeVisible();
 
   await button(page, "Save").click();
-  await expect(page.getByLabel("E-mail address")).toBeVisible();
+  const person = await server.addPerson();
+  await enterMailedCode({ page, t, server }, person.email);
+  await expect(button(page, "Saved")).toBeVisible();
+  await expect
+    .poll(() => savedBy(person))
+    .toMatchObject([{ fromName: "Millbrook", toName: "The Farm", mode: "bike" }]);
 });

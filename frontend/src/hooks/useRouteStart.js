@@ -14,7 +14,7 @@ export default function useRouteStart() {
   async function locate() {
     const wish = ++latestWish.current;
     const position = await request();
-    if (wish === latestWish.current) setStart(position);
+    if (wish === latestWish.current) setStart(position ?? start ?? null);
   }
 
   const mayAsk = status === "granted" || status === "undetermined";

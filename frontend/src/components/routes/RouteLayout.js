@@ -22,9 +22,17 @@ const CONTROLS_HEIGHT = 5 * TOUCH + CREDIT_HEIGHT;
 
 /**
  * A route's map, with a sheet over it or a panel beside it. The `summary` is always in view, and
- * `children` scroll above the directions.
+ * `children`, the directions and the `footer` scroll.
  */
-export default function RouteLayout({ destination, route, subtitle, summary, actions, children }) {
+export default function RouteLayout({
+  destination,
+  route,
+  subtitle,
+  summary,
+  problem,
+  footer,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useWideScreen();
@@ -41,7 +49,7 @@ export default function RouteLayout({ destination, route, subtitle, summary, act
     setStop("split");
   }
   const details = (
-    <StepList steps={route?.steps} chosen={step} onChoose={pick}>
+    <StepList steps={route?.steps} chosen={step} onChoose={pick} problem={problem} footer={footer}>
       {children}
     </StepList>
   );
@@ -64,12 +72,7 @@ export default function RouteLayout({ destination, route, subtitle, summary, act
         <PageHeader
           title={destinationName(t, destination)}
           subtitle={subtitle}
-          actions={
-            <>
-              {actions}
-              {!wide && <RoundButton variant="onBrand" {...toggle} />}
-            </>
-          }
+          actions={!wide && <RoundButton variant="onBrand" {...toggle} />}
         />
         <OfflineBanner style={styles.banner} />
         <View

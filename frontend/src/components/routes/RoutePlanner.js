@@ -43,7 +43,7 @@ export default function RoutePlanner({ destination }) {
 
   return (
     <>
-      <RouteLayout destination={destination} route={route} summary={summary}>
+      <RouteLayout destination={destination} route={route} summary={summary} problem={problem}>
         {problem && (
           <RouteProblem problem={problem} onChooseStart={askForStart} onRetry={plan.retry}>
             <NavigateButton variant="secondary" destination={destination} mode={mode} />

@@ -24,7 +24,10 @@ export default function SavedRouteCard({ route }) {
   return (
     <Card style={styles.card}>
       <View style={styles.line}>
-        <Tappable onPress={() => navigation.navigate("SavedRoute", { id: route.id })} style={[styles.line, styles.opener]}>
+        <Tappable
+          onPress={() => navigation.navigate("SavedRoute", { id: route.id })}
+          style={[styles.line, styles.opener]}
+        >
           <RouteSketch points={route.sketch} />
           <View style={styles.words}>
             <Text variant="heading">{title}</Text>
@@ -34,11 +37,20 @@ export default function SavedRouteCard({ route }) {
               </Text>
             ) : null}
             <Text variant="smallStrong">
-              {dotted(t(`route.modes.${route.mode}`), format.distance(route.distanceM), durationText(t, route.durationS))}
+              {dotted(
+                t(`route.modes.${route.mode}`),
+                format.distance(route.distanceM),
+                durationText(t, route.durationS)?.replaceAll(" ", "\u00a0"),
+              )}
             </Text>
           </View>
         </Tappable>
-        <RoundButton icon="trash-can" variant="plain" label={t("route.saved.deleteNamed", { place: title })} onPress={() => remove(route)} />
+        <RoundButton
+          icon="trash-can"
+          variant="plain"
+          label={t("route.saved.deleteNamed", { place: title })}
+          onPress={() => remove(route)}
+        />
       </View>
       <PendingMark row={route.unsent} />
     </Card>

@@ -11,7 +11,6 @@ import RouteSummary from "../../components/routes/RouteSummary";
 import TripCard from "../../components/routes/TripCard";
 import BlankState from "../../components/ui/BlankState";
 import Button from "../../components/ui/Button";
-import RoundButton from "../../components/ui/RoundButton";
 import useFormat from "../../hooks/useFormat";
 import useRouteActions from "../../hooks/useRouteActions";
 import useSavedRoute from "../../hooks/useSavedRoute";
@@ -51,10 +50,11 @@ export default function SavedRouteScreen({ navigation, route: { params } }) {
       destination={destination}
       route={route}
       subtitle={dotted(t(`route.modes.${route.mode}`), format.date(new Date(route.createdAt)))}
-      actions={
-        <RoundButton
+      footer={
+        <Button
+          compact
+          variant="danger"
           icon="trash-can"
-          variant="onBrand"
           label={t("route.saved.delete")}
           onPress={deleteAndLeave}
         />

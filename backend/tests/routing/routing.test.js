@@ -11,6 +11,7 @@ import { positionAt } from "@campfern/common/route";
 
 import { createRouter } from "../../app/services/routing/router.js";
 import { createLocalValhalla, MAX_WAITING } from "../../app/services/routing/valhalla/local.js";
+import { tripRequest } from "../../app/services/routing/valhalla/requests.js";
 import { addSite } from "../support/campsites.js";
 import { node, writeAnyFile, writeOsmFile } from "../support/osmFiles.js";
 import { buildValley, valleyAt } from "../support/roads.js";
@@ -162,11 +163,18 @@ describe("the router", () => {
     assert.equal(await codeOf(router.route(trip)), "routed");
   });
 
+  test("answers at its time limit, without waiting for the search", async () => {
+    const limit = new AbortController();
+    const asked = createLocalValhalla(dataDir)(limit.signal)("route", tripRequest(trip));
+    limit.abort();
+    await assert.rejects(asked, { name: "AbortError" });
+  });
+
   test("gives the same answers through a Valhalla server", async (t) => {
-    const engine = createLocalValhalla(dataDir);
+    const connect = createLocalValhalla(dataDir);
     const origin = await serve(t, async (request, response) => {
       const action = request.url.replace("/behind/proxy/", "");
-      const [status, body] = await engine(action, await json(request), t.signal).then(
+      const [status, body] = await connect(t.signal)(action, await json(request)).then(
         (answer) => [200, answer],
         (error) => [error.httpCode, { error_code: error.code, error: error.message }],
       );

@@ -42,12 +42,11 @@ async function checkEndRoads(ask, { points }, vehicle) {
 
 /** Plans on the Valhalla server at VALHALLA_URL, or else in this process from the graph in DATA_DIR. */
 export function createRouter({ valhallaUrl, dataDir }, { timeLimitMs = TIME_LIMIT_MS } = {}) {
-  const valhalla = valhallaUrl ? createRemoteValhalla(valhallaUrl) : createLocalValhalla(dataDir);
+  const connect = valhallaUrl ? createRemoteValhalla(valhallaUrl) : createLocalValhalla(dataDir);
   return {
     /** Resolves `{ from, to, mode, vehicle? }` to `{ points, distanceM, durationS, steps }`. */
     async route(trip) {
-      const signal = AbortSignal.timeout(timeLimitMs);
-      const ask = (action, request) => valhalla(action, request, signal);
+      const ask = connect(AbortSignal.timeout(timeLimitMs));
       try {
         const route = await findRoute(ask, trip);
         if (trip.vehicle) await checkEndRoads(ask, route, trip.vehicle);

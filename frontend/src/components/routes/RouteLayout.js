@@ -5,18 +5,17 @@ import { useSharedValue } from "react-native-reanimated";
 
 import useBottomClearance from "../../hooks/useBottomClearance";
 import useWideScreen from "../../hooks/useWideScreen";
-import { themed } from "../../theme/themed";
-import { shadow, space, TOUCH } from "../../theme/tokens";
+import { space, TOUCH } from "../../theme/tokens";
 import { destinationName } from "../../utils/routeText";
 import ResultsSheet, { SHEET_PEEK } from "../explore/ResultsSheet";
 import PageHeader from "../layout/PageHeader";
 import { CREDIT_HEIGHT } from "../map/MapCredit";
 import OfflineBanner from "../map/OfflineBanner";
+import OverMap, { PANEL_WIDTH } from "../map/OverMap";
 import RoundButton from "../ui/RoundButton";
 import RouteMap from "./RouteMap";
 import StepList from "./StepList";
 
-const PANEL_WIDTH = 400;
 const SHEET_SHARE = 0.54;
 const CONTROLS_HEIGHT = 5 * TOUCH + CREDIT_HEIGHT;
 
@@ -34,7 +33,6 @@ export default function RouteLayout({
   children,
 }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const wide = useWideScreen();
   const lowered = SHEET_PEEK + useBottomClearance();
   const gapAbove = CREDIT_HEIGHT * useWindowDimensions().fontScale;
@@ -68,7 +66,7 @@ export default function RouteLayout({
 
   return (
     <View role="main" style={styles.fill}>
-      <View style={[styles.fill, styles.overMap, wide && styles.panel]}>
+      <OverMap>
         <PageHeader
           title={destinationName(t, destination)}
           subtitle={subtitle}
@@ -99,7 +97,7 @@ export default function RouteLayout({
             </ResultsSheet>
           )}
         </View>
-      </View>
+      </OverMap>
       {room && (
         <RouteMap points={route?.points} destination={destination} step={step} {...framing(room)} />
       )}
@@ -107,17 +105,8 @@ export default function RouteLayout({
   );
 }
 
-const useStyles = themed((colors) =>
-  StyleSheet.create({
-    fill: { flex: 1, pointerEvents: "box-none" },
-    overMap: { zIndex: 1 },
-    panel: {
-      width: PANEL_WIDTH,
-      pointerEvents: "auto",
-      backgroundColor: colors.background,
-      ...shadow.floating,
-    },
-    summary: { padding: space.md, paddingBottom: space.xs },
-    banner: { marginHorizontal: space.md, marginTop: space.xs },
-  }),
-);
+const styles = StyleSheet.create({
+  fill: { flex: 1, pointerEvents: "box-none" },
+  summary: { padding: space.md, paddingBottom: space.xs },
+  banner: { marginHorizontal: space.md, marginTop: space.xs },
+});

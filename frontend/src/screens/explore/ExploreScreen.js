@@ -13,19 +13,17 @@ import UnderCompareTray from "../../components/explore/UnderCompareTray";
 import FilterChips from "../../components/filters/FilterChips";
 import FiltersSheet from "../../components/filters/FiltersSheet";
 import OfflineBanner from "../../components/map/OfflineBanner";
+import OverMap, { PANEL_WIDTH } from "../../components/map/OverMap";
 import PlaceSearch from "../../components/search/PlaceSearch";
 import useBottomClearance from "../../hooks/useBottomClearance";
 import useExplore from "../../hooks/useExplore";
 import useLocation from "../../hooks/useLocation";
 import useWideScreen from "../../hooks/useWideScreen";
-import { themed } from "../../theme/themed";
-import { shadow, space } from "../../theme/tokens";
+import { space } from "../../theme/tokens";
 
-const PANEL_WIDTH = 400;
 const SEARCH_AND_CHIPS_HEIGHT = 116;
 
 export default function ExploreScreen() {
-  const styles = useStyles();
   const wide = useWideScreen();
   const safeArea = useSafeAreaInsets();
   const tabBar = useBottomClearance();
@@ -45,7 +43,7 @@ export default function ExploreScreen() {
   return (
     <View role="main" style={styles.fill}>
       {tilesUnderStatusBar && <StatusBar style="dark" />}
-      <View style={[styles.fill, styles.overMap, wide && styles.panel]}>
+      <OverMap>
         <PlaceSearch
           open={searching}
           onOpenChange={setSearching}
@@ -60,7 +58,7 @@ export default function ExploreScreen() {
             <Results explore={explore} sheetHeight={sheetHeight} />
           </UnderCompareTray>
         </View>
-      </View>
+      </OverMap>
       <ExploreMap ref={map} explore={explore} insets={insets} cover={wide ? null : sheetHeight} />
       <FiltersSheet
         visible={explore.filtersOpen}
@@ -71,17 +69,8 @@ export default function ExploreScreen() {
   );
 }
 
-const useStyles = themed((colors) =>
-  StyleSheet.create({
-    fill: { flex: 1, pointerEvents: "box-none" },
-    overMap: { zIndex: 1 },
-    panel: {
-      width: PANEL_WIDTH,
-      pointerEvents: "auto",
-      backgroundColor: colors.background,
-      ...shadow.floating,
-    },
-    hidden: { display: "none" },
-    banner: { marginHorizontal: space.md },
-  }),
-);
+const styles = StyleSheet.create({
+  fill: { flex: 1, pointerEvents: "box-none" },
+  hidden: { display: "none" },
+  banner: { marginHorizontal: space.md },
+});

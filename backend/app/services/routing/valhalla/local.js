@@ -18,22 +18,21 @@ async function openActor(graph) {
   return new Actor({ ...config, mjolnir: { ...config.mjolnir, tile_dir: graph } });
 }
 
-/** Makes the function that asks Valhalla in this process, on the newest graph in `dataDir`. */
+/** Like `createRemoteValhalla`, but in this process, on the newest graph in `dataDir`. */
 export function createLocalValhalla(dataDir) {
   const inTurn = pLimit(AT_ONCE);
   // An old graph's actor is never let go. The bindings know an actor by its address in memory, so
   // one that was given a freed address would answer from the old graph.
   const actors = new Map();
 
-  async function ask(action, request, signal) {
-    signal.throwIfAborted();
+  async function newestActor() {
     const [graph] = await listGraphs(dataDir);
     if (!graph) throw notSetUp("run the build-routing command");
     if (!actors.has(graph)) actors.set(graph, openActor(graph));
-    return (await actors.get(graph))[action](request);
+    return actors.get(graph);
   }
 
-  return async (action, request, signal) => {
+  async function queued(work, signal) {
     signal.throwIfAborted();
     if (inTurn.pendingCount >= MAX_WAITING) {
       throw unavailable("routing_busy", "Too many routes are being planned. Try again soon.");
@@ -41,7 +40,14 @@ export function createLocalValhalla(dataDir) {
     // A search cannot be stopped, so it keeps its turn after its caller has been answered.
     return new Promise((resolve, reject) => {
       signal.addEventListener("abort", () => reject(signal.reason));
-      inTurn(ask, action, request, signal).then(resolve, reject);
+      inTurn(() => signal.aborted || work()).then(resolve, reject);
     });
+  }
+
+  return (signal) => {
+    // Every question about one route goes to the same graph.
+    let actor;
+    return (action, request) =>
+      queued(async () => (actor ??= await newestActor())[action](request), signal);
   };
 }

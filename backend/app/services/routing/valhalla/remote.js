@@ -1,6 +1,6 @@
-/** Makes the function that asks a Valhalla server. Its refusals carry Valhalla's own `code`. */
+/** Gives `connect(signal)`, which gives `ask(action, request)`. A refusal has Valhalla's `code`. */
 export function createRemoteValhalla(address) {
-  return async (action, request, signal) => {
+  return (signal) => async (action, request) => {
     const url = new URL(address);
     url.pathname = url.pathname.replace(/\/*$/, `/${action}`);
     const response = await fetch(url, {

@@ -57,6 +57,10 @@ test("a correction is checked by its field's rule when it is sent", async () => 
   for (const [correction, fields] of [
     [{ field: "website", proposed: "javascript:alert(1)" }, { proposed: "rules.website" }],
     [{ field: "seasonStart", proposed: "02-30" }, { proposed: "rules.day" }],
+    [
+      { field: "season", proposed: { seasonStart: "04-01", seasonEnd: null } },
+      { proposed: "rules.day" },
+    ],
     [{ field: "priceBand", proposed: 4 }, { proposed: "validation.invalid" }],
     [{ field: "tents" }, { proposed: "validation.required" }],
     [{ field: "ownerUserIds", proposed: [] }, { field: "validation.invalid" }],

@@ -3,6 +3,14 @@ import { useEffect, useMemo } from "react";
 import { accountShelf } from "../database/accountData";
 import useAccount from "./useAccount";
 
+const AS_EDITS = { keepDefaultValues: true, keepDirtyValues: false };
+
+/** Untouched fields are left out, or an old draft would undo what has changed on the server since. */
+const changedEntries = (values, defaults = {}) =>
+  Object.entries(values).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(defaults[field]),
+  );
+
 /**
  * Keeps what is typed into `form` on the device under `name`, and puts it back when the form opens
  * again. Returns the function that forgets it, for when the form has been sent.
@@ -14,8 +22,7 @@ export default function useDraft({ subscribe, reset }, name) {
   useEffect(() => {
     let mayRestore = true;
     drafts.get(name).then((draft) => {
-      if (draft && mayRestore)
-        reset((values) => ({ ...values, ...draft }), { keepDefaultValues: true });
+      if (draft && mayRestore) reset((values) => ({ ...values, ...draft }), AS_EDITS);
     }, console.warn);
 
     let lastSeen;
@@ -28,8 +35,11 @@ export default function useDraft({ subscribe, reset }, name) {
         lastSeen = seen;
         if (!isEdit) return;
         mayRestore = false;
-        const isUntouched = seen === JSON.stringify(defaultValues);
-        (isUntouched ? drafts.remove(name) : drafts.set(name, values)).catch(console.warn);
+        const changed = changedEntries(values, defaultValues);
+        const stored = changed.length
+          ? drafts.set(name, Object.fromEntries(changed))
+          : drafts.remove(name);
+        stored.catch(console.warn);
       },
     });
     return () => {

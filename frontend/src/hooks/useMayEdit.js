@@ -1,7 +1,8 @@
 import useAccount from "./useAccount";
+import useIsModerator from "./useIsModerator";
 
 /** Only decides what is shown. The server checks again. */
 export default function useMayEdit(site) {
   const { user } = useAccount();
-  return user?.role === "moderator" || Boolean(site?.ownerUserIds?.includes(user?.id));
+  return useIsModerator() || Boolean(site?.ownerUserIds?.includes(user?.id));
 }

@@ -77,6 +77,8 @@ export function createFormats({ t, language, region, dateLocale }) {
     ago,
     time: (moment) => clock.format(new Date(moment)),
     monthInitial: (index) => dated(new Date(LEAP_YEAR, index), { month: "narrow" }),
+    month: (index) => dated(new Date(LEAP_YEAR, index), { month: "short" }),
+    dayOfYear,
     season: (start, end) =>
       isAllYear({ seasonStart: start, seasonEnd: end })
         ? t("ui.allYear")

@@ -11,6 +11,7 @@ import { addOwner, ownersOf } from "../owners/ownership.js";
 import { isCampsitePhoto, photoLinks } from "../photos/present.js";
 import { deletePosts } from "../posts/deletion.js";
 import { createOnce } from "../records/createOnce.js";
+import { withCampsites } from "../records/names.js";
 import { proposalQueue } from "./proposalQueue.js";
 
 /** An outbox may send the photo on one day and its claim on a much later one. */
@@ -33,7 +34,7 @@ export async function createClaim(ctx, user, input) {
     const reason = "rules.alreadyClaimed";
     throw conflict("already_claimed", "You have already claimed this campsite.", { reason });
   });
-  return present(row);
+  return (await withCampsites(ctx, [present(row)]))[0];
 }
 
 async function approve(tx, moderator, claim) {

@@ -27,7 +27,7 @@ export async function createCorrection(ctx, user, { field, proposed, ...input })
     const change = field ? { field, proposed } : null;
     return insertRow(tx, corrections, { ...input, id, userId: user.id, change });
   });
-  return present(row);
+  return (await withCampsites(ctx, [present(row)]))[0];
 }
 
 async function approve(tx, moderator, { campsiteId, change }) {

@@ -19,13 +19,13 @@ export default function Results({ explore, sheetHeight }) {
   const [sort, setSort] = useState("distance");
   const { view, results, stop, setStop, spot } = explore;
 
-  const list = view && <ResultsList box={view.box} sort={sort} onSortChange={setSort} />;
+  const list = view && <ResultsList view={view} sort={sort} onSortChange={setSort} />;
 
   if (wide) {
     return (
       <>
         <View style={styles.panelHeader}>
-          <ResultsHeader results={results} />
+          <ResultsHeader view={view} results={results} />
         </View>
         {list}
       </>
@@ -35,7 +35,7 @@ export default function Results({ explore, sheetHeight }) {
   const header = spot ? (
     <SitePreview spot={spot} onNext={explore.nextAtSpot} onClose={explore.closePreview} />
   ) : (
-    <ResultsHeader results={results}>
+    <ResultsHeader view={view} results={results}>
       <Segments
         label={t("explore.showAs")}
         options={[

@@ -3,13 +3,14 @@ import { StyleSheet, View } from "react-native";
 
 import { useFilters } from "../../context/FiltersContext";
 import { space } from "../../theme/tokens";
+import SuggestButton from "../proposals/SuggestButton";
 import Button from "../ui/Button";
 import LoadFailure from "../ui/LoadFailure";
 import Notice from "../ui/Notice";
 import ResultsCount from "./ResultsCount";
 
 /** How many campsites are in view, with `children` beside it, and a way on when there are none. */
-export default function ResultsHeader({ results, children }) {
+export default function ResultsHeader({ view, results, children }) {
   const { t } = useTranslation();
   const { filterCount, clearFilters } = useFilters();
   const { query, count } = results;
@@ -29,8 +30,19 @@ export default function ResultsHeader({ results, children }) {
       {query.isError && !query.savedOnly && (
         <LoadFailure inline error={query.error} onRetry={query.refetch} />
       )}
-      {query.isSuccess && count === 0 && filterCount > 0 && (
-        <Button variant="secondary" compact label={t("filters.clear")} onPress={clearFilters} />
+      {query.isSuccess && count === 0 && (
+        <View style={styles.line}>
+          {filterCount > 0 && (
+            <Button
+              variant="secondary"
+              compact
+              label={t("filters.clear")}
+              onPress={clearFilters}
+              style={styles.wayOn}
+            />
+          )}
+          <SuggestButton view={view} style={styles.wayOn} />
+        </View>
       )}
     </>
   );
@@ -38,4 +50,5 @@ export default function ResultsHeader({ results, children }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+  wayOn: { flexGrow: 1, maxWidth: "100%" },
 });

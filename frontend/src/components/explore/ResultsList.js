@@ -6,6 +6,7 @@ import useCampsiteList from "../../hooks/useCampsiteList";
 import useLocation from "../../hooks/useLocation";
 import { space } from "../../theme/tokens";
 import LocationPrompt from "../filters/LocationPrompt";
+import SuggestButton from "../proposals/SuggestButton";
 import BlankState from "../ui/BlankState";
 import PagedList from "../ui/PagedList";
 import Segments from "../ui/Segments";
@@ -14,14 +15,16 @@ import ResultCard from "./ResultCard";
 
 const renderItem = ({ item }) => <ResultCard site={item} />;
 
-function ResultsList({ box, sort: wantedSort, onSortChange }) {
+function ResultsList({ view, sort: wantedSort, onSortChange }) {
   const { t } = useTranslation();
   const { position } = useLocation();
-  const { query, sort } = useCampsiteList(box, wantedSort);
+  const { query, sort } = useCampsiteList(view.box, wantedSort);
   const sorts = [
     { value: "distance", icon: "location-arrow", disabled: !position },
     { value: "rating", icon: "star" },
   ].map((option) => ({ ...option, label: t(`explore.sort.${option.value}`) }));
+  // When there are none, the header above offers it.
+  const isAllListed = query.isSuccess && !query.hasNextPage && query.data.pages[0].items.length > 0;
 
   return (
     <PagedList
@@ -50,6 +53,7 @@ function ResultsList({ box, sort: wantedSort, onSortChange }) {
       }
       empty={<BlankState icon="binoculars" title={t("explore.emptyHint")} />}
       contentContainerStyle={styles.content}
+      {...(isAllListed && { ListFooterComponent: <SuggestButton view={view} variant="quiet" /> })}
     />
   );
 }

@@ -8,7 +8,7 @@ import { nearbyTarget } from "../../utils/map/targets";
 import RoundButton from "../ui/RoundButton";
 
 /** Zoom and "my location" buttons for a map's `view`. Each hands a target to `onShow`. */
-export default function MapControls({ view, livePosition, onShow }) {
+export default function MapControls({ view, livePosition, nearZoom = 0, onShow }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { locating, request } = useLocation();
@@ -18,7 +18,7 @@ export default function MapControls({ view, livePosition, onShow }) {
 
   async function showMyLocation() {
     const position = livePosition ?? (await request());
-    if (position) onShow(nearbyTarget(position, view.zoom));
+    if (position) onShow(nearbyTarget(position, Math.max(view.zoom, nearZoom)));
   }
 
   return (

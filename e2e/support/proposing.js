@@ -1,0 +1,25 @@
+import { drawViews, pickPhotos } from "./posts.js";
+
+export const press = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
+
+export const fieldOf = (page, name) => page.getByRole("textbox", { name, exact: true });
+
+export const optionOf = (page, group, name) =>
+  page
+    .getByRole("radiogroup", { name: group, exact: true })
+    .getByRole("radio", { name, exact: true });
+
+/** The radio button that answers "yes", "no" or "notKnown" for a `fact`. */
+export const answerOf = (page, t, fact, answer) =>
+  optionOf(page, t(`campsite.facts.${fact}`), t(`ui.${answer}`));
+
+export const suggestAt = (position) => `/suggest?${new URLSearchParams(position)}`;
+
+export const EVIDENCE_NOTE = "Our made-up licence number is 12345.";
+
+export async function fillInClaim(page, t) {
+  await optionOf(page, t("claim.role"), t("claim.roles.manager")).click();
+  await fieldOf(page, t("claim.note")).fill(EVIDENCE_NOTE);
+  await pickPhotos(page, t, await drawViews(1));
+  await page.getByRole("button", { name: t("photos.remove", { number: 1 }) }).waitFor();
+}

@@ -1,11 +1,9 @@
 import { addSite } from "@campfern/backend/testing/campsites";
-import { A_REVIEW, reportThrice } from "@campfern/backend/testing/community";
+import { A_REVIEW, addReview, reportThrice } from "@campfern/backend/testing/community";
 
 import { goOffline } from "../support/device.js";
-import { addReviewedSite, drawViews, pickPhotos, writeReview } from "../support/posts.js";
+import { addReviewedSite, drawViews, pickPhotos, press, writeReview } from "../support/posts.js";
 import { scrollToSection } from "../support/sampleSites.js";
-
-const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 export default {
   async section({ server, openApp, patch, t }) {
@@ -81,13 +79,17 @@ export default {
   },
 
   async refused({ server, openApp, patch, t }) {
-    const { path, owner } = await addReviewedSite(server, patch);
-    const page = await openApp(`${path}/review`, { as: owner });
+    const [{ site, path }, camper] = [
+      await addReviewedSite(server, patch),
+      await server.addPerson(),
+    ];
+    const page = await openApp(`${path}/reviews`, { as: camper });
+    await page.getByRole("article").first().waitFor();
+    await press(page, t("reviews.add"));
     await writeReview(page, t, A_REVIEW);
+    await addReview(camper, site);
     await press(page, t("reviews.post"));
-    await page.getByText(t("reviews.thanks")).waitFor();
-    await page.goto(`${path}/reviews`);
-    await page.getByText(t("rules.ownSite")).waitFor();
+    await page.getByText(t("rules.alreadyReviewed")).waitFor();
     return page;
   },
 };

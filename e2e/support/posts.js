@@ -26,6 +26,17 @@ export function drawView(number, width = 640, height = 480) {
 export const drawViews = (count) =>
   Promise.all(Array.from({ length: count }, (_, number) => drawView(number)));
 
+export const press = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
+
+export const countKeptPhotos = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open("keyval-store"));
+    const keys = await resultOf(database.transaction("keyval").objectStore("keyval").getAllKeys());
+    return keys.filter((key) => key.startsWith("unsent-photos/")).length;
+  });
+
 /** Picks `images` from the library, in the form that is open. */
 export async function pickPhotos(page, t, images) {
   const opened = page.waitForEvent("filechooser");

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import useAccount from "./useAccount";
 import usePosting from "./usePosting";
+import useSafetyActions from "./useSafetyActions";
 
 const EDITORS = {
   review: { screen: "ReviewEditor", label: "reviews.edit" },
@@ -15,7 +16,8 @@ export default function usePostActions(site, type, post) {
   const navigation = useNavigation();
   const { user } = useAccount();
   const { deletion } = usePosting(site);
-  if (post.userId !== user?.id) return [];
+  const { forPost, forPerson } = useSafetyActions();
+  if (post.userId !== user?.id) return [...forPost(type, post), ...forPerson(post.author)];
 
   const editor = EDITORS[type];
   const edit = editor && {

@@ -11,7 +11,27 @@ function changeReview(pages, id, change) {
 const rewritten = (old, post) =>
   old?.id === post.id ? { ...old, ...post, createdAt: old.createdAt } : post;
 
+function without(pages, isGone) {
+  const gone = pages.flatMap(({ items }) => items).filter(isGone);
+  return pages.map((page) => ({
+    ...page,
+    items: page.items.filter((item) => !gone.includes(item)),
+    total: page.total && page.total - gone.length,
+  }));
+}
+
 const isListed = (pages, { id }) => pages.some(({ items }) => items.some((item) => item.id === id));
+
+/** Leaves out the posts and replies of people whose block the server may not have heard of yet. */
+export function withoutAuthors(pages, userIds) {
+  const isTheirs = (post) => userIds.includes(post?.userId);
+  const cleared = (post) => (isTheirs(post.reply) ? { ...post, reply: null } : post);
+  return without(pages, isTheirs).map((page) => ({
+    ...page,
+    items: page.items.map(cleared),
+    mine: page.mine && cleared(page.mine),
+  }));
+}
 
 /**
  * What each kind of outbox row does to the pages of a campsite's reviews or photos. The post is the
@@ -43,10 +63,6 @@ export const POST_WRITES = {
       return [{ ...first, items: [photo, ...first.items], total: first.total + 1 }, ...rest];
     },
 
-    deletePhoto(pages, photo) {
-      if (!isListed(pages, photo)) return pages;
-      const others = (items) => items.filter(({ id }) => id !== photo.id);
-      return pages.map((page) => ({ ...page, items: others(page.items), total: page.total - 1 }));
-    },
+    deletePhoto: (pages, photo) => without(pages, ({ id }) => id === photo.id),
   },
 };

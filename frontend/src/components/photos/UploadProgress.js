@@ -60,7 +60,7 @@ function Upload({ kept, row }) {
           {row ? (
             <>
               <PendingMark brief row={row} />
-              <UploadMeter row={row} />
+              {!row.refusal && <UploadMeter row={row} />}
             </>
           ) : (
             <Tag tone="success" icon="check" label={t("photos.uploaded")} />

@@ -7,8 +7,9 @@ import usePostActions from "../../hooks/usePostActions";
 import useWideScreen from "../../hooks/useWideScreen";
 import { space } from "../../theme/tokens";
 import { dotted } from "../../utils/format";
+import PendingMark from "../outbox/PendingMark";
+import HiddenTag from "../posts/HiddenTag";
 import PostMenu from "../posts/PostMenu";
-import PostStatus from "../posts/PostStatus";
 import Button from "../ui/Button";
 import Stars from "../ui/Stars";
 import Tag from "../ui/Tag";
@@ -52,6 +53,7 @@ export default function WrittenPost({ site, type, post, title, picture }) {
         </View>
         <PostMenu post={post} actions={actions} style={styles.menu} />
       </View>
+      <HiddenTag post={post} />
       <Text
         selectable={!folded}
         lang={post.language}
@@ -68,7 +70,7 @@ export default function WrittenPost({ site, type, post, title, picture }) {
           style={styles.more}
         />
       )}
-      <PostStatus post={post} />
+      <PendingMark row={post.row} />
     </View>
   );
 }

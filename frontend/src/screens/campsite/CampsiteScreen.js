@@ -9,12 +9,16 @@ import SourceNote from "../../components/campsite/detail/SourceNote";
 import StaySection from "../../components/campsite/detail/StaySection";
 import SuitabilitySection from "../../components/campsite/detail/SuitabilitySection";
 import CompareTray from "../../components/compare/CompareTray";
+import SaveButton from "../../components/favourites/SaveButton";
 import HeroPage from "../../components/layout/HeroPage";
 import Page from "../../components/layout/Page";
+import ModeratorSection, {
+  HiddenCampsiteNotice,
+} from "../../components/moderation/ModeratorSection";
+import OfflineQueryState from "../../components/offline/OfflineQueryState";
 import PhotosSection from "../../components/photos/PhotosSection";
 import ReviewsSection from "../../components/reviews/ReviewsSection";
 import BlankState from "../../components/ui/BlankState";
-import QueryState from "../../components/ui/QueryState";
 import useCampsite, { isUnlisted } from "../../hooks/useCampsite";
 import { campsiteName } from "../../utils/campsiteName";
 
@@ -40,7 +44,7 @@ export default function CampsiteScreen({ navigation, route }) {
   if (!site) {
     return (
       <Page title={t("campsite.unnamed")}>
-        <QueryState query={query} />
+        <OfflineQueryState query={query} />
       </Page>
     );
   }
@@ -50,9 +54,15 @@ export default function CampsiteScreen({ navigation, route }) {
       key={site.id}
       title={campsiteName(t, site)}
       picture={<Hero site={site} />}
-      actions={<ShareButton site={site} />}
+      actions={
+        <>
+          <ShareButton site={site} />
+          <SaveButton site={site} />
+        </>
+      }
       floating={<CompareTray />}
     >
+      <HiddenCampsiteNotice site={site} />
       <Overview site={site} />
       <SuitabilitySection site={site} />
       <FacilitiesSection site={site} />
@@ -60,6 +70,7 @@ export default function CampsiteScreen({ navigation, route }) {
       <PhotosSection site={site} />
       <ReviewsSection site={site} />
       <ContactSection site={site} />
+      <ModeratorSection site={site} />
       <SourceNote site={site} />
     </HeroPage>
   );

@@ -8,9 +8,11 @@ import Page from "../../components/layout/Page";
 import PhotoField from "../../components/photos/PhotoField";
 import HiddenTag from "../../components/posts/HiddenTag";
 import RatingField from "../../components/reviews/RatingField";
+import BlankState from "../../components/ui/BlankState";
 import Button from "../../components/ui/Button";
 import { useDialogs } from "../../context/DialogContext";
 import useCampsiteOrId from "../../hooks/useCampsiteOrId";
+import useReviewAction from "../../hooks/useReviewAction";
 import useReviewForm from "../../hooks/useReviewForm";
 import { campsiteName } from "../../utils/campsiteName";
 
@@ -28,10 +30,20 @@ export default function ReviewEditorScreen({ navigation, route }) {
 
   const { form, mine, deletion } = useReviewForm(site, finish);
   const label = t(mine ? "ui.save" : "reviews.post");
+  const action = useReviewAction(site, mine);
+
+  // An owner can get here by signing in on the way.
+  if (!action) {
+    return (
+      <Page title={t("reviews.add")} subtitle={campsiteName(t, site)}>
+        <BlankState icon="key" title={t("rules.ownSite")} />
+      </Page>
+    );
+  }
 
   return (
     <Page
-      title={t(mine ? "reviews.edit" : "reviews.add")}
+      title={action.label}
       subtitle={campsiteName(t, site)}
       footer={<SubmitButton form={form} label={label} disabled={preparing} />}
     >

@@ -18,7 +18,6 @@ import routes from "./kinds/routes";
  *
  * - `deletes`: true if a 404 means that it is done.
  * - `onSent(answer, payload)`: puts the server's answer into the query cache.
- * - `release(payload)`: frees what it kept on the device, once it is sent or discarded.
  * - `editor(payload)`: the `[screen, params]` that edits a refused one, which also gets `refusedId`.
  */
 export const KINDS = { ...chat, ...favourites, ...moderation, ...proposals, ...reviews, ...routes };

@@ -16,10 +16,9 @@ const busyLanes = new Set();
 const mayWorkLater = ({ unanswered, status }) =>
   unanswered || [401, 408, 429].includes(status) || status >= 500;
 
-/** Takes a row off the device, with whatever it kept there. */
+/** Takes a row off the device, with the photos that only it named. */
 export async function retire(row) {
   await unstoreRow(row);
-  await KINDS[row.kind].release?.(row.payload);
   await sweepPhotos(row.userId);
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import useCampsiteActions from "../../../hooks/useCampsiteActions";
 import { space } from "../../../theme/tokens";
 import CompareToggle from "../../compare/CompareToggle";
+import RouteButton from "../../routes/RouteButton";
 import Button from "../../ui/Button";
 import { FACT_ICONS } from "../factIcons";
 
@@ -22,6 +23,7 @@ export default function QuickActions({ site }) {
 
   return (
     <View style={styles.actions}>
+      <RouteButton site={site} style={styles.main} />
       {(contacts.length > 0 ? contacts : [map]).map((action) => (
         <Button key={action.icon} variant="secondary" compact style={styles.action} {...action} />
       ))}
@@ -32,5 +34,6 @@ export default function QuickActions({ site }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  main: { width: "100%" },
   action: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: space.sm },
 });

@@ -6,7 +6,7 @@ import { queryClient } from "../../queryClient";
 /** A sent write goes into the cached `list` at once, since on one bar its refresh may well fail. */
 function writingTo(list, kinds) {
   const caching = (name) => ({
-    invalidates: () => [[list], ["campsites"]],
+    invalidates: () => [[list], ["campsites"], ["contributions", list]],
     onSent(answer, payload) {
       const write = (pages) => POST_WRITES[list][name](pages, answer || payload);
       const queryKey = [list, payload.campsiteId];

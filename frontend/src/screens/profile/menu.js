@@ -1,3 +1,4 @@
+import { useWaitingCount } from "../../hooks/useQueueCounts";
 import useUnreadCount from "../../hooks/useUnreadCount";
 import useUnsentRows from "../../hooks/useUnsentRows";
 
@@ -32,8 +33,20 @@ export const PROFILE_MENU = [
         useBadge: useUnsentCount,
         shownTo: ({ hasUnsent }) => hasUnsent,
       },
-      { icon: "shield-halved", title: "profile.queue", screen: "Queue", shownTo: moderators },
     ],
+  },
+  {
+    title: "moderation.title",
+    rows: [
+      {
+        icon: "shield-halved",
+        title: "moderation.queue",
+        screen: "Queue",
+        useBadge: useWaitingCount,
+      },
+      { icon: "clock-rotate-left", title: "moderation.auditLog", screen: "AuditLog" },
+      { icon: "ban", title: "moderation.suspendedUsers", screen: "SuspendedUsers" },
+    ].map((row) => ({ ...row, shownTo: moderators })),
   },
   {
     rows: [

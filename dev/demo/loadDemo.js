@@ -1,3 +1,5 @@
+import { loadChat } from "./steps/loadChat.js";
+import { loadCommunity } from "./steps/loadCommunity.js";
 import { loadFavourites } from "./steps/loadFavourites.js";
 import { loadMap } from "./steps/loadMap.js";
 import { loadRoutes } from "./steps/loadRoutes.js";
@@ -8,6 +10,8 @@ const STEPS = [
   { name: "map", load: loadMap },
   { name: "routes", load: loadRoutes },
   { name: "favourites", load: loadFavourites },
+  { name: "chat", load: loadChat },
+  { name: "community", load: loadCommunity },
 ];
 
 /**

@@ -2,4 +2,11 @@
 export const TEST_ACCOUNTS = {
   free: { displayName: "Robin Alder", label: "Free camper", icon: "campground" },
   plus: { displayName: "Sam Juniper", label: "Plus camper", icon: "crown", plan: "yearly" },
+  owner: { displayName: "Maren Birch", label: "Campsite owner", icon: "key" },
+  moderator: {
+    displayName: "Alex Rowan",
+    label: "Moderator",
+    icon: "shield-halved",
+    moderator: true,
+  },
 };

@@ -1,11 +1,48 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { campsites } from "@campfern/backend/models/campsites";
+import { reviews } from "@campfern/backend/models/posts";
+import { addSite } from "@campfern/backend/testing/campsites";
+import { createClient } from "@campfern/backend/testing/client";
+import { itemsAt, ok } from "@campfern/backend/testing/community";
 import { startServer } from "@campfern/backend/testing/server";
+import { QUEUES } from "@campfern/common/community";
+import { COUNTRIES } from "@campfern/common/countries";
+import { eq } from "drizzle-orm";
 
 import { loadDemo } from "../demo/loadDemo.js";
+import { loadCommunity } from "../demo/steps/loadCommunity.js";
+import { serveTestLogins } from "../logins/serveTestLogins.js";
+
+const OF_EVERYONE = ["/me/reviews", "/me/photos", "/me/blocks", "/me/notifications"];
+const OF_A_CAMPER = [...OF_EVERYONE, "/me/suggestions", "/me/corrections", "/me/claims"];
+const LISTS = {
+  free: OF_A_CAMPER,
+  plus: OF_A_CAMPER,
+  owner: [...OF_EVERYONE, "/me/campsites"],
+  moderator: [
+    ...OF_EVERYONE,
+    "/audit-log",
+    "/suspensions",
+    ...QUEUES.map((queue) => `/moderation/${queue}`),
+  ],
+};
+
+async function checkTestLogins({ guest, origin }) {
+  for (const [name, paths] of Object.entries(LISTS)) {
+    const person = createClient(origin, (await ok(guest.post(`/dev/logins/${name}`))).token);
+    for (const path of paths) assert.ok((await itemsAt(person, path))[0], `${name}: ${path}`);
+  }
+}
+
+const reviewedSites = ({ ctx }) =>
+  ctx.db
+    .select({ id: campsites.id, country: campsites.country })
+    .from(reviews)
+    .innerJoin(campsites, eq(campsites.id, reviews.campsiteId));
 
 test("the importer takes the whole demo, and the API shows a lifelike mix", async (t) => {
-  const server = await startServer();
+  const server = await startServer({ plugins: [serveTestLogins] });
   t.after(() => server.stop());
   const onProgress = t.mock.fn();
 
@@ -34,4 +71,30 @@ test("the importer takes the whole demo, and the API shows a lifelike mix", asyn
     stopover: (site) => site.motorhomes && site.tents === false && site.maxStay,
   };
   for (const [kind, fits] of Object.entries(kinds)) assert.ok(items.some(fits), `No ${kind} site`);
+
+  await checkTestLogins(server);
+  const alive = (await reviewedSites(server)).map(({ country }) => country);
+  assert.deepEqual(
+    COUNTRIES.filter((country) => !alive.includes(country)),
+    [],
+  );
+  const [best] = (await ok(server.guest.get("/campsites?bbox=6,47,15,55"))).items;
+  assert.ok(best.cover && best.ratingCount >= 4 && best.ownerUserIds.length > 0);
+});
+
+test("in a real region the made-up community keeps to campsites of its own, and loads once", async (t) => {
+  const server = await startServer({ plugins: [serveTestLogins] });
+  t.after(() => server.stop());
+  const real = await addSite(server, { name: "Càmping de debò" });
+
+  await loadCommunity(server.ctx, { world: null });
+  const { length } = await reviewedSites(server);
+  await loadCommunity(server.ctx, { world: null });
+
+  await checkTestLogins(server);
+  assert.equal((await reviewedSites(server)).length, length);
+  assert.deepEqual(await ok(server.guest.get(`/campsites/${real.id}`)), real);
+  for (const { id } of await reviewedSites(server)) {
+    assert.match((await ok(server.guest.get(`/campsites/${id}`))).name, /\(made up\)$/);
+  }
 });

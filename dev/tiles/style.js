@@ -45,7 +45,7 @@ export const minZoomOf = (kind) => (kind === "land" ? 0 : SHAPES[kind].minZoom);
 /** Over half the widest line, which must show even when its middle is outside the tile. */
 export const OVERHANG_PX = 24;
 
-const FACES =
+export const FACES =
   '"Noto Sans", "Helvetica Neue", "Segoe UI", "Liberation Sans", "DejaVu Sans", sans-serif';
 
 const lettering = (weight, size, colour, more) => {

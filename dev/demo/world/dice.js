@@ -15,6 +15,12 @@ export function createDice(seed) {
     chance: (share) => roll() < share,
     angle: () => between(0, 2 * Math.PI),
     pick: (choices) => choices[integer(0, choices.length - 1)],
+    /** Up to `count` different ones, in any order. */
+    several(choices, count) {
+      const left = [...choices];
+      const length = Math.min(count, left.length);
+      return Array.from({ length }, () => left.splice(integer(0, left.length - 1), 1)[0]);
+    },
     fork: (key) => createDice(`${seed}/${key}`),
   };
 }

@@ -1,7 +1,7 @@
 import { memo, useId } from "react";
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
-import { drawLandscape } from "./landscape/drawLandscape";
+import { drawLandscape } from "@campfern/common/landscape/drawLandscape";
 
 // It takes the site's few fields one by one, so that fresh data for the same site redraws nothing.
 function Landscape({ thumbnail, ...site }) {

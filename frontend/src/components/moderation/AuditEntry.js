@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import useFormat from "../../hooks/useFormat";
 import useModeratorTools from "../../hooks/useModeratorTools";
+import { space } from "../../theme/tokens";
 import { campsiteName } from "../../utils/campsiteName";
 import { dotted } from "../../utils/format";
 import FactChanges from "../proposals/FactChanges";
@@ -50,32 +51,46 @@ export default function AuditEntry({ entry }) {
   const { undo } = useModeratorTools();
   const { actor, user, campsite, post, note, createdAt } = entry;
   const { action, changes } = asShown(entry);
-  const by = actor?.displayName ?? t("moderation.deletedAccount");
-  const about = dotted(user?.displayName, campsite ? campsiteName(t, campsite) : entry.name);
+  const name = actor?.displayName ?? t("moderation.deletedAccount");
 
   return (
     <Card role="article">
       <CardHeading
         {...LOOKS[action]}
         title={t(`moderation.actions.${action}`)}
-        subtitle={dotted(by, format.date(createdAt), format.time(createdAt))}
+        subtitle={dotted(user?.displayName, campsite ? campsiteName(t, campsite) : entry.name)}
       >
         <CampsiteLink site={campsite} />
       </CardHeading>
-      {about ? (
+      {post && (
         <Inset>
-          <Text variant="smallStrong">{about}</Text>
-          {post && <PostContent post={post} />}
+          <PostContent post={post} />
         </Inset>
-      ) : null}
-      {changes && <FactChanges changes={changes} />}
+      )}
+      {changes && (
+        <Inset>
+          <FactChanges changes={changes} />
+        </Inset>
+      )}
       {note && <Notice tone="neutral" icon="envelope" text={note} />}
-      {entry.undoneAt && <Tag icon="rotate-left" label={t("moderation.undone")} />}
-      {entry.canUndo && <Button compact variant="secondary" style={styles.undo} {...undo(entry)} />}
+      <View style={styles.foot}>
+        <View style={styles.byline}>
+          <Text variant="smallStrong">{t("moderation.by", { name })}</Text>
+          <Text variant="small" color="textSoft">
+            {dotted(format.date(createdAt), format.time(createdAt))}
+          </Text>
+        </View>
+        {entry.undoneAt && (
+          <Tag icon="rotate-left" label={t("moderation.undone")} style={styles.undone} />
+        )}
+        {entry.canUndo && <Button compact variant="secondary" {...undo(entry)} />}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  undo: { alignSelf: "flex-end" },
+  foot: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+  byline: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  undone: { alignSelf: "center" },
 });

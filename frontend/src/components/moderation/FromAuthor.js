@@ -21,7 +21,7 @@ export default function FromAuthor({ item, detail, sentAt = item.createdAt, chil
     <Inset>
       <PersonLine
         person={author}
-        detail={dotted(detail, sentAt && format.date(sentAt))}
+        detail={dotted(detail, sentAt && format.ago(sentAt))}
         mark={
           author.suspendedAt && <Tag tone="danger" icon="ban" label={t("moderation.suspended")} />
         }

@@ -54,7 +54,7 @@ export default function ReportItem({ item }) {
           {recentPosts?.map((recent) => (
             <OtherPost
               key={recent.type + recent.id}
-              label={dotted(t(TARGETS[recent.type].name), format.date(recent.createdAt))}
+              label={dotted(t(TARGETS[recent.type].name), format.ago(recent.createdAt))}
               post={recent}
             />
           ))}

@@ -11,11 +11,12 @@ import Text from "../ui/Text";
 
 const FIRST_SHOWN = 3;
 
-/** The open reports of one post or user, oldest first. */
+/** The open reports of one post or user, those with a note first. */
 export default function ReportList({ reports }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState(FIRST_SHOWN);
+  const ordered = [...reports.filter(({ note }) => note), ...reports.filter(({ note }) => !note)];
   const more = { label: t("reviews.readMore"), onPress: () => setShown(Infinity) };
 
   return (
@@ -23,14 +24,14 @@ export default function ReportList({ reports }) {
       title={t("moderation.reports", { count: reports.length })}
       action={reports.length > shown && more}
     >
-      {reports.slice(0, shown).map(({ id, reason, reporter, note, createdAt }) => (
+      {ordered.slice(0, shown).map(({ id, reason, reporter, note, createdAt }) => (
         <View key={id} style={styles.report}>
           <Icon name="flag" size={13} color="danger" style={styles.flag} />
           <View style={styles.words}>
             <View style={styles.line}>
               <Text variant="smallStrong">{t(`report.reasons.${reason}`)}</Text>
               <Text variant="small" color="textSoft" style={styles.reporter}>
-                {dotted(reporter?.displayName, format.date(createdAt))}
+                {dotted(reporter?.displayName, format.ago(createdAt))}
               </Text>
             </View>
             {note ? (

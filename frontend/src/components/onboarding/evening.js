@@ -1,8 +1,8 @@
 import Alea from "alea";
 
-import { campfire, caravan } from "../campsite/landscape/camp";
-import { bar, oval, path } from "../campsite/landscape/paths";
-import { fir } from "../campsite/landscape/trees";
+import { campfire, caravan } from "@campfern/common/landscape/camp";
+import { bar, oval, path } from "@campfern/common/landscape/paths";
+import { fir } from "@campfern/common/landscape/trees";
 
 // The picture is 600 by 600, in fern and butter, and the same by day and by night.
 export const SKY = ["#143729", "#2c624b", "#8fae7a", "#f8dd85"];

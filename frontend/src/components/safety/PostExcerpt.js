@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { radius, space } from "../../theme/tokens";
 import PhotoImage from "../photos/PhotoImage";
+import Excerpt from "../posts/Excerpt";
 import Card from "../ui/Card";
-import Text from "../ui/Text";
 import PersonLine from "./PersonLine";
 
 /** Enough of a `post` by `person` to be sure that it is the right one. */
@@ -17,11 +17,7 @@ export default function PostExcerpt({ person, post }) {
           <PhotoImage thumbnail photo={post} label={t("photos.photo")} style={styles.photo} />
         )}
       </PersonLine>
-      {post?.text && (
-        <Text color="textSoft" lang={post.language} numberOfLines={3}>
-          {post.text}
-        </Text>
-      )}
+      <Excerpt text={post?.text} lang={post?.language} />
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import { FACILITIES } from "@campfern/common/campsite";
 import fc from "fast-check";
 
-import { drawLandscape } from "../../components/campsite/landscape/drawLandscape";
-import { MOODS } from "../../components/campsite/landscape/moods";
+import { drawLandscape } from "@campfern/common/landscape/drawLandscape";
+import { MOODS } from "@campfern/common/landscape/moods";
 import i18n from "../../i18n";
 import { campsiteName } from "../../utils/campsiteName";
 import { compareRows } from "../../utils/compareRows";

@@ -1,4 +1,4 @@
-import { bar, oval, path } from "./paths";
+import { bar, oval, path } from "./paths.js";
 
 export const HALF_WIDTH = 520;
 export const HEIGHT = 300;

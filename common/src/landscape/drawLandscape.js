@@ -1,10 +1,10 @@
 import Alea from "alea";
 
-import { drawCamp } from "./camp";
-import { drawGrass, drawLand, HALF_WIDTH, HEIGHT } from "./land";
-import { MOODS } from "./moods";
-import { drawSky } from "./sky";
-import { drawTrees } from "./trees";
+import { drawCamp } from "./camp.js";
+import { drawGrass, drawLand, HALF_WIDTH, HEIGHT } from "./land.js";
+import { MOODS } from "./moods.js";
+import { drawSky } from "./sky.js";
+import { drawTrees } from "./trees.js";
 
 // The pitch is at x = 0. A thumbnail is the middle of the same picture, seen from closer.
 const WHOLE = { x: -HALF_WIDTH, y: 0, width: 2 * HALF_WIDTH, height: HEIGHT };

@@ -1,4 +1,4 @@
-import { bar, oval, path } from "./paths";
+import { bar, oval, path } from "./paths.js";
 
 const cloud = (x, y, s) =>
   path`M${x - 30 * s} ${y}a${7 * s} ${7 * s} 0 0 1 ${4 * s} ${-13 * s}a${15 * s} ${15 * s} 0 0 1 ${28 * s} ${-4 * s}a${10 * s} ${10 * s} 0 0 1 ${16 * s} ${6 * s}a${5.6 * s} ${5.6 * s} 0 0 1 ${3 * s} ${11 * s}Z`;

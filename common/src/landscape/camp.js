@@ -1,5 +1,5 @@
-import { PAINTS } from "./moods";
-import { oval } from "./paths";
+import { PAINTS } from "./moods.js";
+import { oval } from "./paths.js";
 
 // Each thing is drawn standing on (0, 0), about 100 wide, and then moved to its place.
 const DARK = "#2b302e";

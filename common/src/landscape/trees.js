@@ -1,5 +1,5 @@
-import { PALM_LATITUDE } from "./land";
-import { oval, path } from "./paths";
+import { PALM_LATITUDE } from "./land.js";
+import { oval, path } from "./paths.js";
 
 // Each tree stands at (x, y), is h tall, and has a lit crown, a shaded part and a trunk.
 const trunk = (x, y, h, reach) =>

@@ -1,4 +1,3 @@
-import { randomInt } from "node:crypto";
 import { fillRoom, letTimePass, newRoom, say } from "@campfern/backend/testing/chat";
 import { ok, reportThrice } from "@campfern/backend/testing/community";
 
@@ -8,8 +7,9 @@ import { goOffline } from "../support/device.js";
 const QUESTION = "Is the road over the pass open for caravans?";
 const LAST = "Thank you all, see you at the lake!";
 
+let serial = 0;
 const named = (server, name, traits) =>
-  server.addPerson({ name: `${name} ${randomInt(10_000)}`, ...traits });
+  server.addPerson({ name: `${name} ${++serial}`, ...traits });
 
 async function conversation(stage, traits) {
   const { server } = stage;

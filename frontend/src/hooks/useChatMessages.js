@@ -11,7 +11,7 @@ const NONE = [];
 export default function useChatMessages(country, timeline) {
   const { user, isPlus } = useAccount();
   const rows = useOutboxRows(
-    (row) => row.kind === "sendMessage" && row.payload.country === country,
+    (row) => row.kind === "chatMessage" && row.payload.country === country,
   );
   const blockedIds = useBlockedIds();
   const received = timeline?.messages ?? NONE;

@@ -16,6 +16,7 @@ import { quoteOf } from "../utils/chat/timeline";
 import { newId } from "../utils/newId";
 import useDraft from "./useDraft";
 import useMentionSuggestions from "./useMentionSuggestions";
+import usePushOffer from "./usePushOffer";
 import useSchemaForm from "./useSchemaForm";
 import { SLIDE_MS } from "./useSheetMotion";
 
@@ -25,6 +26,7 @@ const BLANK = { text: "", replyTo: null, picked: [] };
 /** The message being written in a room: its text, the one it replies to, and whom it mentions. */
 export default function useComposer({ user, country, messages, onSent }) {
   const input = useRef(null);
+  const offerPush = usePushOffer();
   const form = useSchemaForm(SCHEMA, {
     defaultValues: BLANK,
     reValidateMode: "onSubmit",
@@ -57,13 +59,14 @@ export default function useComposer({ user, country, messages, onSent }) {
     form.reset(BLANK);
     try {
       // One lane for all rooms, as there is one rate limit.
-      await enqueue({ kind: "sendMessage", lane: "chat", label: text, payload });
+      await enqueue({ kind: "chatMessage", lane: "chat", label: text, payload });
     } catch (error) {
       form.reset(written, { keepDefaultValues: true });
       throw error;
     }
     forgetDraft();
     onSent();
+    offerPush();
   }
 
   function change(values) {

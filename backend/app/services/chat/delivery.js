@@ -11,7 +11,7 @@ function viewOf(reader, row) {
 }
 
 /** Readers with the same view of `row` share one frame, which is serialised once. */
-function broadcast(readers, row, frameFor) {
+function fanOut(readers, row, frameFor) {
   const frames = new Map();
   for (const reader of readers) {
     const view = viewOf(reader, row);
@@ -35,7 +35,7 @@ export function createDeliveries(ctx, { users, rooms }) {
       if (!row) return;
       const frameFor = (reader) =>
         isVisibleTo(reader, row) && { type: "message", message: presentMessage(reader, row) };
-      broadcast(rooms.of(country), row, frameFor);
+      fanOut(rooms.of(country), row, frameFor);
     },
 
     async revised({ country, ids, revision }) {
@@ -43,14 +43,14 @@ export function createDeliveries(ctx, { users, rooms }) {
       const rows = byId(await withIds.execute({ ids }));
       for (const id of ids) {
         const row = rows.get(id);
-        broadcast(rooms.of(country), row, (reader) => ({
+        fanOut(rooms.of(country), row, (reader) => ({
           ...revisionFrame(reader, id, row),
           revision,
         }));
       }
     },
 
-    stale: ({ country }) => broadcast(rooms.of(country), null, () => ({ type: "stale" })),
+    stale: ({ country }) => fanOut(rooms.of(country), null, () => ({ type: "stale" })),
 
     blocked({ userId, blockedId }) {
       for (const reader of users.of(userId)) {

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import useChatJumps from "../../hooks/useChatJumps";
 import useChatMessages from "../../hooks/useChatMessages";
 import useChatRoom from "../../hooks/useChatRoom";
 import useMessageActions from "../../hooks/useMessageActions";
+import { column } from "../../theme/tokens";
 import Page from "../layout/Page";
 import BlankState from "../ui/BlankState";
 import Notice from "../ui/Notice";
@@ -36,40 +37,46 @@ export default function ChatRoom({ user, country, onChangeRoom, soughtId, onSoug
       actions={<RoomPicker country={country} onChange={onChangeRoom} />}
       scroll={false}
       footer={
-        <>
-          {(isLoaded || messages.length > 0) && <RoomStatus link={room.link} />}
-          {user.suspended ? (
-            <Notice tone="warning" icon="ban" text={t("rules.suspended")} />
-          ) : (
-            <Composer ref={composer} {...{ user, country, messages }} onSent={showNewest} />
-          )}
-        </>
+        user.suspended ? (
+          <Notice tone="warning" icon="ban" text={t("rules.suspended")} />
+        ) : (
+          <Composer ref={composer} {...{ user, country, messages }} onSent={showNewest} />
+        )
       }
     >
-      {messages.length > 0 ? (
-        <MessageList
-          key={listKey}
-          ref={list}
-          {...{ room, messages, user, spotlightId, actions }}
-          onShowNewest={showNewest}
-        />
-      ) : (
-        <ScrollView contentContainerStyle={styles.blank}>
-          <QueryState query={room.query}>
-            {() => (
-              <BlankState
-                icon="comments"
-                title={t("chat.empty.title")}
-                text={t("chat.empty.text")}
-              />
-            )}
-          </QueryState>
-        </ScrollView>
+      <View style={styles.messages}>
+        {messages.length > 0 ? (
+          <MessageList
+            key={listKey}
+            ref={list}
+            {...{ room, messages, user, spotlightId, actions }}
+            onShowNewest={showNewest}
+          />
+        ) : (
+          <ScrollView contentContainerStyle={styles.blank}>
+            <QueryState query={room.query}>
+              {() => (
+                <BlankState
+                  icon="comments"
+                  title={t("chat.empty.title")}
+                  text={t("chat.empty.text")}
+                />
+              )}
+            </QueryState>
+          </ScrollView>
+        )}
+      </View>
+      {/* Not in the footer, which must fit above the keyboard of a small phone. */}
+      {(isLoaded || messages.length > 0) && (
+        <View style={column}>
+          <RoomStatus link={room.link} />
+        </View>
       )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  messages: { flex: 1 },
   blank: { flexGrow: 1 },
 });

@@ -30,7 +30,7 @@ export default function Composer({ ref, ...room }) {
       <FormError form={form} />
       {objection && <Notice tone="danger" text={t(objection)} />}
       <MentionSuggestions people={composer.suggested} onPick={composer.pick} />
-      {replyTo && (
+      {replyTo && composer.suggested.length === 0 && (
         <View style={styles.line}>
           <Quote quote={replyTo} lines={1} style={styles.fill} />
           <RoundButton

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   box: { flex: 1, alignItems: "flex-end", minHeight: TOUCH, borderRadius: radius.lg },
   input: {
     minHeight: TOUCH,
-    maxHeight: 132,
+    maxHeight: 112,
     paddingEnd: 0,
     ...Platform.select({ web: { fieldSizing: "content" } }),
   },

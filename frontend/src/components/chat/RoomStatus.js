@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import useCountdown from "../../hooks/useCountdown";
 import useOnline from "../../hooks/useOnline";
 import useOutboxRows from "../../hooks/useOutboxRows";
+import { space } from "../../theme/tokens";
 import Notice from "../ui/Notice";
 import Tag from "../ui/Tag";
 
@@ -15,9 +16,12 @@ const PATIENCE_SECONDS = 3;
 export default function RoomStatus({ link }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const [limited] = useOutboxRows((row) => row.kind === "sendMessage" && row.limited);
+  const [limited] = useOutboxRows((row) => row.kind === "chatMessage" && row.limited);
 
-  if (!online) return <Notice tone="warning" icon="link-slash" text={t("chat.offline")} />;
+  if (!online)
+    return (
+      <Notice style={styles.notice} tone="warning" icon="link-slash" text={t("chat.offline")} />
+    );
   if (limited) return <Countdown key={limited.retryAt} until={limited.retryAt} />;
   return link.state === "live" ? null : <Reconnecting link={link} />;
 }
@@ -30,7 +34,15 @@ function Reconnecting({ link }) {
     disabled: link.state === "connecting",
     onPress: link.retry,
   };
-  return <Notice tone="warning" icon="tower-cell" text={t("chat.connecting")} action={retry} />;
+  return (
+    <Notice
+      style={styles.notice}
+      tone="warning"
+      icon="tower-cell"
+      text={t("chat.connecting")}
+      action={retry}
+    />
+  );
 }
 
 function Countdown({ until }) {
@@ -50,5 +62,6 @@ function Countdown({ until }) {
 }
 
 const styles = StyleSheet.create({
-  countdown: { alignSelf: "center" },
+  notice: { marginHorizontal: space.md, marginBottom: space.xs },
+  countdown: { alignSelf: "center", marginBottom: space.xs },
 });

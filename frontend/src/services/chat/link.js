@@ -4,6 +4,7 @@ import { accountStore } from "../account/accountStore";
 import { apiAddress } from "../api/client";
 import { isOnline, onConnectionChange } from "../connection";
 import { onResume } from "../foreground";
+import { noticeMessage } from "../inbox";
 import { openSocket } from "./openSocket";
 
 const ANSWER_WITHIN_MS = 10_000;
@@ -50,6 +51,7 @@ export function linkRoom(room, onState) {
     const frame = JSON.parse(data);
     expectFrameWithin(HEARTBEAT_MS + ANSWER_WITHIN_MS);
     if (frame.type === "error") throw new Error(frame.code);
+    if (frame.type === "message") noticeMessage(frame.message);
     if (frame.type !== "joined" && frame.type !== "stale") return room.hear(frame);
     await room.fallInStep();
     if (from !== socket) return;

@@ -86,14 +86,14 @@ test("however frames, pages and drops interleave, the app ends with the server's
         return new Promise((resolve) => answers.push(() => resolve({ data })));
       },
     });
-    function broadcast(frame) {
+    function fanOut(frame) {
       wire?.push(frame);
       return frame;
     }
     const moves = {
-      post: () => broadcast(server.post()),
-      send: () => showSent(broadcast(server.post()).message),
-      revise: (which) => broadcast(server.hideOrRestore(which)),
+      post: () => fanOut(server.post()),
+      send: () => showSent(fanOut(server.post()).message),
+      revise: (which) => fanOut(server.hideOrRestore(which)),
       frame: () => wire?.length && room.hear(wire.shift()),
       answer: () => answers.shift()?.(),
       older: () => held()?.hasOlder && room.loadOlder(),

@@ -1,11 +1,11 @@
-import { sendMessage } from "../../api/chat";
+import { postToRoom } from "../../api/chat";
 import { showSent } from "../../chat/room";
 
 export default {
-  sendMessage: {
+  chatMessage: {
     title: "chat.message",
     icon: "comment",
-    send: sendMessage,
+    send: postToRoom,
     onSent: showSent,
     invalidates: () => [],
   },

@@ -1,12 +1,22 @@
 import { serveTestLogins } from "./logins/serveTestLogins.js";
 import { createFakePushSender } from "./pushSender.fake.js";
+import { fakePurchaseVerifier } from "./store/purchaseVerifier.fake.js";
+import { serveStoreAccounts } from "./store/serveStoreAccounts.js";
 import { createDrawnTiles } from "./tiles/drawnTiles.js";
 
 /** What development and the browser tests hand to buildServer in place of the outside world. */
 export function createStandIns({ osmFile } = {}) {
   const tileSource = createDrawnTiles({ osmFile });
   return {
-    parts: { tileSource, pushSender: createFakePushSender() },
-    plugins: [serveTestLogins, (app) => app.addHook("onClose", tileSource.close)],
+    parts: {
+      tileSource,
+      pushSender: createFakePushSender(),
+      purchaseVerifier: fakePurchaseVerifier,
+    },
+    plugins: [
+      serveTestLogins,
+      serveStoreAccounts,
+      (app) => app.addHook("onClose", tileSource.close),
+    ],
   };
 }

@@ -3,6 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 
 import AppFrame from "./src/components/layout/AppFrame";
+import { BillingContext } from "./src/context/BillingContext";
 import { DialogProvider } from "./src/context/DialogContext";
 import { FiltersProvider } from "./src/context/FiltersContext";
 import { SignInExtrasContext } from "./src/context/SignInExtrasContext";
@@ -13,10 +14,10 @@ import { startUp } from "./src/services/startUp";
 SplashScreen.preventAutoHideAsync();
 
 /**
- * `apiUrl` is the server's origin. Two optional elements let an entry point add to the app:
- * `banner` goes above every screen, and `signInExtras` below the sign-in form.
+ * `apiUrl` is the server's origin, and `billing` sells Plus. Two optional elements let an entry
+ * point add to the app: `banner` goes above every screen, and `signInExtras` below the sign-in form.
  */
-export default function App({ apiUrl, banner, signInExtras }) {
+export default function App({ apiUrl, billing, banner, signInExtras }) {
   const [started, setStarted] = useState(false);
 
   useEffect(() => {
@@ -29,9 +30,11 @@ export default function App({ apiUrl, banner, signInExtras }) {
       <AppFrame banner={banner}>
         <DialogProvider>
           <SignInExtrasContext value={signInExtras}>
-            <FiltersProvider>
-              <RootNavigator onReady={SplashScreen.hide} />
-            </FiltersProvider>
+            <BillingContext value={billing}>
+              <FiltersProvider>
+                <RootNavigator onReady={SplashScreen.hide} />
+              </FiltersProvider>
+            </BillingContext>
           </SignInExtrasContext>
         </DialogProvider>
       </AppFrame>

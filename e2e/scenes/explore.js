@@ -49,7 +49,9 @@ export default {
     ]);
     const page = await openApp(patch.link({ zoom: 16 }));
     await pinOf(page, t, "Twin Oaks").first().press("Enter");
-    await previewOf(page, t).getByRole("checkbox").click();
+    await previewOf(page, t)
+      .getByRole("checkbox", { name: t("compare.title") })
+      .click();
     return page;
   },
 
@@ -66,14 +68,6 @@ export default {
     const sheet = page.getByRole("dialog");
     await sheet.getByRole("checkbox", { name: t("campsite.facts.showers") }).click();
     await sheet.getByText(t("filters.enableLocation"), { exact: true }).scrollIntoViewIfNeeded();
-    return page;
-  },
-
-  async plusPrompt(fixtures) {
-    const { t } = fixtures;
-    const page = await openValley(fixtures, { filters: "open" });
-    await page.getByRole("checkbox", { name: t("campsite.facts.showers") }).click();
-    await page.getByText(t("filters.plusPrompt.text")).waitFor();
     return page;
   },
 

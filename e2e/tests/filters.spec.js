@@ -40,7 +40,7 @@ test("with location denied, the map centres on the home country and distances ar
   await expect(byDistance).toBeChecked();
 });
 
-test("free filters narrow the map and the List, and paid ones say what Plus is", async ({
+test("free filters narrow the map and the List, and paid ones open the Paywall", async ({
   server,
   openApp,
   patch,
@@ -57,7 +57,7 @@ test("free filters narrow the map and the List, and paid ones say what Plus is",
   await expect(sheet).toContainText("3 campsites");
 
   await chip(page, "Showers, locked").click();
-  await expect(page.getByRole("dialog", { name: "Part of Campfern Plus" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Campfern Plus" })).toBeVisible();
   await press(page, "Back");
   await expect(chip(page, "Showers")).not.toBeChecked();
 

@@ -2,6 +2,8 @@ import { Buffer } from "node:buffer";
 
 /** The phone's files by URI, each a Buffer. Like the real module, this throws where one is missing. */
 export const disk = new Map();
+/** When each was last modified, for a test to set. */
+export const modified = new Map();
 const folders = new Set(["file:///documents", "file:///cache"]);
 
 const joined = (parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, "")).join("/");
@@ -25,13 +27,19 @@ export class File {
   get size() {
     return disk.get(this.uri)?.length ?? 0;
   }
+  get lastModified() {
+    return modified.get(this.uri) ?? null;
+  }
   async write(content) {
     mustExist(new Directory(parentOf(this.uri)));
     disk.set(this.uri, Buffer.from(content));
   }
-  async text() {
+  async bytes() {
     mustExist(this);
-    return disk.get(this.uri).toString();
+    return disk.get(this.uri);
+  }
+  async text() {
+    return (await this.bytes()).toString();
   }
   async move(destination, { overwrite } = {}) {
     if (destination.exists && !overwrite) throw new Error(`${destination.uri} exists already`);
@@ -63,8 +71,8 @@ export class Directory {
   }
   list() {
     mustExist(this);
-    const inside = [...disk.keys()].filter((uri) => parentOf(uri) === joined([this]));
-    return inside.map((uri) => new File(uri));
+    const inside = [...folders, ...disk.keys()].filter((uri) => parentOf(uri) === joined([this]));
+    return inside.map((uri) => (folders.has(uri) ? new Directory(uri) : new File(uri)));
   }
   get size() {
     return filesUnder(this).reduce((sum, uri) => sum + disk.get(uri).length, 0);

@@ -1,31 +1,13 @@
 import assert from "node:assert/strict";
-import { spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { createInterface } from "node:readline";
 import { after, test } from "node:test";
-import { fileURLToPath } from "node:url";
 
 import { joinRoom, newRoom, nextMessage, readRoom, say } from "../support/chat.js";
 import { createClient } from "../support/client.js";
 import { addPeople, ok } from "../support/community.js";
+import { startInstance } from "../support/instance.js";
 import { startServer } from "../support/server.js";
-
-const MAIN = fileURLToPath(new URL("../../app/main.js", import.meta.url));
-
-/** The production server, in a process of its own. */
-async function startInstance(env) {
-  const child = spawn(process.execPath, [MAIN], {
-    env: { ...process.env, ...env, HOST: "127.0.0.1", PORT: "0", LOG_LEVEL: "info" },
-    stdio: ["ignore", "pipe", "inherit"],
-  });
-  const exited = once(child, "exit");
-  for await (const line of createInterface(child.stdout)) {
-    const origin = line.match(/listening at ([^"]+)/)?.[1];
-    if (origin) return { origin, exited, kill: (signal) => child.kill(signal) };
-  }
-  throw new Error("The server did not start");
-}
 
 const server = await startServer();
 const [first, second] = await Promise.all([startInstance(server.env), startInstance(server.env)]);

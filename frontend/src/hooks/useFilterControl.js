@@ -4,7 +4,7 @@ import { useFilters } from "../context/FiltersContext";
 import useAccount from "./useAccount";
 import usePlusPrompt from "./usePlusPrompt";
 
-/** What a control needs for one filter. Changing a `locked` one says what Plus is instead. */
+/** What a control needs for one filter. Changing a `locked` one opens the Paywall instead. */
 export default function useFilterControl(name) {
   const { filters, setFilter } = useFilters();
   const { isPlus } = useAccount();
@@ -13,6 +13,6 @@ export default function useFilterControl(name) {
   return {
     value: filters[name],
     locked,
-    change: (value) => (locked ? promptForPlus() : setFilter(name, value)),
+    change: (value) => (locked ? promptForPlus("filters") : setFilter(name, value)),
   };
 }

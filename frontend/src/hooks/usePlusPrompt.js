@@ -1,16 +1,7 @@
-import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
 
-import { useDialogs } from "../context/DialogContext";
-
-/** Gives the handler for a control that is locked without Plus. */
+/** Gives the handler for a locked control. It takes the feature's name in `PLUS_FEATURES`. */
 export default function usePlusPrompt() {
-  const { t } = useTranslation();
-  const { choose } = useDialogs();
-  return () =>
-    choose({
-      title: t("filters.plusPrompt.title"),
-      text: t("filters.plusPrompt.text"),
-      options: [],
-      cancelLabel: t("ui.back"),
-    });
+  const navigation = useNavigation();
+  return (feature) => navigation.navigate("Paywall", { for: feature });
 }

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import TabPill from "../components/navigation/TabPill";
+import useKeptPurchases from "../hooks/useKeptPurchases";
 import { withScreens } from "./screenFor";
 import { TABS } from "./tabs";
 
@@ -15,6 +16,7 @@ const SCREENS = withScreens(TABS);
 
 export default function HomeTabs() {
   const { t } = useTranslation();
+  useKeptPurchases();
   return (
     <Tab.Navigator tabBar={(bar) => <TabPill {...bar} />} screenOptions={{ headerShown: false }}>
       {SCREENS.map(({ name, component, title, icon, useBadge }) => (

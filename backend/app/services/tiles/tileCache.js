@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import pLimit from "p-limit";
+import { isWholePng } from "@campfern/common/png";
 
 import { DAY, fromNow, MINUTE, SECOND } from "../../core/time.js";
-import { isWholePng } from "./png.js";
 import { readTileFile, writeTileFile } from "./tileFiles.js";
 
 /** OpenStreetMap's tile policy asks for at least this. */

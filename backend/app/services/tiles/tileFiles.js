@@ -1,8 +1,7 @@
 import { hash, randomUUID } from "node:crypto";
 import { mkdir, open, rename, rm, utimes, writeFile } from "node:fs/promises";
 import path from "node:path";
-
-import { isWholePng } from "./png.js";
+import { isWholePng } from "@campfern/common/png";
 
 // A tile's modification time holds its expiry, so the files alone are the cache, and several
 // instances can share them.

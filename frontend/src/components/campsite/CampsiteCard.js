@@ -15,8 +15,11 @@ import { FACT_ICONS } from "./factIcons";
 
 const PADDING = 10;
 
-/** A campsite in a list or on the map. `trailing` is a round button, and `extra` one more line. */
-export default function CampsiteCard({ site, onPress, trailing, extra, style }) {
+/**
+ * A campsite in a list or on the map. `trailing` is a round button, `onCover` another on the
+ * picture, and `extra` one more line.
+ */
+export default function CampsiteCard({ site, onPress, onCover, trailing, extra, style }) {
   const { t } = useTranslation();
   const format = useFormat();
   // A site with no name has its town in its title already.
@@ -47,6 +50,7 @@ export default function CampsiteCard({ site, onPress, trailing, extra, style }) 
         </View>
       </Tappable>
       {/* Beside the card's own button, not inside it, so that a screen reader reaches both. */}
+      {onCover && <View style={styles.onCover}>{onCover}</View>}
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </Card>
   );
@@ -107,5 +111,6 @@ const styles = StyleSheet.create({
   whereabouts: { flexGrow: 1, flexShrink: 1, flexBasis: 70 },
   score: { flexDirection: "row", alignItems: "center", gap: 3 },
   facilities: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", gap: space.xxs },
+  onCover: { position: "absolute", top: space.xs, start: space.xs },
   trailing: { position: "absolute", top: space.xs, end: space.xs },
 });

@@ -39,7 +39,7 @@ export default function ColourSheet({ visible, onClose }) {
   function keep() {
     if (isPlus && colour !== current) return saving.mutate({ chatColour: colour });
     close();
-    if (locked) promptPlus();
+    if (locked) promptPlus("colours");
   }
 
   const action = locked

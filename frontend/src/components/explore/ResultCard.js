@@ -3,6 +3,7 @@ import { memo } from "react";
 
 import CampsiteCard from "../campsite/CampsiteCard";
 import CompareToggle from "../compare/CompareToggle";
+import CoverHeart from "./CoverHeart";
 
 function ResultCard({ site }) {
   const navigation = useNavigation();
@@ -10,6 +11,7 @@ function ResultCard({ site }) {
     <CampsiteCard
       site={site}
       onPress={() => navigation.navigate("Campsite", { id: site.id })}
+      onCover={<CoverHeart site={site} />}
       trailing={<CompareToggle site={site} />}
     />
   );

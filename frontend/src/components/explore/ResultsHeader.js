@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useFilters } from "../../context/FiltersContext";
 import { space } from "../../theme/tokens";
+import PromotionBanner from "../plus/PromotionBanner";
 import SuggestButton from "../proposals/SuggestButton";
 import Button from "../ui/Button";
 import LoadFailure from "../ui/LoadFailure";
@@ -44,6 +45,7 @@ export default function ResultsHeader({ view, results, children }) {
           <SuggestButton view={view} style={styles.wayOn} />
         </View>
       )}
+      <PromotionBanner />
     </>
   );
 }

@@ -13,6 +13,7 @@ import CompareToggle from "../compare/CompareToggle";
 import Button from "../ui/Button";
 import RoundButton from "../ui/RoundButton";
 import Text from "../ui/Text";
+import CoverHeart from "./CoverHeart";
 
 const NOTHING_KNOWN = { facilities: [], missingFacilities: [], restrictions: [] };
 
@@ -48,6 +49,7 @@ export default function SitePreview({ spot: { pins, index }, onNext, onClose, st
       <CampsiteCard
         site={site}
         onPress={open}
+        onCover={<CoverHeart site={site} />}
         trailing={
           <RoundButton icon="xmark" variant="sunken" label={t("ui.close")} onPress={onClose} />
         }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { lazy, Suspense, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDialogs } from "../../context/DialogContext";
@@ -6,8 +6,10 @@ import useAccountAction from "../../hooks/useAccountAction";
 import useCollections from "../../hooks/useCollections";
 import useSaving from "../../hooks/useSaving";
 import { aNewCollection } from "../../services/favourites";
-import ChooserSheet from "./ChooserSheet";
 import Heart from "./Heart";
+
+// Its form brings libraries that the map, which has hearts, should not wait for.
+const ChooserSheet = lazy(() => import("./ChooserSheet"));
 
 /** The heart. The first one makes a collection, and with several it asks which. */
 export default function SaveButton({ site, ...props }) {
@@ -29,12 +31,14 @@ export default function SaveButton({ site, ...props }) {
     <>
       <Heart site={site} saved={saved} onPress={() => turn(!saved)} {...props} />
       {choosing !== null && (
-        <ChooserSheet
-          visible={choosing}
-          onClose={() => setChoosing(false)}
-          site={site}
-          collections={collections}
-        />
+        <Suspense>
+          <ChooserSheet
+            visible={choosing}
+            onClose={() => setChoosing(false)}
+            site={site}
+            collections={collections}
+          />
+        </Suspense>
       )}
     </>
   );

@@ -1,13 +1,29 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { I18nManager, Platform, StyleSheet } from "react-native";
 import MapView from "react-native-maps";
 
 import { MAX_ZOOM } from "../../utils/map/camera";
 import { cameraOf, regionOf } from "../../utils/map/regions";
 
-/** The platform's map view. It goes to each new `goal`, and says where it has come to rest. */
+/** Puts Apple's logo and "Legal" link in the bottom corner that our own credit leaves free. */
+function appleMarks(covered) {
+  const side = I18nManager.isRTL ? "right" : "left";
+  const at = (across, up) => ({
+    // An inset of 0 counts as not given.
+    ...{ top: 0, right: 0, left: 0 },
+    [side]: covered[side] + across,
+    bottom: covered.bottom + up,
+  });
+  return { appleLogoInsets: at(12, 4), legalLabelInsets: at(70, 9) };
+}
+
+/**
+ * The platform's map view. It goes to each new `goal`, and says where it has come to rest. Its
+ * maker's logo keeps clear of the edges that are `covered`.
+ */
 export default function MapSurface({
   size,
+  covered,
   goal,
   still,
   animated,
@@ -18,9 +34,12 @@ export default function MapSurface({
   const map = useRef(null);
   const [firstGoal] = useState(goal);
   const [ready, setReady] = useState(false);
+  // Only padding moves Google's logo, and a region is then that of the padded part.
+  const padded = Platform.OS === "android";
+  const frame = padded ? { ...size, ...covered } : size;
 
   const goTo = useEffectEvent((camera) =>
-    map.current.animateToRegion(regionOf(camera, size), animated ? 350 : 0),
+    map.current.animateToRegion(regionOf(camera, frame), animated ? 350 : 0),
   );
   useEffect(() => {
     // Android drops a move that comes before the map is ready.
@@ -29,14 +48,15 @@ export default function MapSurface({
 
   function rest(region) {
     // A map that has not been laid out reports a region of no size.
-    if (region.latitudeDelta > 0) onCameraChange(cameraOf(region, size));
+    if (region.latitudeDelta > 0) onCameraChange(cameraOf(region, frame));
   }
 
   return (
     <MapView
       ref={map}
       style={[StyleSheet.absoluteFill, still && styles.still]}
-      initialRegion={regionOf(firstGoal, size)}
+      initialRegion={regionOf(firstGoal, frame)}
+      {...(padded ? { mapPadding: { top: 0, ...covered } } : appleMarks(covered))}
       // iOS has no "none": there, the tile layer replaces the base map.
       mapType={Platform.OS === "android" ? "none" : "standard"}
       userInterfaceStyle="light"

@@ -1,17 +1,26 @@
 import { useTranslation } from "react-i18next";
 
+import useOfflineAccess from "../../hooks/useOfflineAccess";
 import useOnline from "../../hooks/useOnline";
 import { shadow } from "../../theme/tokens";
 import Notice from "../ui/Notice";
 
+const LINES = {
+  open: ["map.offline"],
+  ended: ["map.offline", "offline.ended"],
+  none: ["map.offline", "map.cacheNeedsPlus"],
+};
+
+/** Says that the map is offline and, without Plus, why all of it is grey. */
 export default function OfflineBanner({ style }) {
   const { t } = useTranslation();
+  const access = useOfflineAccess();
   if (useOnline()) return null;
   return (
     <Notice
       tone="warning"
       icon="link-slash"
-      text={t("map.offline")}
+      text={LINES[access].map((key) => t(key)).join("\n")}
       style={[shadow.raised, style]}
     />
   );

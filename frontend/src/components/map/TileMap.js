@@ -84,6 +84,7 @@ export default function TileMap({
       {size && (
         <MapSurface
           size={size}
+          covered={{ right, bottom, left }}
           goal={goal}
           still={still}
           animated={!reducedMotion}

@@ -14,7 +14,10 @@ import FilterChips from "../../components/filters/FilterChips";
 import FiltersSheet from "../../components/filters/FiltersSheet";
 import OfflineBanner from "../../components/map/OfflineBanner";
 import OverMap, { PANEL_WIDTH } from "../../components/map/OverMap";
+import EndingNotice from "../../components/plus/EndingNotice";
+import { BANNER_ROOM } from "../../components/plus/PromotionBanner";
 import PlaceSearch from "../../components/search/PlaceSearch";
+import useAccount from "../../hooks/useAccount";
 import useBottomClearance from "../../hooks/useBottomClearance";
 import useExplore from "../../hooks/useExplore";
 import useLocation from "../../hooks/useLocation";
@@ -30,14 +33,17 @@ export default function ExploreScreen() {
   const { position } = useLocation();
   const map = useRef(null);
   const explore = useExplore(map);
-  const sheetHeight = useSharedValue(tabBar + SHEET_PEEK);
+  const { isPlus } = useAccount();
+  const lowered = tabBar + SHEET_PEEK + (isPlus ? 0 : BANNER_ROOM);
+  const sheetHeight = useSharedValue(lowered);
   const [searching, setSearching] = useState(false);
-  const tilesUnderStatusBar = useIsFocused() && !searching && !wide;
+  const focused = useIsFocused();
+  const tilesUnderStatusBar = focused && !searching && !wide;
 
   // Not measured: a notice that made the sheet taller would change the results that it is about.
   const insets = wide
     ? { start: PANEL_WIDTH, bottom: tabBar }
-    : { top: safeArea.top + SEARCH_AND_CHIPS_HEIGHT, bottom: tabBar + SHEET_PEEK };
+    : { top: safeArea.top + SEARCH_AND_CHIPS_HEIGHT, bottom: lowered };
 
   // The map comes last, so that a keyboard reaches the search and the List before a hundred pins.
   return (
@@ -53,7 +59,10 @@ export default function ExploreScreen() {
         />
         <View style={[styles.fill, searching && styles.hidden]}>
           <FilterChips onOpenAll={() => explore.setFiltersOpen(true)} />
-          <OfflineBanner style={styles.banner} />
+          <View style={styles.notices}>
+            <OfflineBanner />
+            <EndingNotice />
+          </View>
           <UnderCompareTray>
             <Results explore={explore} sheetHeight={sheetHeight} />
           </UnderCompareTray>
@@ -61,7 +70,8 @@ export default function ExploreScreen() {
       </OverMap>
       <ExploreMap ref={map} explore={explore} insets={insets} cover={wide ? null : sheetHeight} />
       <FiltersSheet
-        visible={explore.filtersOpen}
+        // It makes way for the Paywall, and is back afterwards.
+        visible={explore.filtersOpen && focused}
         onClose={() => explore.setFiltersOpen(false)}
         summary={<ResultsCount results={explore.results} />}
       />
@@ -72,5 +82,5 @@ export default function ExploreScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1, pointerEvents: "box-none" },
   hidden: { display: "none" },
-  banner: { marginHorizontal: space.md },
+  notices: { gap: space.xs, marginHorizontal: space.md },
 });

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: "Paywall", path: "plus", load: () => import("./PaywallScreen") }];

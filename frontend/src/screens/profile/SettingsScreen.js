@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 
 import Page from "../../components/layout/Page";
+import ClearOfflineRow from "../../components/offline/ClearOfflineRow";
 import HomeCountryRow from "../../components/profile/HomeCountryRow";
 import LanguageRow from "../../components/profile/LanguageRow";
 import MenuSection from "../../components/profile/MenuSection";
@@ -29,6 +30,7 @@ const SECTIONS = [
         screen: "BlockedUsers",
         shownTo: signedIn,
       },
+      { Row: ClearOfflineRow },
     ],
   },
   {

@@ -7,7 +7,9 @@ import { version } from "react-native-maps/package.json";
 
 import SitePin from "../../components/map/SitePin";
 import TileMap from "../../components/map/TileMap";
+import { rememberAccount } from "../../services/account/accountStore";
 import { setServerOrigin } from "../../services/api/client";
+import { CAMPER } from "../support/fakeServer";
 
 const ANDORRA = { lat: 42.5, lon: 1.5, zoom: 11 };
 const SITE = { id: "fern", name: "Fern Hollow", lat: 42.51, lon: 1.52, tents: true };
@@ -53,13 +55,51 @@ test.each([
   expect(screen.getByRole("link", { name: "© OpenStreetMap contributors" })).toBeVisible();
 });
 
-test("the tile layer's offline mode follows the connection", async () => {
+test("offline, only a user with Plus has a layer that can read the cache", async () => {
+  const layer = () => screen.getByTestId("url-tile");
+  const expireOn = (expiresAt) =>
+    act(() =>
+      rememberAccount({ token: "secret", user: { ...CAMPER, entitlement: { expiresAt } } }),
+    );
+  await expireOn("2099-01-01");
   await openMap();
-  for (const online of [false, true]) {
-    await act(() => onlineManager.setOnline(online));
-    expect(screen.getByTestId("url-tile")).toHaveProp("offlineMode", !online);
-  }
+  await act(() => onlineManager.setOnline(false));
+  const unlocked = layer();
+  expect(unlocked.props).toMatchObject({ offlineMode: true, tileCachePath: "/cache/tiles" });
+
+  await expireOn("2020-01-01");
+  expect(unlocked).not.toBeOnTheScreen();
+  expect(layer()).toHaveProp("offlineMode", true);
+  expect(layer()).not.toHaveProp("tileCachePath");
+
+  await act(() => onlineManager.setOnline(true));
+  expect(layer().props).toMatchObject({ offlineMode: false, tileCachePath: "/cache/tiles" });
 });
+
+test.each([
+  ["android", { mapPadding: { top: 0, right: 0, bottom: 200, left: 90 } }],
+  ["ios", { appleLogoInsets: { bottom: 204, left: 102 }, legalLabelInsets: { bottom: 209 } }],
+])(
+  "on %s the maker's logo is clear of the sheet, and the view is still true",
+  async (os, props) => {
+    jest.replaceProperty(Platform, "OS", os);
+    const onViewChange = jest.fn();
+    await openMap({ insets: { top: 100, bottom: 200, start: 90 }, onViewChange });
+    expect(mapView().props).toMatchObject(props);
+
+    // Android's region is that of the padded map, and that of iOS reaches under the sheet.
+    const { initialRegion } = mapView().props;
+    const [, uncoveredSouth] = onViewChange.mock.lastCall[0].box;
+    const south = initialRegion.latitude - initialRegion.latitudeDelta / 2;
+    expect(uncoveredSouth - south < 1e-6).toBe(os === "android");
+
+    await fireEvent(mapView(), "regionChangeComplete", initialRegion);
+    const [{ lat, lon, zoom }] = onViewChange.mock.lastCall;
+    expect([lat, lon, zoom]).toEqual(
+      Object.values(ANDORRA).map((value) => expect.closeTo(value, 4)),
+    );
+  },
+);
 
 test("the first view is reported without waiting for the map, and a move waits until it is ready", async () => {
   const [ref, onViewChange] = [createRef(), jest.fn()];

@@ -65,12 +65,12 @@ function areaAround(camera, { width, height }) {
   return { zoom, box: boxOfPixels(corners, zoom) };
 }
 
-const clearOffset = ({ top = 0, right = 0, bottom = 0, left = 0 }) => ({
+export const clearOffset = ({ top = 0, right = 0, bottom = 0, left = 0 }) => ({
   x: (left - right) / 2,
   y: (top - bottom) / 2,
 });
 
-function cameraAtPixel(pixel, zoom) {
+export function cameraAtPixel(pixel, zoom) {
   const { lat, lon } = toPosition(pixel, zoom);
   return { lat, lon: wrapLongitude(lon), zoom };
 }

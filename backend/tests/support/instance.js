@@ -1,0 +1,20 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { createInterface } from "node:readline";
+import { fileURLToPath } from "node:url";
+
+const MAIN = fileURLToPath(new URL("../../app/main.js", import.meta.url));
+
+/** The production server, in a process of its own. */
+export async function startInstance(env) {
+  const child = spawn(process.execPath, [MAIN], {
+    env: { ...process.env, ...env, HOST: "127.0.0.1", PORT: "0", LOG_LEVEL: "info" },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const exited = once(child, "exit");
+  for await (const line of createInterface(child.stdout)) {
+    const origin = line.match(/listening at ([^"]+)/)?.[1];
+    if (origin) return { origin, exited, kill: (signal) => child.kill(signal) };
+  }
+  throw new Error("The server did not start");
+}

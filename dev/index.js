@@ -6,6 +6,7 @@ import DemoNotice from "./app/DemoNotice";
 import { findApi } from "./app/findApi";
 import TestLogins from "./app/TestLogins";
 import TestStore from "./app/TestStore";
+import { fakeTranslator } from "./app/translator.fake";
 import { createFakeBilling } from "./billing.fake";
 
 const apiUrl = findApi();
@@ -21,5 +22,11 @@ const banner = (
 );
 
 registerRootComponent(() => (
-  <App apiUrl={apiUrl} billing={billing} banner={banner} signInExtras={<TestLogins />} />
+  <App
+    apiUrl={apiUrl}
+    billing={billing}
+    translator={fakeTranslator}
+    banner={banner}
+    signInExtras={<TestLogins />}
+  />
 ));

@@ -7,6 +7,7 @@ import { BillingContext } from "./src/context/BillingContext";
 import { DialogProvider } from "./src/context/DialogContext";
 import { FiltersProvider } from "./src/context/FiltersContext";
 import { SignInExtrasContext } from "./src/context/SignInExtrasContext";
+import { TranslatorContext } from "./src/context/TranslatorContext";
 import RootNavigator from "./src/navigation/RootNavigator";
 import { queryClient } from "./src/services/queryClient";
 import { startUp } from "./src/services/startUp";
@@ -14,10 +15,11 @@ import { startUp } from "./src/services/startUp";
 SplashScreen.preventAutoHideAsync();
 
 /**
- * `apiUrl` is the server's origin, and `billing` sells Plus. Two optional elements let an entry
- * point add to the app: `banner` goes above every screen, and `signInExtras` below the sign-in form.
+ * `apiUrl` is the server's origin, `billing` sells Plus, and `translator` translates on the device.
+ * Two optional elements let an entry point add to the app: `banner` goes above every screen, and
+ * `signInExtras` below the sign-in form.
  */
-export default function App({ apiUrl, billing, banner, signInExtras }) {
+export default function App({ apiUrl, billing, translator, banner, signInExtras }) {
   const [started, setStarted] = useState(false);
 
   useEffect(() => {
@@ -31,9 +33,11 @@ export default function App({ apiUrl, billing, banner, signInExtras }) {
         <DialogProvider>
           <SignInExtrasContext value={signInExtras}>
             <BillingContext value={billing}>
-              <FiltersProvider>
-                <RootNavigator onReady={SplashScreen.hide} />
-              </FiltersProvider>
+              <TranslatorContext value={translator}>
+                <FiltersProvider>
+                  <RootNavigator onReady={SplashScreen.hide} />
+                </FiltersProvider>
+              </TranslatorContext>
             </BillingContext>
           </SignInExtrasContext>
         </DialogProvider>

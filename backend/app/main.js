@@ -12,6 +12,7 @@ import { createSmtpMailer } from "./services/mail/smtpMailer.js";
 import { createPushSender } from "./services/notifications/pushSender.js";
 import { createRouter } from "./services/routing/router.js";
 import { createUpstreamTiles } from "./services/tiles/upstreamTiles.js";
+import { createTranslator } from "./services/translation/translator.js";
 
 const WEB_BUILD = fileURLToPath(new URL("../../frontend/dist", import.meta.url));
 
@@ -25,6 +26,7 @@ await runProgram(async () => {
       mailer: createSmtpMailer(settings),
       tileSource: createUpstreamTiles(settings),
       router: createRouter(settings),
+      translator: createTranslator(settings),
       pushSender,
     },
     webAppFolder: existsSync(WEB_BUILD) ? WEB_BUILD : undefined,

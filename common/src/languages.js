@@ -37,10 +37,15 @@ export const DEFAULT_LANGUAGE = "en";
 
 const READ_AS = { no: "nb", nn: "nb" };
 
+/** Our code for any language tag, such as `zh` for `zh-Hans`. */
+export function baseLanguage(tag) {
+  const [base] = tag.toLowerCase().split(/[-_]/);
+  return READ_AS[base] ?? base;
+}
+
 /** The first of a device's language tags that we have, such as `pt` for `pt-BR`. */
 export function closestLanguage(tags) {
-  const bases = tags.map((tag) => tag.toLowerCase().split(/[-_]/)[0]);
-  const wanted = bases.map((base) => READ_AS[base] ?? base);
+  const wanted = tags.map(baseLanguage);
   return wanted.find((language) => LANGUAGES.includes(language)) ?? DEFAULT_LANGUAGE;
 }
 

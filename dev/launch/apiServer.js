@@ -3,6 +3,7 @@ import { buildServer } from "@campfern/backend/server";
 import { createSmtpMailer } from "@campfern/backend/services/mail/smtpMailer";
 import { createRouter } from "@campfern/backend/services/routing/router";
 import { createUpstreamTiles } from "@campfern/backend/services/tiles/upstreamTiles";
+import { createTranslator } from "@campfern/backend/services/translation/translator";
 
 import { createStandIns } from "../standIns.js";
 import { serveApiReference } from "./apiReference.js";
@@ -35,6 +36,7 @@ export async function startApi(settings, { osmFile, expoPort }) {
       ...parts,
       ...(realTiles && { tileSource: createUpstreamTiles(settings) }),
       mailer: createSmtpMailer(settings),
+      translator: createTranslator(settings) ?? parts.translator,
       router: realRoads ? router : withWorldRoads(router, settings),
     },
     plugins: [serveApiReference, sendPagesTo(expoPort), keepTilesBriefly, ...plugins],

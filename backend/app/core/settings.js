@@ -36,6 +36,10 @@ const environment = z.object({
   TILE_CACHE_MB: wholeNumber(1, 10_000_000).default(2000),
   VALHALLA_URL: webAddress("http://valhalla.internal:8002").optional(),
   TRANSLATE_URL: webAddress("http://libretranslate.internal:5000").optional(),
+  TRANSLATE_LINK: matching(
+    /^https:\/\/[\w.-]+(:\d+)?[/?#]\S*\{text\}/,
+    "an https address that holds {text}, and {target} for the language",
+  ).default("https://translate.google.com/?sl=auto&tl={target}&text={text}"),
   APNS_KEY_FILE: keyFile().optional(),
   APNS_KEY_ID: appleId("that key's id").optional(),
   APNS_TEAM_ID: appleId("your Apple team's id").optional(),

@@ -62,7 +62,7 @@ export function DialogProvider({ children }) {
 
 /**
  * - `confirm({ title, text?, confirmLabel, cancelLabel?, danger? })` resolves to true or false.
- * - `choose({ title, text?, options })` resolves to an option's `value`, or null.
+ * - `choose({ title, text?, quote?, options })` resolves to an option's `value`, or null.
  * - `offer({ title, actions })` runs the `onPress` of the action that is chosen.
  * - `toast(text)` says in passing that something happened.
  */

@@ -16,6 +16,8 @@ export const ALLOWANCES = {
   writes: { count: 3000, perMs: HOUR },
   creates: { count: 1000, perMs: 12 * HOUR },
   photos: { count: 500, perMs: 24 * HOUR },
+  // Each one keeps the translator's processor busy.
+  translations: { count: 200, perMs: HOUR },
 };
 
 const keyOf = (name, who) => `${name}:${digest(who)}`;

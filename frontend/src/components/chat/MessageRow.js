@@ -1,11 +1,13 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import useTextTranslation from "../../hooks/useTextTranslation";
 import { bubbleTone } from "../../theme/bubbleTone";
 import { themed } from "../../theme/themed";
 import { column, space } from "../../theme/tokens";
 import PendingMark from "../outbox/PendingMark";
 import HiddenTag from "../posts/HiddenTag";
+import TranslationLine from "../translation/TranslationLine";
 import Monogram from "../ui/Monogram";
 import Tappable from "../ui/Tappable";
 import Text from "../ui/Text";
@@ -15,6 +17,7 @@ import DayMark from "./DayMark";
 function MessageRow({ message, isOwn, startsDay, startsRun, spotlit, actions }) {
   const styles = useStyles();
   const { author, outboxRow } = message;
+  const translation = useTextTranslation(message);
 
   return (
     <View style={column}>
@@ -34,10 +37,21 @@ function MessageRow({ message, isOwn, startsDay, startsRun, spotlit, actions }) 
         )}
         <Bubble
           message={message}
+          text={translation.text}
           isOwn={isOwn}
           onPress={() => actions.onMenu(message)}
           onShowQuoted={actions.onShowQuoted}
-        />
+        >
+          {translation.status !== "original" && (
+            <TranslationLine
+              post={message}
+              translation={translation}
+              actions={actions.translation}
+              tone={bubbleTone(message.colour, isOwn)}
+              style={styles.translation}
+            />
+          )}
+        </Bubble>
         {message.hiddenAs && <HiddenTag post={message} style={styles.tag} />}
         {outboxRow?.state === "refused" && (
           <View style={styles.refusal}>
@@ -67,6 +81,7 @@ const useStyles = themed((colors) =>
       maxWidth: "100%",
       paddingTop: space.xs,
     },
+    translation: { paddingHorizontal: 14 },
     name: { flexShrink: 1 },
     tag: { alignSelf: "flex-end", marginTop: space.xxs },
     refusal: { marginTop: space.xs },

@@ -10,6 +10,7 @@ import { dotted } from "../../utils/format";
 import PendingMark from "../outbox/PendingMark";
 import HiddenTag from "../posts/HiddenTag";
 import PostMenu from "../posts/PostMenu";
+import TranslatableText from "../translation/TranslatableText";
 import Button from "../ui/Button";
 import Stars from "../ui/Stars";
 import Tag from "../ui/Tag";
@@ -54,22 +55,21 @@ export default function WrittenPost({ site, type, post, title, picture }) {
         <PostMenu post={post} actions={actions} style={styles.menu} />
       </View>
       <HiddenTag post={post} />
-      <Text
+      <TranslatableText
+        post={post}
         selectable={!folded}
-        lang={post.language}
         numberOfLines={folded ? FOLDED_LINES : undefined}
       >
-        {post.text}
-      </Text>
-      {folded && (
-        <Button
-          compact
-          variant="quiet"
-          label={t("reviews.readMore")}
-          onPress={() => setUnfolded(true)}
-          style={styles.more}
-        />
-      )}
+        {folded && (
+          <Button
+            compact
+            variant="quiet"
+            label={t("reviews.readMore")}
+            onPress={() => setUnfolded(true)}
+            style={styles.more}
+          />
+        )}
+      </TranslatableText>
       <PendingMark row={post.row} />
     </View>
   );

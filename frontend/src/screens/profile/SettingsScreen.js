@@ -7,6 +7,7 @@ import HomeCountryRow from "../../components/profile/HomeCountryRow";
 import LanguageRow from "../../components/profile/LanguageRow";
 import MenuSection from "../../components/profile/MenuSection";
 import SignOutRow from "../../components/profile/SignOutRow";
+import ConsentRow from "../../components/translation/ConsentRow";
 import Text from "../../components/ui/Text";
 import VehicleRow from "../../components/vehicle/VehicleRow";
 import { signedIn } from "./menu";
@@ -24,6 +25,7 @@ const SECTIONS = [
   {
     title: "settings.privacy",
     rows: [
+      { Row: ConsentRow, shownTo: signedIn },
       {
         icon: "user-slash",
         title: "report.blockedUsers",

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import useTextTranslation from "../../hooks/useTextTranslation";
+import useTranslateActions from "../../hooks/useTranslateActions";
+import { space } from "../../theme/tokens";
+import Text from "../ui/Text";
+import TranslationLine from "./TranslationLine";
+
+/** A post's text, then `children`, then Translate if it is not in the reader's language. */
+export default function TranslatableText({ post, children, ...props }) {
+  const { i18n } = useTranslation();
+  const translation = useTextTranslation(post);
+  const isForeign = Boolean(post.language) && post.language !== i18n.language;
+  return (
+    <>
+      <Text lang={translation.language} {...props}>
+        {translation.text}
+      </Text>
+      {children}
+      {isForeign && <Controls post={post} translation={translation} />}
+    </>
+  );
+}
+
+function Controls(props) {
+  const actions = useTranslateActions();
+  return <TranslationLine actions={actions} style={styles.line} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  line: { marginTop: -space.xxs, marginBottom: -space.xs },
+});

@@ -1,3 +1,4 @@
+import { addSite } from "@campfern/backend/testing/campsites";
 import { addClaim, addPhoto, makeOwner, ok } from "@campfern/backend/testing/community";
 
 import { goOffline } from "../support/device.js";
@@ -40,6 +41,14 @@ const editing = (section) => async (scene) =>
   scrollToSection(await openOwnSite(scene, "/edit"), scene.t(section));
 
 export default {
+  async offerAtListEnd({ server, patch, openApp, t }) {
+    await addSite(server, { name: "Alder Bank", tents: true, ...patch.centre });
+    return showing(await openApp(patch.link({ view: "list" })), t("suggest.title"));
+  },
+
+  offerOnEmptyMap: async ({ patch, openApp, t }) =>
+    showing(await openApp(patch.link()), t("suggest.title")),
+
   pinNearCampsite: openSuggestion,
 
   async pinFarOut({ server, openApp, t }) {
@@ -59,6 +68,14 @@ export default {
     await press(page, scene.t("suggest.pin.confirm"));
     await press(page, scene.t("suggest.send"));
     return showing(page, scene.t("rules.campsiteName"));
+  },
+
+  async suggestionDraft(scene) {
+    const page = await openSuggestion(scene);
+    for (const key of ["suggest.pin.confirm", "ui.back", "outbox.keepDraft"])
+      await press(page, scene.t(key));
+    await page.goto("/suggest");
+    return showing(page, scene.t("suggest.draft"));
   },
 
   async correctionChoices(scene) {
@@ -111,6 +128,19 @@ export default {
     await answerOf(page, t, "wifi", "yes").click();
     await press(page, t("owner.save", { count: 2 }));
     await page.getByText(t("outbox.waiting")).scrollIntoViewIfNeeded();
+    return page;
+  },
+
+  async editRefused({ server, patch, openApp, t }) {
+    const site = await addSite(server, { name: "Alder Bank", ...patch.centre });
+    const owner = await makeOwner(server, await server.addPerson(), site);
+    const moderator = await server.addPerson({ role: "moderator" });
+    const page = await openApp(`/campsites/${site.id}`, { as: owner });
+    await press(page, t("owner.edit"));
+    await answerOf(page, t, "wifi", "yes").click();
+    await ok(moderator.delete(`/campsites/${site.id}/owners/${owner.id}`));
+    await press(page, t("owner.save", { count: 1 }));
+    await page.getByText(t("outbox.discard")).scrollIntoViewIfNeeded();
     return page;
   },
 

@@ -25,7 +25,8 @@ test("acceptance check 1: a suggestion is pending under My suggestions, and in t
 
   await expect(page.getByText("No campsites here – suggest one")).toBeVisible();
   await press(page, "Suggest a campsite");
-  await expect(page.getByRole("button", { name: "Zoom in to place the pin" })).toBeDisabled();
+  await press(page, "Zoom in to place the pin");
+  await expect(page.getByRole("button", { name: "Put the pin here" })).toBeEnabled();
 
   await searchFor(patch.at(0.1, 0));
   await expect(page.getByText("Alder Bank is 100 m from your pin")).toBeVisible();

@@ -40,11 +40,12 @@ export default function usePinCamera(mapRef, { current, start }) {
     followLateFix();
   }, [located]);
 
-  // It waits for a second tap, which would otherwise land on a map that is already moving.
-  const onPress = useDebouncedCallback((position) => {
+  function closeIn({ lat, lon }) {
     const closer = Math.min(Math.round(view.zoom) + ZOOM_PER_TAP, PIN_ZOOM);
-    show({ ...position, zoom: Math.max(view.zoom, closer) });
-  }, DOUBLE_TAP_MS);
+    show({ lat, lon, zoom: Math.max(view.zoom, closer) });
+  }
+  // It waits for a second tap, which would otherwise land on a map that is already moving.
+  const onPress = useDebouncedCallback(closeIn, DOUBLE_TAP_MS);
 
   function findSpot() {
     if (!view || Math.round(view.zoom) < LEAST_ZOOM) return null;
@@ -56,6 +57,7 @@ export default function usePinCamera(mapRef, { current, start }) {
     view,
     spot: findSpot(),
     show,
+    closeIn,
     showPlace: (place) =>
       show(EXACT_PLACES.includes(place.kind) ? closeUp(place) : placeTarget(place)),
     mapProps: {

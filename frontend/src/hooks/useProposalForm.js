@@ -11,8 +11,8 @@ import useDraftForm from "./useDraftForm";
 import useOutboxRows from "./useOutboxRows";
 
 /** The row outlasts its replacement here, so that the form does not go blank as it closes. */
-function useRefusedRow(refusedId) {
-  const [row] = useOutboxRows(({ id }) => id === refusedId);
+function useRefusedRow(kind, refusedId) {
+  const [row] = useOutboxRows((each) => each.id === refusedId && each.kind === kind);
   const [kept, setKept] = useState(row);
   if (row && row.id !== kept?.id) setKept(row);
   return kept;
@@ -32,7 +32,7 @@ export default function useProposalForm(
   const { toast } = useDialogs();
   const navigation = useNavigation();
   const refusedId = useRoute().params?.refusedId;
-  const refused = useRefusedRow(refusedId);
+  const refused = useRefusedRow(kind, refusedId);
   const lane = site ? `${kind}.${site.id}` : kind;
 
   return useDraftForm(schema, {

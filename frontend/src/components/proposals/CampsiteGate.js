@@ -1,4 +1,4 @@
-import { useRoute } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import useCampsite, { isUnlisted } from "../../hooks/useCampsite";
@@ -10,10 +10,16 @@ import QueryState from "../ui/QueryState";
 /** Calls `children` with the route's campsite. Until it can, it is a page that says why not. */
 export default function CampsiteGate({ title, editorsOnly, children }) {
   const { t } = useTranslation();
-  const query = useCampsite(useRoute().params.campsiteId);
+  const navigation = useNavigation();
+  const { campsiteId } = useRoute().params;
+  const query = useCampsite(campsiteId);
   const mayEdit = useMayEdit(query.data);
   if (query.data && (mayEdit || !editorsOnly)) return children(query.data);
 
+  const claim = {
+    label: t("claim.action"),
+    onPress: () => navigation.replace("Claim", { campsiteId }),
+  };
   return (
     <Page title={title}>
       {isUnlisted(query) ? (
@@ -24,7 +30,7 @@ export default function CampsiteGate({ title, editorsOnly, children }) {
         />
       ) : (
         <QueryState query={query}>
-          {() => <BlankState icon="lock" title={t("rules.ownersOnly")} />}
+          {() => <BlankState icon="lock" title={t("rules.ownersOnly")} action={claim} />}
         </QueryState>
       )}
     </Page>

@@ -10,6 +10,11 @@ import Card from "../ui/Card";
 import MenuRow from "../ui/MenuRow";
 import Section from "../ui/Section";
 
+const EDIT = { screen: "OwnerEdit", icon: "pen-to-square", title: "owner.edit" };
+const LOG = { screen: "EditLog", icon: "clock-rotate-left", title: "owner.log.title" };
+const REPORT = { screen: "ReportInfo", icon: "pen", title: "correct.title" };
+const CLAIM = { screen: "Claim", icon: "key", title: "claim.action" };
+
 /** On Campsite Detail: editing for those who may, and for everyone else, ways to put it right. */
 export default function ContributeSection({ site }) {
   const { t } = useTranslation();
@@ -21,31 +26,24 @@ export default function ContributeSection({ site }) {
       kind === "correctCampsite" && payload.campsiteId === site.id && state !== "sent",
   );
 
-  const rowTo = (screen, icon, title) => (
+  const rowTo = ({ screen, icon, title }) => (
     <MenuRow
       icon={icon}
       title={t(title)}
       onPress={() => navigation.navigate(screen, { campsiteId: site.id })}
     />
   );
-  const edit = rowTo("OwnerEdit", "pen-to-square", "owner.edit");
-  const log = rowTo("EditLog", "clock-rotate-left", "owner.log.title");
-  const report = rowTo("ReportInfo", "pen", "correct.title");
-  const claim = rowTo("Claim", "key", "claim.action");
+  const isOwner = site.ownerUserIds?.includes(user?.id);
+  const claim = rowTo(CLAIM);
 
   return (
     <Section title={t(mayEdit ? "owner.section" : "correct.section")}>
-      {mayEdit ? (
-        <Card rows>
-          {edit}
-          {log}
-        </Card>
-      ) : (
-        <Card rows>
-          {report}
-          {user ? <UnlessClaimed site={site}>{claim}</UnlessClaimed> : claim}
-        </Card>
-      )}
+      <Card rows>
+        {mayEdit && rowTo(EDIT)}
+        {mayEdit && rowTo(LOG)}
+        {!mayEdit && rowTo(REPORT)}
+        {!isOwner && (user ? <UnlessClaimed site={site}>{claim}</UnlessClaimed> : claim)}
+      </Card>
       {corrections.map((row) => (
         <UnsentCard key={row.id} row={row} />
       ))}

@@ -28,23 +28,28 @@ export default function PinPicker({ pin, start, isNew }) {
   const format = useFormat();
   const { position: here } = useLocation();
   const map = useRef(null);
-  const { view, spot, show, showPlace, mapProps } = usePinCamera(map, {
+  const { view, spot, show, showPlace, closeIn, mapProps } = usePinCamera(map, {
     current: pin.position,
     start,
   });
-  const nearby = useNearbyCampsites(spot);
+  // A campsite shows where it was only once its pin has left.
+  const nearby = useNearbyCampsites(spot).filter((site) => site.distanceM > 0);
   const [searching, setSearching] = useState(false);
   const isMove = Boolean(pin.position);
   const movedM = isMove && spot && distanceM(pin.position, spot);
   useBackPress(isMove && !searching, pin.cancel);
 
-  const confirm = (
-    <Button
-      label={t(spot || !view ? "suggest.pin.confirm" : "suggest.pin.zoomIn")}
-      disabled={!spot}
-      onPress={() => pin.place(spot)}
-    />
-  );
+  const nextStep =
+    view && !spot ? (
+      <Button
+        variant="secondary"
+        icon="magnifying-glass-plus"
+        label={t("suggest.pin.zoomIn")}
+        onPress={() => closeIn(view)}
+      />
+    ) : (
+      <Button label={t("suggest.pin.confirm")} disabled={!spot} onPress={() => pin.place(spot)} />
+    );
 
   return (
     <Page
@@ -56,7 +61,7 @@ export default function PinPicker({ pin, start, isNew }) {
           : t("suggest.pin.hint")
       }
       onBack={isMove ? pin.cancel : undefined}
-      footer={!searching && confirm}
+      footer={!searching && nextStep}
     >
       <View style={[styles.overMap, searching && styles.covering]}>
         <View style={styles.column}>

@@ -17,15 +17,18 @@ import ModeratorSection, {
 } from "../../components/moderation/ModeratorSection";
 import OfflineQueryState from "../../components/offline/OfflineQueryState";
 import PhotosSection from "../../components/photos/PhotosSection";
+import ContributeSection from "../../components/proposals/ContributeSection";
+import UnsentEdits from "../../components/proposals/UnsentEdits";
 import ReviewsSection from "../../components/reviews/ReviewsSection";
 import BlankState from "../../components/ui/BlankState";
 import useCampsite, { isUnlisted } from "../../hooks/useCampsite";
+import { useWithUnsentEdits } from "../../hooks/useUnsentEdits";
 import { campsiteName } from "../../utils/campsiteName";
 
 export default function CampsiteScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useCampsite(route.params.id);
-  const site = query.data;
+  const site = useWithUnsentEdits(query.data);
 
   if (isUnlisted(query)) {
     const openMap = () => navigation.popTo("Tabs", { screen: "Explore" });
@@ -64,12 +67,14 @@ export default function CampsiteScreen({ navigation, route }) {
     >
       <HiddenCampsiteNotice site={site} />
       <Overview site={site} />
+      <UnsentEdits campsiteId={site.id} />
       <SuitabilitySection site={site} />
       <FacilitiesSection site={site} />
       <StaySection site={site} />
       <PhotosSection site={site} />
       <ReviewsSection site={site} />
       <ContactSection site={site} />
+      <ContributeSection site={site} />
       <ModeratorSection site={site} />
       <SourceNote site={site} />
     </HeroPage>

@@ -36,7 +36,7 @@ function Editor({ stored }) {
     valuesFor: (refused) =>
       refused ? typedFacts(withChanges(site, refused.changes), format) : before,
     payloadOf: (changes) => ({ changes }),
-    thanks: "owner.saved",
+    thanks: "owner.sent",
   });
   const pin = usePinField(form);
 
@@ -52,7 +52,7 @@ function Editor({ stored }) {
       {FACT_GROUPS.map(({ title, facts }) => (
         <FactGroup key={title} form={form} pin={pin} title={t(title)} facts={facts} />
       ))}
-      <CoverField form={form} campsiteId={site.id} />
+      <CoverField form={form} site={site} />
     </Page>
   );
 }

@@ -14,14 +14,15 @@ import QueryState from "../../ui/QueryState";
 import Section from "../../ui/Section";
 import Tappable from "../../ui/Tappable";
 
-/** Picks the cover from among the photos that everyone can see. */
-export default function CoverField({ form, campsiteId }) {
+/** Picks the cover from among the photos that everyone can see. The present one comes first. */
+export default function CoverField({ form, site: { id: campsiteId, cover } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { field } = useController({ control: form.control, name: "coverPhotoId" });
   const { query } = useCampsitePhotos(campsiteId);
-  const photos = itemsOf(query.data).filter(({ hiddenAs }) => !hiddenAs);
+  const others = itemsOf(query.data).filter(({ id, hiddenAs }) => !hiddenAs && id !== cover?.id);
+  const photos = cover ? [cover, ...others] : others;
   const title = t("owner.facts.coverPhotoId");
   const addPhoto = () => navigation.navigate("PhotoUpload", { campsiteId });
   const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
@@ -32,7 +33,11 @@ export default function CoverField({ form, campsiteId }) {
       <Tappable
         role="radio"
         aria-checked={chosen}
-        aria-label={t("photos.by", { name: photo.author.displayName })}
+        aria-label={
+          photo === cover
+            ? t("correct.current")
+            : t("photos.by", { name: photo.author.displayName })
+        }
         onPress={() => field.onChange(photo.id)}
         style={[styles.frame, chosen && styles.chosen]}
       >

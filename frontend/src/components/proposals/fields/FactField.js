@@ -14,7 +14,7 @@ import AnswerField from "./AnswerField";
 import PinField from "./PinField";
 import SeasonField from "./SeasonField";
 
-const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false, style: { writingDirection: "ltr" } };
 
 /** The field of each fact that is more than yes or no, and its props. */
 const FIELDS = {

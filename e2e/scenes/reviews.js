@@ -1,9 +1,24 @@
 import { addSite } from "@campfern/backend/testing/campsites";
 import { A_REVIEW, addReview, reportThrice } from "@campfern/backend/testing/community";
 
-import { goOffline } from "../support/device.js";
+import { goOffline, restartApp } from "../support/device.js";
 import { addReviewedSite, drawViews, pickPhotos, press, writeReview } from "../support/posts.js";
 import { scrollToSection } from "../support/sampleSites.js";
+
+/** Posts a review with a photo while offline, and lands back on Campsite Detail. */
+async function waiting({ server, openApp, patch, t }) {
+  const { path } = await addReviewedSite(server, patch, 2);
+  const page = await openApp(path, { as: await server.addPerson() });
+  await page.getByRole("article").first().waitFor();
+  await goOffline(page);
+  await press(page, t("reviews.add"));
+  await writeReview(page, t, A_REVIEW);
+  await pickPhotos(page, t, await drawViews(1));
+  await page.getByRole("button", { name: t("photos.remove", { number: 1 }) }).waitFor();
+  await press(page, t("reviews.post"));
+  await page.getByText(t("outbox.waiting")).last().waitFor();
+  return scrollToSection(page, t("photos.title"));
+}
 
 export default {
   async section({ server, openApp, patch, t }) {
@@ -64,17 +79,26 @@ export default {
     return page;
   },
 
-  async waiting({ server, openApp, patch, t }) {
-    const { path } = await addReviewedSite(server, patch, 2);
-    const page = await openApp(path, { as: await server.addPerson() });
-    await page.getByRole("article").first().waitFor();
-    await goOffline(page);
-    await press(page, t("reviews.add"));
-    await writeReview(page, t, A_REVIEW);
-    await pickPhotos(page, t, await drawViews(1));
-    await page.getByRole("button", { name: t("photos.remove", { number: 1 }) }).waitFor();
-    await press(page, t("reviews.post"));
-    await page.getByText(t("outbox.waiting")).last().waitFor();
+  waiting,
+
+  async unsent(fixtures) {
+    const page = await waiting(fixtures);
+    await restartApp(page, "/profile/unsent");
+    await page.getByText(A_REVIEW.text).waitFor();
+    return page;
+  },
+
+  async failed({ server, openApp, patch, t }) {
+    const page = await openApp((await addReviewedSite(server, patch)).path, {
+      beforeLoad: (opening) =>
+        opening.route(/api\/v1\/campsites\/.*\/(reviews|photos)/, (route) =>
+          route.fulfill({ status: 503 }),
+        ),
+    });
+    await page
+      .getByRole("button", { name: t("ui.retry") })
+      .nth(1)
+      .waitFor();
     return scrollToSection(page, t("photos.title"));
   },
 

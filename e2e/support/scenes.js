@@ -24,6 +24,8 @@ export const waitUntilStill = (page) =>
       await pause();
       await document.fonts.ready;
       const loaded = [...document.images].every((image) => image.complete);
-      if (loaded && document.body.innerHTML === before) return;
+      // A tile has no source until its picture has arrived, and so counts as complete.
+      const gap = navigator.onLine && document.querySelector(".leaflet-tile:not([src])");
+      if (loaded && !gap && document.body.innerHTML === before) return;
     }
   });

@@ -39,7 +39,7 @@ export default function PaywallScreen({ navigation, route: { params } }) {
   useFocusEffect(checkPlan);
 
   return (
-    <HeroPage title={t("profile.plus")} picture={<EveningScene viewBox="0 160 600 400" />}>
+    <HeroPage title={t("profile.plus")} picture={<EveningScene viewBox="0 190 600 390" />}>
       <View style={styles.top}>
         <View style={styles.words}>
           <Text variant="display" level={1}>

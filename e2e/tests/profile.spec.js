@@ -20,18 +20,13 @@ import {
 } from "../support/contributions.js";
 import { goOnline } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
+import { pressAndConfirm } from "../support/moderating.js";
 import { enterMailedCode } from "../support/signIn.js";
 
 const button = (scope, name) => scope.getByRole("button", { name });
 const press = (scope, name) => button(scope, name).click();
 const openTab = (page, name) => page.getByRole("tab", { name }).click();
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
-
-async function pressAndConfirm(page, name) {
-  await press(page, name);
-  await press(page.getByRole("dialog"), name);
-  await expect(page.getByRole("dialog")).toBeHidden();
-}
 
 test("acceptance check 5: with replies off, a reply shows in the chat and sends no push", async ({
   server,
@@ -140,7 +135,7 @@ test("the inbox has words for every outcome, and each contribution shows its sta
   }
 
   await button(page, "Options").first().click();
-  await pressAndConfirm(page, "Delete review");
+  await pressAndConfirm({ page, t }, page, "reviews.delete");
   await expect.poll(() => itemsAt(camper, "/me/reviews")).toHaveLength(2);
   await expect(shown(page, "Home Farm")).toBeHidden();
   await press(page, "Alder Bank");
@@ -181,7 +176,7 @@ test("signing out warns of an unsent review, and keeps it for that account alone
   await expectInMyReviews("Nothing here yet");
   await expect(button(page, "Not sent yet")).toBeHidden();
   await press(page, "Settings");
-  await pressAndConfirm(page, "Sign out");
+  await pressAndConfirm({ page, t }, page, "profile.signOut.action");
   expect(await reviews()).toEqual([]);
 
   await signInAs(camper);
@@ -216,13 +211,13 @@ test("deleting an account needs a connection, and leaves nothing of it on the de
   await press(page, "Delete account");
   await expect(page).toHaveURL("/delete-account");
   await page.reload();
-  await pressAndConfirm(page, "Delete account");
+  await pressAndConfirm({ page, t }, page, "settings.delete.title");
   await expect(page.getByText(t("errors.offline"))).toBeVisible();
   expect(await page.evaluate(readDeviceStores)).toContain(UNSENT_REVIEW);
 
   await page.route("**/api/v1/**/reviews", (route) => route.abort());
   await goOnline(page);
-  await pressAndConfirm(page, "Delete account");
+  await pressAndConfirm({ page, t }, page, "settings.delete.title");
   await expect(button(page, "Sign in")).toBeVisible();
   expect((await camper.get("/me")).status).toBe(401);
   await expect

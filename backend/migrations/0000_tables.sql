@@ -43,6 +43,21 @@ CREATE TABLE "allowances" (
 	"refilled_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "answers" (
+	"campsite_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"fact" text NOT NULL,
+	"value" jsonb,
+	"judged_values" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"answered_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "answers_campsite_id_user_id_fact_pk" PRIMARY KEY("campsite_id","user_id","fact")
+);
+--> statement-breakpoint
+CREATE TABLE "settled_answers" (
+	"campsite_id" uuid PRIMARY KEY NOT NULL,
+	"answered" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "campsite_owners" (
 	"campsite_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -60,6 +75,7 @@ CREATE TABLE "campsites" (
 	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "campsites_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"osm_id" text,
 	"imported" jsonb NOT NULL,
+	"imported_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"edited" jsonb NOT NULL,
 	"lat" double precision NOT NULL,
 	"lon" double precision NOT NULL,
@@ -313,10 +329,11 @@ CREATE TABLE "claims" (
 --> statement-breakpoint
 CREATE TABLE "corrections" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"user_id" uuid NOT NULL,
+	"user_id" uuid,
 	"campsite_id" uuid NOT NULL,
 	"change" jsonb,
 	"note" text,
+	"campers" integer,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"decision_note" text,
 	"decided_at" timestamp (3) with time zone,
@@ -370,6 +387,9 @@ CREATE TABLE "subscriptions" (
 --> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settled_answers" ADD CONSTRAINT "settled_answers_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_owners" ADD CONSTRAINT "campsite_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campsite_ratings" ADD CONSTRAINT "campsite_ratings_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -414,6 +434,7 @@ ALTER TABLE "routes" ADD CONSTRAINT "routes_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "routes" ADD CONSTRAINT "routes_campsite_id_campsites_id_fk" FOREIGN KEY ("campsite_id") REFERENCES "public"."campsites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "answers_user" ON "answers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "campsite_owners_user" ON "campsite_owners" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "campsites_osm_id" ON "campsites" USING btree ("osm_id") WHERE "campsites"."osm_id" is not null;--> statement-breakpoint
 CREATE INDEX "mentions_user" ON "mentions" USING btree ("user_id");--> statement-breakpoint
@@ -465,6 +486,7 @@ CREATE INDEX "claims_evidence" ON "claims" USING btree ("evidence_photo_id");-->
 CREATE UNIQUE INDEX "claims_one_pending" ON "claims" USING btree ("user_id","campsite_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "corrections_queue" ON "corrections" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "corrections_user" ON "corrections" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "corrections_one_dispute" ON "corrections" USING btree ("campsite_id",(change ->> 'field')) WHERE user_id is null and status = 'pending';--> statement-breakpoint
 CREATE INDEX "suggestions_queue" ON "suggestions" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "suggestions_user" ON "suggestions" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "routes_user" ON "routes" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -22,6 +22,8 @@ export const campsites = pgTable(
     number: integer().notNull().generatedAlwaysAsIdentity(),
     osmId: text(),
     imported: jsonb().notNull(),
+    /** When `imported` last changed. */
+    importedAt: momentNow(),
     edited: jsonb().notNull(),
     // The store derives these six from `imported` and `edited`.
     lat: doublePrecision().notNull(),

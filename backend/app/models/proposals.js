@@ -3,6 +3,7 @@ import {
   boolean,
   doublePrecision,
   index,
+  integer,
   jsonb,
   pgTable,
   text,
@@ -11,7 +12,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { moment, momentNow, primaryId } from "../db/columns.js";
-import { ownedByUser } from "./accounts.js";
+import { goesWithUser, ownedByUser } from "./accounts.js";
 import { aboutCampsite, campsites } from "./campsites.js";
 import { photos } from "./posts.js";
 
@@ -49,12 +50,23 @@ export const suggestions = proposalTable("suggestions", {
   campsiteId: uuid().references(() => campsites.id),
 });
 
-export const corrections = proposalTable("corrections", {
-  campsiteId: aboutCampsite(),
-  /** `{ field, proposed }`, or null for a note alone. */
-  change: jsonb(),
-  note: text(),
-});
+export const corrections = proposalTable(
+  "corrections",
+  {
+    campsiteId: aboutCampsite(),
+    /** `{ field, proposed }`, or null for a note alone. */
+    change: jsonb(),
+    note: text(),
+    // One that campers' answers opened has no author, and says how many they are.
+    userId: goesWithUser(),
+    campers: integer(),
+  },
+  (table) => [
+    uniqueIndex("corrections_one_dispute")
+      .on(table.campsiteId, sql`(change ->> 'field')`)
+      .where(sql`user_id is null and status = 'pending'`),
+  ],
+);
 
 export const claims = proposalTable(
   "claims",

@@ -43,7 +43,7 @@ export default {
     await shown(chat, "translation.errors.translation_unavailable");
 
     await page.route("**/api/v1/translate", () => {});
-    await translateMessage(chat, MESSAGES[2]);
+    await translateMessage(chat, MESSAGES.at(-1));
     await shown(chat, "translation.translating");
     return page;
   },
@@ -63,7 +63,7 @@ export default {
   async offline(stage) {
     const chat = await openForeignRoom(stage, "needsPack");
     await goOffline(chat.page);
-    await translateMessage(chat, MESSAGES[0]);
+    await translateMessage(chat, MESSAGES.at(-1));
     await shown(chat, "translation.pack.connect");
     return chat.page;
   },

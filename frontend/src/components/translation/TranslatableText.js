@@ -18,16 +18,23 @@ export default function TranslatableText({ post, children, ...props }) {
         {translation.text}
       </Text>
       {children}
-      {isForeign && <Controls post={post} translation={translation} />}
+      {isForeign && (
+        <Controls
+          post={post}
+          translation={translation}
+          style={[styles.line, children && styles.apart]}
+        />
+      )}
     </>
   );
 }
 
 function Controls(props) {
   const actions = useTranslateActions();
-  return <TranslationLine actions={actions} style={styles.line} {...props} />;
+  return <TranslationLine actions={actions} {...props} />;
 }
 
 const styles = StyleSheet.create({
   line: { marginTop: -space.xxs, marginBottom: -space.xs },
+  apart: { marginTop: space.xxs },
 });

@@ -1,3 +1,4 @@
+import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Linking, Platform, Share } from "react-native";
@@ -6,6 +7,7 @@ import Cover from "../../components/campsite/Cover";
 import { DialogProvider } from "../../context/DialogContext";
 import useCampsiteActions from "../../hooks/useCampsiteActions";
 import { setServerOrigin } from "../../services/api/client";
+import { queryClient } from "../../services/queryClient";
 import { aSite } from "./aSite";
 
 jest.mock("@react-navigation/native", () => ({ useNavigation: jest.fn() }));
@@ -16,6 +18,7 @@ const link = `https://campfern.example/campsites/${site.id}`;
 
 beforeAll(() => setServerOrigin("https://campfern.example"));
 afterEach(() => jest.restoreAllMocks());
+afterAll(() => queryClient.clear());
 
 async function perform(action) {
   const { result } = await renderHook(() => useCampsiteActions(site), { wrapper: DialogProvider });
@@ -42,7 +45,11 @@ test("a device that cannot dial copies the number and says so", async () => {
 
 test("a cover loads its photo from the server, and draws the landscape if that fails", async () => {
   const cover = { url: "/photos/1", thumbnailUrl: "/photos/1/thumbnail" };
-  await render(<Cover site={{ ...site, cover }} thumbnail />);
+  await render(
+    <QueryClientProvider client={queryClient}>
+      <Cover site={{ ...site, cover }} thumbnail />
+    </QueryClientProvider>,
+  );
   const drawn = (name) => screen.container.queryAll(({ type }) => type === name);
 
   const [photo] = drawn("Image");

@@ -27,6 +27,7 @@ export const MANOEUVRES = [
 /** Enough for the longest drive that is planned, at 15 points a kilometre. */
 export const MAX_ROUTE_POINTS = 100_000;
 export const MAX_ROUTE_STEPS = 3000;
+export const MAX_ROUTE_BYTES = 4 * 2 ** 20;
 export const MAX_SAVED_ROUTES = 200;
 
 const SKETCH_POINTS = 32;

@@ -27,7 +27,7 @@ export const conflict = (code, message, fields) => new Refusal(409, code, messag
 
 export const tooLarge = (message) => new Refusal(413, "too_large", message);
 
-export const impossible = (code, message) => new Refusal(422, code, message);
+export const impossible = (code, message, fields) => new Refusal(422, code, message, { fields });
 
 export const rateLimited = (retryAfterMs) =>
   new Refusal(429, "rate_limited", "Too many requests. Wait, then try again.", { retryAfterMs });

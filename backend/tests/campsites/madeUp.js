@@ -20,10 +20,12 @@ const eachOf = (names, arbitrary) => Object.fromEntries(names.map((name) => [nam
 const joined = (...parts) =>
   fc.tuple(...parts).map((made) => JSON.parse(JSON.stringify(Object.assign({}, ...made))));
 
-const position = fc.tuple(fc.constantFrom(...HAUNTS), share, share).map(([haunt, north, east]) => ({
-  lat: Number(onGlobe(haunt.lat + north * haunt.reach).toFixed(4)),
-  lon: Number(wrapLongitude(haunt.lon + east * haunt.reach * 2).toFixed(4)),
-}));
+export const position = fc
+  .tuple(fc.constantFrom(...HAUNTS), share, share)
+  .map(([haunt, north, east]) => ({
+    lat: Number(onGlobe(haunt.lat + north * haunt.reach).toFixed(4)),
+    lon: Number(wrapLongitude(haunt.lon + east * haunt.reach * 2).toFixed(4)),
+  }));
 
 /** An hour at which it is 30 March, 31 March and 1 April in different places. */
 export const NOW = new Date("2026-03-31T10:30Z");

@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { FACILITIES, PRICE_BANDS, SORTS, SUITABILITY } from "../campsite.js";
 import { WORLD } from "../geo.js";
-import { pageQuery } from "./fields.js";
+import { id, MAX_PAGE_SIZE, pageQuery } from "./fields.js";
 import { boxParam, flagParam, listParam, numberParam, positionParam } from "./params.js";
 
 export const MAX_RADIUS_KM = 20_000;
@@ -22,6 +22,8 @@ export const campsiteFilters = z
   .partial();
 
 export const detailQuery = z.object({ near: positionParam.optional() });
+
+export const batchQuery = z.object({ ids: listParam(z.array(id).max(MAX_PAGE_SIZE)) });
 
 const filteredQuery = (shape) =>
   campsiteFilters

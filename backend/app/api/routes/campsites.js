@@ -1,7 +1,7 @@
-import { detailQuery, listQuery, mapQuery } from "@campfern/common/schemas/campsites";
+import { batchQuery, detailQuery, listQuery, mapQuery } from "@campfern/common/schemas/campsites";
 import { idParams } from "@campfern/common/schemas/fields";
 
-import { getCampsite } from "../../services/campsites/read.js";
+import { getCampsite, listByIds } from "../../services/campsites/read.js";
 import { listCampsites } from "../../services/listings/list.js";
 import { mapCampsites } from "../../services/listings/map.js";
 
@@ -16,6 +16,12 @@ export default async function campsiteRoutes(api, { ctx }) {
     config: { access: "anyone" },
     schema: { summary: "The pins and clusters of a box at a zoom", querystring: mapQuery },
     handler: ({ user, query }) => mapCampsites(ctx, user, query),
+  });
+
+  api.get("/campsites/batch", {
+    config: { access: "anyone" },
+    schema: { summary: "The campsites with these ids, in that order", querystring: batchQuery },
+    handler: ({ user, query }) => listByIds(ctx, user, query),
   });
 
   api.get("/campsites/:id", {

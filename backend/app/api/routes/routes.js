@@ -1,3 +1,4 @@
+import { MAX_ROUTE_BYTES } from "@campfern/common/route";
 import { idParams, pageQuery } from "@campfern/common/schemas/fields";
 import { newRoute, routeRequest } from "@campfern/common/schemas/routes";
 
@@ -10,8 +11,6 @@ import {
   saveRoute,
 } from "../../services/routing/savedRoutes.js";
 import { noContent } from "../noContent.js";
-
-const MAX_ROUTE_BYTES = 4 * 2 ** 20;
 
 export default async function routeRoutes(api, { ctx }) {
   api.post("/routes", {

@@ -33,6 +33,11 @@ export async function readCampsites(ctx, user, ids, near) {
   return ids.filter((id) => rows.has(id)).map((id) => presentCampsite(rows.get(id), near));
 }
 
+export const listByIds = async (ctx, user, { ids }) => ({
+  items: await readCampsites(ctx, user, ids),
+  nextCursor: null,
+});
+
 /** Only moderators see a hidden campsite. */
 export async function getCampsite(ctx, user, { id, near }) {
   const visible = isModerator(user) ? undefined : IS_ACTIVE;

@@ -1,0 +1,19 @@
+import * as z from "zod";
+
+import { FREE_ALONG_KM, MAX_ALONG_KM } from "../line/along.js";
+import { campsiteFilters } from "./campsites.js";
+import { pageQuery } from "./fields.js";
+import { numberParam } from "./params.js";
+import { routePoints } from "./routes.js";
+
+/** Here `radiusKm` is measured from the route. */
+export const alongRequest = campsiteFilters.extend({
+  points: routePoints,
+  radiusKm: numberParam(z.number().positive().max(MAX_ALONG_KM)).default(FREE_ALONG_KM),
+});
+
+/** A page may be named in the body as well as in the query string. */
+export const alongPageRequest = alongRequest.extend({
+  limit: pageQuery.shape.limit.unwrap().optional(),
+  cursor: pageQuery.shape.cursor.nullable(),
+});

@@ -33,7 +33,7 @@ const asModerator =
 async function reportAdvert({ site, seller, reviewers }) {
   const advert = await addReview(seller, site, { rating: 1, text: ADVERT });
   const report = await addReport(reviewers[0], "review", advert, {
-    note: "An advert, not a review.",
+    note: "Das ist Werbung und keine Bewertung des Platzes.",
   });
   for (const reporter of reviewers.slice(1)) await addReport(reporter, "review", advert);
   return report;
@@ -75,7 +75,7 @@ export default {
       ...patch.at(2.2, 2.4),
       caravans: false,
       facilities: ["water", "toilets", "dogs"],
-      note: "A farm field with an honesty box.",
+      note: "Un pré à la ferme, avec une caisse à l’entrée.",
     }),
   ),
 

@@ -143,7 +143,7 @@ test("a block hides that person's reviews and photos, and neither side notifies 
   assert.deepEqual(await shownTo(reader), ["shown"]);
 });
 
-test("a reported reply or message comes with what it answers", async () => {
+test("a reported reply or message comes with what it answers, and its notes' languages", async () => {
   const { site, author, review } = await aReview();
   const owner = await makeOwner(server, await server.addPerson(), site);
   const question = await say(author, "AD", "Is the pass open?");
@@ -152,8 +152,11 @@ test("a reported reply or message comes with what it answers", async () => {
     ["reply", await addReply(owner, review), review],
     ["message", answer, question],
   ]) {
-    await addReport(author, type, post);
-    assert.equal((await queued(post))[0].answered.text, answered.text);
+    await addReport(author, type, post, {
+      note: "Das ist wirklich sehr unfreundlich geschrieben.",
+    });
+    const [item] = await queued(post);
+    assert.deepEqual([item.answered.text, item.reports[0].language], [answered.text, "de"]);
   }
   const { counts } = await ok(moderator.get("/moderation/claims"));
   assert.deepEqual(counts, await ok(moderator.get("/moderation")));

@@ -2,18 +2,25 @@ import { reviews, replies } from "@campfern/backend/models/posts";
 import { addOwner } from "@campfern/backend/services/owners/ownership";
 import { createReply, createReview } from "@campfern/backend/services/reviews/writing";
 import { sql } from "drizzle-orm";
-import { partition } from "es-toolkit";
+import { memoize, partition } from "es-toolkit";
 
 import { ensurePerson } from "./people.js";
 
 /** How many sentences of praise and how many gripes make up a review, by its rating. */
-const MIXES = { 5: [3, 0], 4: [2, 1], 3: [1, 1], 2: [0, 2] };
+const MIXES = { 5: [2, 0], 4: [1, 1], 3: [1, 2], 2: [0, 2] };
 
-export function writeReview(ctx, dice, author, site, rating) {
-  const [praised, griped] = MIXES[rating];
-  const { praise, gripes } = author.voice;
-  const text = [...dice.several(praise, praised), ...dice.several(gripes, griped)].join(" ");
-  return createReview(ctx, author, site.id, { rating, text });
+/** Each of `authors` gives `site` one of `ratings`, and no two of them use the same sentence. */
+export async function writeReviews(ctx, dice, site, authors, ratings) {
+  const unsaid = memoize((sentences) => dice.several(sentences, Infinity));
+  const written = [];
+  for (const [index, author] of authors.entries()) {
+    const rating = ratings[index];
+    const text = [author.voice.praise, author.voice.gripes]
+      .flatMap((sentences, kind) => unsaid(sentences).splice(0, MIXES[rating][kind]))
+      .join(" ");
+    written.push(await createReview(ctx, author, site.id, { rating, text }));
+  }
+  return written;
 }
 
 /** A local comes first, where the demo has one, and someone who writes English second. */
@@ -45,10 +52,8 @@ export async function spreadReviews(tx, worldDice, campers, sites) {
   for (const site of sites) {
     const dice = worldDice.fork(`reviews ${site.osmId}`);
     const visitors = visitorsOf(dice, campers, site, site.ratings.length);
-    for (const [index, author] of visitors.entries()) {
-      const review = await writeReview(tx, dice, author, site, site.ratings[index]);
-      if (site.hasOwner && index === 0) await answerAsOwner(tx, site, review, author);
-    }
+    const [first] = await writeReviews(tx, dice, site, visitors, site.ratings);
+    if (site.hasOwner) await answerAsOwner(tx, site, first, visitors[0]);
   }
   await backdate(tx);
 }

@@ -12,7 +12,7 @@ import { newSuggestion } from "@campfern/common/schemas/proposals";
 
 import { sharePhoto, upload } from "./photos.js";
 import { paintPaper } from "./pictures.js";
-import { writeReview } from "./reviews.js";
+import { writeReviews } from "./reviews.js";
 
 // One week at three campsites, which gives every test login and every queue something to show.
 // Each chapter takes `(ctx, story)`: the dice, the people by name, and the campsites of the `stage`.
@@ -44,7 +44,7 @@ async function report(ctx, { campers }, targetType, { id: targetId }, reason, no
 }
 
 async function ownerMovesIn(ctx, story) {
-  const { dice, owner, moderator, free, plus, campers, stage } = story;
+  const { owner, stage } = story;
   const [home] = stage;
   const claimed = await claim(ctx, owner, home, "owner", "We have run the site since 2019.");
   await settle(ctx, story, "claims", claimed, "approve", "Welcome! The campsite is yours to edit.");
@@ -58,20 +58,29 @@ async function ownerMovesIn(ctx, story) {
     seasonEnd: "12-31",
     maxStay: "21 nights",
   });
+}
 
-  const visitors = dice.several(campers, 6);
-  for (const [index, author] of visitors.entries()) {
-    await writeReview(ctx, dice, author, home, index === 0 ? 4 : 5);
-  }
-  for (const [author, text] of [
-    [moderator, "So glad that the rain held off for you. See you in September!"],
-    [plus, "Thank you! The top terrace will have six more level pitches by spring."],
-    [free, "It was good to have you. Your lost mallet is waiting at reception."],
+async function guestsArrive(ctx, { dice, owner, moderator, free, plus, campers, stage: [home] }) {
+  const speakerOf = (language) => campers.find((camper) => camper.language === language);
+  const visitors = ["nl", "it", "en", "es", "de", "fr"].map(speakerOf);
+  for (const [author, text, answer] of [
+    [moderator, "A wet week everywhere else, and not one puddle here.", "See you in September!"],
+    [
+      plus,
+      "Easy to reach with seven metres of motorhome, and the terrace is dead level.",
+      "Thank you! There will be six more pitches up there by spring.",
+    ],
+    [
+      free,
+      "Pitched under a plum tree and woke to warm bread. The best stop of our trip.",
+      "It was good to have you. Your lost mallet is waiting at reception.",
+    ],
   ]) {
-    const review = await writeReview(ctx, dice, author, home, 5);
-    await createReply(ctx, owner, review.id, { text });
+    await writeReviews(ctx, dice, home, visitors.splice(0, 2), [author === plus ? 4 : 5, 5]);
+    const review = await createReview(ctx, author, home.id, { rating: 5, text });
+    await createReply(ctx, owner, review.id, { text: answer });
   }
-  for (const author of [owner, plus, free, ...visitors.slice(0, 2)]) {
+  for (const author of [owner, plus, free, ...campers.slice(0, 2)]) {
     await sharePhoto(ctx, dice, author, home);
   }
 }
@@ -79,10 +88,9 @@ async function ownerMovesIn(ctx, story) {
 async function campersContribute(ctx, story) {
   const { dice, free, plus, owner, moderator, stage } = story;
   const [, second, third] = stage;
-  for (const author of [owner, moderator]) {
-    await writeReview(ctx, dice, author, second, 4);
-    await sharePhoto(ctx, dice, author, second);
-  }
+  const text = "We run a campsite ourselves, and this is where we go on holiday.";
+  await createReview(ctx, owner, second.id, { rating: 4, text });
+  await sharePhoto(ctx, dice, moderator, second);
   for (const [person, site, [found, doubled, waiting]] of [
     [free, second, ["Badger Field", "The Old Mill", "Cider Orchard"]],
     [plus, third, ["Kestrel Ridge", "Lakeside Halt", "Willow Stopover"]],
@@ -155,6 +163,7 @@ async function reportsWait(ctx, story) {
 
 export const CHAPTERS = [
   ownerMovesIn,
+  guestsArrive,
   troubleIsDealtWith,
   campersContribute,
   correctionsWait,

@@ -41,10 +41,7 @@ async function stretchOverWeek({ db }, start) {
 
 async function tellStory(ctx, dice, campers, stage) {
   const story = { dice, campers, stage };
-  const { voice } = campers.find(({ language }) => language === "en");
-  for (const name of Object.keys(TEST_ACCOUNTS)) {
-    story[name] = { ...(await ensureTestAccount(ctx, name)), voice };
-  }
+  for (const name of Object.keys(TEST_ACCOUNTS)) story[name] = await ensureTestAccount(ctx, name);
   story.seller = await ensurePerson(ctx, "seller", "Best Tent Deals");
   story.heckler = await ensurePerson(ctx, "heckler", "Grumpy Gus");
   const start = new Date();

@@ -6,6 +6,7 @@ import { claimQueue } from "../proposals/claims.js";
 import { correctionQueue } from "../proposals/corrections.js";
 import { suggestionQueue } from "../proposals/suggestions.js";
 import { PERSON, withPeople } from "../records/names.js";
+import { withLanguage } from "./notes.js";
 import { reportQueue } from "./reportQueue.js";
 
 const QUEUES = {
@@ -33,9 +34,10 @@ export async function countQueues(ctx) {
 export async function listQueue(ctx, moderator, name, query) {
   const { table, waiting, authorKey, withContext } = QUEUES[name];
   const source = { table, where: waiting, oldestFirst: true };
-  const page = await readPage(ctx, source, query, async (rows) =>
-    withContext(ctx, moderator, await withPeople(ctx, rows, { author: authorKey }, AUTHOR)),
-  );
+  const page = await readPage(ctx, source, query, async (rows) => {
+    const noted = rows.map((row) => withLanguage(row, moderator));
+    return withContext(ctx, moderator, await withPeople(ctx, noted, { author: authorKey }, AUTHOR));
+  });
   return { ...page, counts: await countQueues(ctx) };
 }
 

@@ -7,6 +7,7 @@ import { reports } from "../../models/moderation.js";
 import { POST_KINDS } from "../posts/kinds.js";
 import { withPosts } from "../posts/reading.js";
 import { withCampsites, withPeople } from "../records/names.js";
+import { withLanguage } from "./notes.js";
 import { decideReport } from "./reportDecisions.js";
 import { onTarget } from "./reports.js";
 
@@ -52,7 +53,8 @@ async function withContext(ctx, moderator, rows) {
     .from(reports)
     .where(and(IS_OPEN, isAnyOf(reports.targetId, distinctValues(rows, "targetId"))))
     .orderBy(reports.createdAt);
-  const all = await withPeople(ctx, open, { reporter: "reporterId" });
+  const noted = open.map((report) => withLanguage(report, moderator));
+  const all = await withPeople(ctx, noted, { reporter: "reporterId" });
   const targets = await withPosts(ctx, rows, "targetType", "targetId");
   const answered = await postsAnsweredBy(ctx, targets);
   const items = [];

@@ -1,29 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { space } from "../../theme/tokens";
-import IconWell from "../ui/IconWell";
-import Text from "../ui/Text";
+import Row from "../ui/Row";
 
-export default function CardHeading({ icon, tone, title, subtitle, children }) {
-  return (
-    <View style={styles.heading}>
-      <IconWell icon={icon} tone={tone} size={40} />
-      <View style={styles.words}>
-        <Text variant="heading" level={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="textSoft">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
-      {children}
-    </View>
-  );
+export default function CardHeading(props) {
+  return <Row level={2} style={styles.flush} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  words: { flex: 1 },
+  flush: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
 });

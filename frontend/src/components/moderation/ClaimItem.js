@@ -8,11 +8,11 @@ import { dotted, leftToRight } from "../../utils/format";
 import FactRow from "../campsite/detail/FactRow";
 import MenuRow from "../ui/MenuRow";
 import Section from "../ui/Section";
-import Text from "../ui/Text";
 import CampsiteLink from "./CampsiteLink";
 import CardHeading from "./CardHeading";
 import FromAuthor from "./FromAuthor";
 import PhotoToCheck from "./PhotoToCheck";
+import UserNote from "./UserNote";
 
 export default function ClaimItem({ item }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export default function ClaimItem({ item }) {
         <CampsiteLink site={campsite} />
       </CardHeading>
       <FromAuthor item={item} detail={t(`claim.roles.${item.role}`)}>
-        <Text selectable>{item.evidenceNote}</Text>
+        <UserNote of={item} />
         <PhotoToCheck photo={item.evidencePhoto} label={t("claim.photo")} />
       </FromAuthor>
       <Section title={t("moderation.onRecord")} style={styles.record}>
@@ -37,7 +37,12 @@ export default function ClaimItem({ item }) {
           onPress={phone && call}
           {...contact}
         />
-        <FactRow fact="website" text={website} onPress={website && openWebsite} {...contact} />
+        <FactRow
+          fact="website"
+          text={website?.replace(/^https?:\/\//, "")}
+          onPress={website && openWebsite}
+          {...contact}
+        />
         {owners.length > 0 && (
           <MenuRow
             icon="key"

@@ -5,18 +5,19 @@ import { useTranslation } from "react-i18next";
 import useFormat from "../../hooks/useFormat";
 import { campsiteName } from "../../utils/campsiteName";
 import Pin from "../map/Pin";
+import PinMap from "../map/PinMap";
 import FactChanges from "../proposals/FactChanges";
 import Button from "../ui/Button";
 import Text from "../ui/Text";
 import CampsiteLink from "./CampsiteLink";
 import CardHeading from "./CardHeading";
 import FromAuthor from "./FromAuthor";
-import PinMap from "../map/PinMap";
+import UserNote from "./UserNote";
 
 export default function CorrectionItem({ item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { campsite, changes, note } = item;
+  const { campsite, changes } = item;
 
   return (
     <>
@@ -25,7 +26,9 @@ export default function CorrectionItem({ item }) {
       </CardHeading>
       <MovedPin changes={changes} />
       {changes.length > 0 && <FactChanges changes={changes} />}
-      <FromAuthor item={item}>{note ? <Text selectable>{note}</Text> : null}</FromAuthor>
+      <FromAuthor item={item}>
+        <UserNote of={item} />
+      </FromAuthor>
       {changes.length === 0 &&
         (item.field ? (
           <Text color="textSoft">{t("moderation.alreadyRight")}</Text>

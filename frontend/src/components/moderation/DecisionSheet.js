@@ -10,7 +10,7 @@ import PersonLine from "../safety/PersonLine";
 import ModalSheet from "../ui/ModalSheet";
 import Text from "../ui/Text";
 
-/** The last look before `decision` is made on `item`. Closing it keeps the note for that item. */
+/** The last look before `decision` is made on `item`. Closing it by mistake keeps the note. */
 export default function DecisionSheet({ visible, item, decision, onDecide, onClose }) {
   const { t } = useTranslation();
   const { label, effect, takesNote, danger } = decision;

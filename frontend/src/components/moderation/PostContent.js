@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import TranslatableText from "../translation/TranslatableText";
 import Stars from "../ui/Stars";
-import Text from "../ui/Text";
 import PhotoToCheck from "./PhotoToCheck";
 
 /** The whole of a review, reply, message or photo, hidden or not. */
@@ -11,9 +11,7 @@ export default function PostContent({ post }) {
   return (
     <>
       {post.rating && <Stars value={post.rating} size={12} />}
-      <Text selectable lang={post.language}>
-        {post.text}
-      </Text>
+      <TranslatableText selectable post={post} />
     </>
   );
 }

@@ -65,7 +65,7 @@ export default function QueueList({ queue }) {
       />
       {asked && (
         <DecisionSheet
-          key={asked.item.id}
+          key={asked.item.id + asked.decision.action}
           {...asked}
           onDecide={(note) => decide(asked.item, asked.decision, note)}
           // A slow answer must not close the sheet of the next item.

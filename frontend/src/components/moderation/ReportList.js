@@ -8,6 +8,7 @@ import { dotted } from "../../utils/format";
 import Icon from "../ui/Icon";
 import Section from "../ui/Section";
 import Text from "../ui/Text";
+import UserNote from "./UserNote";
 
 const FIRST_SHOWN = 3;
 
@@ -24,7 +25,7 @@ export default function ReportList({ reports }) {
       title={t("moderation.reports", { count: reports.length })}
       action={reports.length > shown && more}
     >
-      {ordered.slice(0, shown).map(({ id, reason, reporter, note, createdAt }) => (
+      {ordered.slice(0, shown).map(({ id, reason, reporter, createdAt, ...written }) => (
         <View key={id} style={styles.report}>
           <Icon name="flag" size={13} color="danger" style={styles.flag} />
           <View style={styles.words}>
@@ -34,11 +35,7 @@ export default function ReportList({ reports }) {
                 {dotted(reporter?.displayName, format.ago(createdAt))}
               </Text>
             </View>
-            {note ? (
-              <Text selectable variant="small">
-                {note}
-              </Text>
-            ) : null}
+            <UserNote of={written} variant="small" />
           </View>
         </View>
       ))}

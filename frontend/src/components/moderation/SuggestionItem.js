@@ -8,17 +8,18 @@ import { space } from "../../theme/tokens";
 import { campsiteName } from "../../utils/campsiteName";
 import { coordinates, dotted, leftToRight } from "../../utils/format";
 import Pin from "../map/Pin";
+import PinMap from "../map/PinMap";
 import SitePin from "../map/SitePin";
 import MenuRow from "../ui/MenuRow";
 import Section from "../ui/Section";
 import Text from "../ui/Text";
 import CardHeading from "./CardHeading";
 import FromAuthor from "./FromAuthor";
-import PinMap from "../map/PinMap";
+import UserNote from "./UserNote";
 
 export default function SuggestionItem({ item }) {
   const { t } = useTranslation();
-  const { name, lat, lon, note, nearby } = item;
+  const { name, lat, lon, nearby } = item;
   const suits = (answer) => SUITABILITY.filter((kind) => item[kind] === answer);
 
   return (
@@ -37,7 +38,7 @@ export default function SuggestionItem({ item }) {
           color="danger"
           facts={[...suits(false), ...item.missingFacilities]}
         />
-        {note ? <Text selectable>{note}</Text> : null}
+        <UserNote of={item} />
       </FromAuthor>
       {nearby.length > 0 && <Nearby sites={nearby} />}
     </>

@@ -4,18 +4,35 @@ import { space } from "../../theme/tokens";
 import IconWell from "./IconWell";
 import Text from "./Text";
 
-/** The layout that every row shares: an icon, a title with its small print, and `children` at the end. */
-export default function Row({ icon, overline, title, subtitle, danger, style, children }) {
+/**
+ * The layout that every row shares: an icon, a title with its small print, and `children` at the end.
+ * A `level` makes the title a heading.
+ */
+export default function Row({
+  icon,
+  tone,
+  overline,
+  title,
+  level,
+  subtitle,
+  danger,
+  style,
+  children,
+}) {
   return (
     <View style={[styles.row, style]}>
-      {icon && <IconWell icon={icon} tone={danger ? "danger" : "accent"} />}
+      {icon && <IconWell icon={icon} tone={danger ? "danger" : tone} />}
       <View style={styles.words}>
         {overline && (
           <Text variant="small" color="textSoft">
             {overline}
           </Text>
         )}
-        <Text variant="strong" color={danger ? "danger" : "text"}>
+        <Text
+          variant={level ? "heading" : "strong"}
+          level={level}
+          color={danger ? "danger" : "text"}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -17,7 +17,7 @@ export default function EditEntry({ entry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isModerator = useIsModerator();
-  const { undo, busy } = useModeratorTools();
+  const { undo } = useModeratorTools();
   const { actor, action, changes, createdAt, undoneAt, canUndo } = entry;
 
   return (
@@ -37,7 +37,7 @@ export default function EditEntry({ entry }) {
       {undoneAt && <Tag icon="rotate-left" label={t("moderation.undone")} />}
       <FactChanges changes={changes} />
       {isModerator && canUndo && (
-        <Button compact variant="secondary" busy={busy} style={styles.undo} {...undo(entry)} />
+        <Button compact variant="secondary" style={styles.undo} {...undo(entry)} />
       )}
     </Card>
   );

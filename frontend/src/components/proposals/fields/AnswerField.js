@@ -36,7 +36,7 @@ export default function AnswerField({ form, name, label }) {
         color={chosen ? ink : "textSoft"}
         label={factWord(t, value)}
         onPress={() => field.onChange(value)}
-        style={chosen && [shadow.raised, { backgroundColor: colors[ground] }]}
+        style={chosen && [styles.chosen, { backgroundColor: colors[ground] }]}
       />
     );
   }
@@ -69,6 +69,7 @@ const useStyles = themed((colors) =>
     line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xxs },
     fact: { flexDirection: "row", alignItems: "center", gap: 10, maxWidth: "100%" },
     words: { flexShrink: 1 },
+    chosen: { borderWidth: 1, borderColor: colors.outline, ...shadow.raised },
     answers: {
       flexDirection: "row",
       marginStart: "auto",

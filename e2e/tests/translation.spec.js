@@ -2,6 +2,7 @@ import { bubbleOf } from "../support/chatting.js";
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { press } from "../support/posts.js";
+import { enterMailedCode } from "../support/signIn.js";
 import {
   addForeignReview,
   answerWith,
@@ -84,6 +85,14 @@ test("check 8: declining makes no call, and consent lasts just as long as it was
     await expect(consentDialog(chat)).toBeVisible();
     expect(requests).not.toContainEqual(sending(FOURTH));
   });
+
+  await test.step("the newest message stays whole as it grows, on a small phone", async () => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await restartApp(page, `/chat/${room}`);
+    await setTranslator(page, "ready");
+    await translateMessage(chat, FOURTH);
+    await expect(page.getByText(t("translation.showOriginal"))).toBeInViewport();
+  });
 });
 
 test("a pack needs a connection and a yes, and then no text leaves the device", async ({
@@ -118,7 +127,7 @@ test("a pack needs a connection and a yes, and then no text leaves the device", 
   expect(requests.filter(([method]) => method !== "GET")).toEqual([]);
 });
 
-test("with no translation server, only the link is offered, with a word on what it shares", async ({
+test("a guest signs in first, and with no translation server is offered only the link", async ({
   server,
   patch,
   openApp,
@@ -127,7 +136,6 @@ test("with no translation server, only the link is offered, with a word on what 
   const translateLink = `${server.origin}/api/v1/health?to={target}&text={text}`;
   const json = { translatesOnline: false, translateLink };
   const page = await openApp(await addForeignReview(server, patch), {
-    as: await server.addPerson(),
     beforeLoad: (opening) => opening.route("**/api/v1/config", (route) => route.fulfill({ json })),
   });
   await page.waitForFunction(() => localStorage.getItem("campfern.serverConfig"));
@@ -136,6 +144,7 @@ test("with no translation server, only the link is offered, with a word on what 
     .getByRole("button", { name: t("translation.translate") })
     .first()
     .click();
+  await enterMailedCode({ page, t, server }, (await server.addPerson()).email);
 
   const site = new URL(server.origin).hostname;
   const dialog = consentDialog({ page, t });

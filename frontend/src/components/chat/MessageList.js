@@ -5,6 +5,7 @@ import { Activity, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 
+import useTextTranslation from "../../hooks/useTextTranslation";
 import { radius, space } from "../../theme/tokens";
 import ListEdge from "./ListEdge";
 import MessageRow from "./MessageRow";
@@ -41,6 +42,11 @@ export default function MessageList({
   const [leftAt, setLeftAt] = useState(null);
   // In a browser a covered screen has no size, and a list that measured it would lose its place.
   const mode = useIsFocused() || Platform.OS !== "web" ? "visible" : "hidden";
+
+  // The list follows new messages by itself, but not the newest as it grows with a translation.
+  const newest = messages.at(-1) ?? {};
+  const newestMayGrow = useTextTranslation(newest).status !== "original";
+  const showsNewest = !hasNewer && leftAt === null && (!spotlightId || spotlightId === newest.id);
 
   function noteScroll({ nativeEvent }) {
     if (isNearEnd(nativeEvent)) setLeftAt(null);
@@ -85,6 +91,7 @@ export default function MessageList({
         onStartReachedThreshold={1.5}
         onEndReached={() => hasNewer && loadMore(newer)}
         onScroll={noteScroll}
+        onContentSizeChange={() => newestMayGrow && showsNewest && onShowNewest()}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <ListEdge isOpen={hasOlder} loading={older} end={query.data && t("chat.beginning")} />

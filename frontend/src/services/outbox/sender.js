@@ -45,6 +45,8 @@ function refuse(row, { status, code = "unknown", fields }) {
   changeRow(row, { state: "refused", refusal });
   // If this is not stored, the next start only asks the server again.
   storeRow({ ...row, refusal }).catch(console.warn);
+  // The server has something that the device has not seen, and an edit will need to know of it.
+  if (status === 409) KINDS[row.kind].invalidates(row.payload).forEach(refreshQueries);
 }
 
 async function send(row) {

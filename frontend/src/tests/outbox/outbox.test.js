@@ -133,6 +133,14 @@ test("a row that replaces one under way waits for it, and its refusal is not kep
   expect([arrived, states()]).toEqual([["old", "new"], []]);
 });
 
+test("a conflict marks the device's data as out of date", async () => {
+  serveNotes(() => refusal(409, { code: "already_reviewed" }));
+  queryClient.setQueryData(["notes"], []);
+  await write("second");
+  await pass();
+  expect(queryClient.getQueryState(["notes"]).isInvalidated).toBe(true);
+});
+
 test("a sent row stays until the data that replaces it has come", async () => {
   serveNotes();
   const queryFn = () => new Promise((resolve) => setTimeout(resolve, 500, []));

@@ -86,6 +86,8 @@ test("in a real region the made-up community keeps to campsites of its own, and 
   const server = await startServer({ plugins: [serveTestLogins] });
   t.after(() => server.stop());
   const real = await addSite(server, { name: "Càmping de debò" });
+  const readReal = () => ok(server.guest.get(`/campsites/${real.id}`));
+  const untouched = await readReal();
 
   await loadCommunity(server.ctx, { world: null });
   const { length } = await reviewedSites(server);
@@ -93,7 +95,7 @@ test("in a real region the made-up community keeps to campsites of its own, and 
 
   await checkTestLogins(server);
   assert.equal((await reviewedSites(server)).length, length);
-  assert.deepEqual(await ok(server.guest.get(`/campsites/${real.id}`)), real);
+  assert.deepEqual(await readReal(), untouched);
   for (const { id } of await reviewedSites(server)) {
     assert.match((await ok(server.guest.get(`/campsites/${id}`))).name, /\(made up\)$/);
   }

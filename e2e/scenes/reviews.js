@@ -16,6 +16,7 @@ async function waiting({ server, openApp, patch, t }) {
   await pickPhotos(page, t, await drawViews(1));
   await page.getByRole("button", { name: t("photos.remove", { number: 1 }) }).waitFor();
   await press(page, t("reviews.post"));
+  await press(page, t("ui.done"));
   await page.getByText(t("outbox.waiting")).last().waitFor();
   return scrollToSection(page, t("photos.title"));
 }
@@ -113,6 +114,7 @@ export default {
     await writeReview(page, t, A_REVIEW);
     await addReview(camper, site);
     await press(page, t("reviews.post"));
+    await press(page, t("ui.done"));
     await page.getByText(t("rules.alreadyReviewed")).waitFor();
     return page;
   },

@@ -59,6 +59,7 @@ test("check 3: the average follows a review that is added, edited and deleted", 
   });
 
   await press(page, "Post");
+  await press(page, "Done");
   await expect(cardWith(page, "Damp <b>but</b> friendly.")).toBeVisible();
   await expectRating(4, 3);
 
@@ -113,6 +114,7 @@ test("a review with a photo is written offline, outlives a restart and is posted
   await pickPhotos(page, t, await drawViews(1));
   await expect(page.getByRole("button", { name: "Remove photo 1" })).toBeVisible();
   await press(page, "Post");
+  await press(page, "Done");
   await expect(page.getByRole("article")).toContainText("Waiting to send");
   await expect(page.getByRole("button", { name: /^Photo by/ })).toContainText("Waiting to send");
 

@@ -35,7 +35,7 @@ test("a campsite tells yes, no and not known apart", async () => {
   const facts = { tents: true, caravans: false, water: true, dogs: false, maxHeightM: 3.2 };
   const { id, updatedAt } = await addSite(server, { osmId: "way/1", ...CANILLO, ...facts });
   await ctx.db.insert(campsiteOwners).values({ campsiteId: id, userId: owner.id });
-  const site = await detail(id);
+  const { sources, myAnswers, questions, ...site } = await detail(id);
   const stated = Object.fromEntries(Object.entries(site).filter(([, value]) => value !== null));
   assert.deepEqual(stated, {
     ...{ id, osmId: "way/1", ...CANILLO, country: "AD", status: "active", updatedAt },

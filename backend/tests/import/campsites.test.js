@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 
 import { addCampsite, editCampsite } from "../../app/services/campsites/store.js";
 import { importFiles } from "../../app/services/import/importFiles.js";
+import { answer } from "../support/answers.js";
 import { rateSites } from "../support/campsites.js";
 import { addCollection } from "../support/collections.js";
 import { camp, newPatch } from "../support/importing.js";
@@ -144,15 +145,20 @@ test("of two stored sites that turn out to be one, the one with reviews stays", 
   assert.deepEqual(each(await shown(), "id"), [id]);
 });
 
-test("of two stored sites that turn out to be one, the one in a collection stays", async () => {
-  const { at, load, shown } = newPatch(server);
-  const objects = [square(at, [0, 0], 300, camp("Wide")), node(at(0, 250), camp("Wide"))];
-  await load(objects, "out center");
-  const [, saved] = await shown();
-  await addCollection(await server.addPerson(), [saved]);
-  await load(objects);
-  assert.deepEqual(each(await shown(), "id"), [saved.id]);
-});
+for (const [used, use] of Object.entries({
+  "in a collection": (person, site) => addCollection(person, [site]),
+  "with answers": (person, site) => answer(person, site, "showers", true),
+})) {
+  test(`of two stored sites that turn out to be one, the one ${used} stays`, async () => {
+    const { at, load, shown } = newPatch(server);
+    const objects = [square(at, [0, 0], 300, camp("Wide")), node(at(0, 250), camp("Wide"))];
+    await load(objects, "out center");
+    const [, saved] = await shown();
+    await use(await server.addPerson(), saved);
+    await load(objects);
+    assert.deepEqual(each(await shown(), "id"), [saved.id]);
+  });
+}
 
 test("a site that turns private or disused is hidden, and comes back when that ends", async () => {
   const { at, load, shown } = newPatch(server);

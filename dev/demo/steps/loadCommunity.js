@@ -1,6 +1,7 @@
 import { DAY } from "@campfern/backend/core/time";
 import { inTransaction } from "@campfern/backend/db/transaction";
 import { users } from "@campfern/backend/models/accounts";
+import { answers } from "@campfern/backend/models/answers";
 import { notifications } from "@campfern/backend/models/inbox";
 import { auditEntries, reports } from "@campfern/backend/models/moderation";
 import { photos, replies, reviews } from "@campfern/backend/models/posts";
@@ -9,6 +10,7 @@ import { gte, sql } from "drizzle-orm";
 
 import { ensureTestAccount } from "../../logins/ensureTestAccount.js";
 import { TEST_ACCOUNTS } from "../../logins/testAccounts.js";
+import { spreadAnswers } from "../community/answers.js";
 import { ensureCampers, ensurePerson } from "../community/people.js";
 import { spreadPhotos } from "../community/photos.js";
 import { spreadReviews } from "../community/reviews.js";
@@ -63,5 +65,11 @@ export async function loadCommunity(ctx, { world }) {
     fill(reviews, (tx) => spreadReviews(tx, dice, campers, lively)),
     fill(photos, (tx) => spreadPhotos(tx, dice, lively)),
   ]);
-  if (stage) await tellStory(ctx, dice, campers, stage);
+  if (!stage) return;
+  if (await isEmpty(answers)) {
+    const sites = [...stage, ...lively.filter(({ hasOwner }) => hasOwner)];
+    const choice = { sites, disputed: stage[1] };
+    await inTransaction(ctx, (tx) => spreadAnswers(tx, createDice("answers"), campers, choice));
+  }
+  await tellStory(ctx, dice, campers, stage);
 }

@@ -1,7 +1,9 @@
 import { isAllYear } from "@campfern/common/season";
 import { millisecondsInMinute, millisecondsInWeek } from "date-fns/constants";
+import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { formatDistanceToNowStrict } from "date-fns/formatDistanceToNowStrict";
 import { intlFormat } from "date-fns/intlFormat";
+import { startOfToday } from "date-fns/startOfToday";
 
 const METRES_IN = { m: 1, km: 1000, ft: 0.3048, yd: 0.9144, mi: 1609.344 };
 
@@ -53,13 +55,28 @@ export function createFormats({ t, language, region, dateLocale }) {
 
   const date = (moment) => dated(moment, { day: "numeric", month: "short", year: "numeric" });
 
+  const elapsed = (moment) =>
+    formatDistanceToNowStrict(moment, {
+      locale: dateLocale,
+      addSuffix: true,
+      roundingMethod: "floor",
+    });
+
   function ago(moment) {
     // Negative when the device's clock is behind the server's.
     const age = Date.now() - new Date(moment);
     if (age < millisecondsInMinute) return t("ui.justNow");
     if (age >= millisecondsInWeek) return date(moment);
-    const options = { locale: dateLocale, addSuffix: true, roundingMethod: "floor" };
-    return formatDistanceToNowStrict(moment, options);
+    return elapsed(moment);
+  }
+
+  /** For the middle of a sentence, where only how fresh something is matters. */
+  function roughlyAgo(moment) {
+    const time = new Date(moment);
+    if (time >= startOfToday()) return t("answers.today");
+    const isWeeksOld = Date.now() - time >= 2 * millisecondsInWeek;
+    const isLastMonth = differenceInCalendarMonths(Date.now(), time) === 1;
+    return isWeeksOld && isLastMonth ? t("answers.lastMonth") : elapsed(time);
   }
 
   const clock = new Intl.DateTimeFormat(locale, { hour: "numeric", minute: "2-digit" });
@@ -75,6 +92,7 @@ export function createFormats({ t, language, region, dateLocale }) {
     rating: (value) => number(value, 1, 1),
     date,
     ago,
+    roughlyAgo,
     time: (moment) => clock.format(new Date(moment)),
     monthInitial: (index) => dated(new Date(LEAP_YEAR, index), { month: "narrow" }),
     month: (index) => dated(new Date(LEAP_YEAR, index), { month: "short" }),

@@ -1,7 +1,8 @@
 import { batchQuery, detailQuery, listQuery, mapQuery } from "@campfern/common/schemas/campsites";
 import { idParams } from "@campfern/common/schemas/fields";
 
-import { getCampsite, listByIds } from "../../services/campsites/read.js";
+import { getCampsiteDetail } from "../../services/campsites/detail.js";
+import { listByIds } from "../../services/campsites/read.js";
 import { listCampsites } from "../../services/listings/list.js";
 import { mapCampsites } from "../../services/listings/map.js";
 
@@ -27,6 +28,6 @@ export default async function campsiteRoutes(api, { ctx }) {
   api.get("/campsites/:id", {
     config: { access: "anyone" },
     schema: { summary: "One campsite", params: idParams, querystring: detailQuery },
-    handler: ({ user, params, query }) => getCampsite(ctx, user, { ...params, ...query }),
+    handler: ({ user, params, query }) => getCampsiteDetail(ctx, user, { ...params, ...query }),
   });
 }

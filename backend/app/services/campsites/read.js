@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { notFound } from "../../core/errors.js";
 import { isAnyOf } from "../../db/bulk.js";
@@ -6,6 +6,7 @@ import { byId } from "../../db/rows.js";
 import { campsiteOwners, campsites } from "../../models/campsites.js";
 import { isModerator } from "../accounts/roles.js";
 import { coverIdFor } from "../photos/cover.js";
+import { WITH_LAYERS } from "./layers.js";
 import { presentCampsite } from "./present.js";
 import { selectWithRatings } from "./rating.js";
 
@@ -19,7 +20,7 @@ const OWNER_IDS = sql`array(
 /** Campsites' rows with their ratings, their owners and the cover that this user may see. */
 export const selectCampsites = (ctx, user) =>
   selectWithRatings(ctx, {
-    ...getTableColumns(campsites),
+    ...WITH_LAYERS,
     ownerUserIds: OWNER_IDS,
     coverId: coverIdFor(user),
   });
@@ -39,9 +40,12 @@ export const listByIds = async (ctx, user, { ids }) => ({
 });
 
 /** Only moderators see a hidden campsite. */
-export async function getCampsite(ctx, user, { id, near }) {
+export async function getCampsiteRow(ctx, user, id) {
   const visible = isModerator(user) ? undefined : IS_ACTIVE;
   const [row] = await selectCampsites(ctx, user).where(and(eq(campsites.id, id), visible));
   if (!row) throw notFound("campsite");
-  return presentCampsite(row, near);
+  return row;
 }
+
+export const getCampsite = async (ctx, user, { id, near }) =>
+  presentCampsite(await getCampsiteRow(ctx, user, id), near);

@@ -41,7 +41,8 @@ async function saveBatch(tx, entries) {
   }
   // Only the rows that change are locked, so the others can be edited during an import.
   const locked = await lockRows(tx, [...updated.keys()]);
-  const rewritten = locked.map((row) => ({ ...row, ...updated.get(row.id) }));
+  const importedAt = new Date();
+  const rewritten = locked.map((row) => ({ ...row, ...updated.get(row.id), importedAt }));
   await updateRows(tx, rewritten);
   await insertRows(tx, [...added.values()]);
   return { ids: wanted.map(({ id }) => id), added: added.size, updated: updated.size };

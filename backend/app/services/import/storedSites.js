@@ -1,6 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 
 import { insertAll, isAnyOf } from "../../db/bulk.js";
+import { answers } from "../../models/answers.js";
 import { campsiteOwners, campsiteRatings, campsites } from "../../models/campsites.js";
 import { savedCampsites } from "../../models/collections.js";
 import { campsiteOutlines } from "../../models/outlines.js";
@@ -19,11 +20,13 @@ export const findByOsmIds = (ctx, osmIds) =>
     .leftJoin(campsiteOutlines, ITS_OUTLINE)
     .where(isAnyOf(osmId, osmIds));
 
-/** Resolves to a map by id. A campsite `isInUse` once people have rated, edited, claimed or saved it. */
+/** Resolves to a map by id. A campsite `isInUse` once people have put anything into it, or saved it. */
 export async function readStoredSites(ctx, ids) {
   const owners = ctx.db.$count(campsiteOwners, eq(campsiteOwners.campsiteId, id));
   const saves = ctx.db.$count(savedCampsites, eq(savedCampsites.campsiteId, id));
-  const isInUse = sql`${campsiteRatings.count} > 0 or ${edited} <> '{}' or ${owners} + ${saves} > 0`;
+  const answered = ctx.db.$count(answers, eq(answers.campsiteId, id));
+  const isInUse = sql`${campsiteRatings.count} > 0 or ${edited} <> '{}'
+    or ${owners} + ${saves} + ${answered} > 0`;
   const isHidden = sql`${imported} @> '{"status": "hidden"}'`;
   const rows = await ctx.db
     .select({ id, osmId, imported, edited, outline, isInUse, isHidden })

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 
 import { insertAll, isAnyOf } from "../../db/bulk.js";
-import { campsites } from "../../models/campsites.js";
 import { listings } from "../../models/listings.js";
 import { deriveFacts } from "../campsites/facts.js";
+import { WITH_LAYERS } from "../campsites/layers.js";
 import { selectWithRatings } from "../campsites/rating.js";
 import { forgetNames, indexNames } from "../places/nameIndex.js";
 import { recount } from "./counts.js";
@@ -20,8 +20,8 @@ function without(some, others) {
 }
 
 async function readSites(tx, ids) {
-  const { id, number, imported, edited, country, timeZone, nearTown } = campsites;
-  const columns = { id, number, imported, edited, country, timeZone, nearTown };
+  const { id, number, imported, edited, answered, country, timeZone, nearTown } = WITH_LAYERS;
+  const columns = { id, number, imported, edited, answered, country, timeZone, nearTown };
   const rows = await selectWithRatings(tx, columns).where(isAnyOf(id, ids));
   return rows.map((row) => Object.assign(row, deriveFacts(row)));
 }

@@ -4,6 +4,7 @@ import { isAnyOf } from "../../db/bulk.js";
 import { afterCommit, inTransaction, takeLock } from "../../db/transaction.js";
 import { campsites } from "../../models/campsites.js";
 import { staleListings } from "../../models/listings.js";
+import { settleAnswers } from "../answers/settling.js";
 import { refreshListings } from "./refresh.js";
 
 /** Small enough that a review, which waits for one batch of an import, hardly notices. */
@@ -32,7 +33,10 @@ function refreshBatch(ctx, transactionId, fromGeohash) {
     await takeLock(tx, "listings");
     const batch = await takeBatch(tx, transactionId, fromGeohash);
     const ids = batch.map(({ id }) => id);
-    if (ids.length > 0) await refreshListings(tx, ids);
+    if (ids.length > 0) {
+      await settleAnswers(tx, ids);
+      await refreshListings(tx, ids);
+    }
     return batch;
   });
 }
@@ -45,8 +49,8 @@ async function refreshChangesOf(ctx, transactionId, signal) {
 }
 
 /**
- * Call this in the transaction that changes campsites or their ratings. The map, the list and
- * search show the change by the time that transaction's caller goes on.
+ * Call this in the transaction that changes campsites, their ratings or their answers. The map, the
+ * list and search show the change by the time that transaction's caller goes on.
  */
 export async function campsitesChanged(ctx, ids) {
   if (ids.length === 0) return;

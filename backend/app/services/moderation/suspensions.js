@@ -6,6 +6,7 @@ import { lockRow, updateRow } from "../../db/rows.js";
 import { inTransaction } from "../../db/transaction.js";
 import { users } from "../../models/accounts.js";
 import { isModerator } from "../accounts/roles.js";
+import { recountAnswersOf } from "../answers/answering.js";
 import { auditAndTell, changedSince } from "./audit.js";
 
 export function setSuspended(ctx, moderator, userId, suspended, note) {
@@ -17,6 +18,7 @@ export function setSuspended(ctx, moderator, userId, suspended, note) {
     }
     if (suspended === Boolean(user.suspendedAt)) return;
     await updateRow(tx, users, userId, { suspendedAt: suspended ? new Date() : null });
+    await recountAnswersOf(tx, userId);
     const action = suspended ? "user_suspended" : "user_unsuspended";
     await auditAndTell(tx, moderator, { action, userId, details: { note } });
   });

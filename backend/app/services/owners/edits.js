@@ -6,6 +6,7 @@ import { findRow } from "../../db/rows.js";
 import { inTransaction } from "../../db/transaction.js";
 import { photos } from "../../models/posts.js";
 import { isModerator } from "../accounts/roles.js";
+import { getCampsiteDetail } from "../campsites/detail.js";
 import { deriveFacts } from "../campsites/facts.js";
 import { getCampsite } from "../campsites/read.js";
 import { lockRows } from "../campsites/rows.js";
@@ -43,7 +44,7 @@ export async function changeCampsite(ctx, user, id, input) {
     if (input.coverPhotoId) await requirePhotoOf(tx, id, input.coverPhotoId);
     await applyEdit(tx, user, id, input);
   });
-  return getCampsite(ctx, user, { id });
+  return getCampsiteDetail(ctx, user, { id });
 }
 
 /** Takes back a logged edit, unless one of its fields has been edited again. */

@@ -4,7 +4,9 @@ import { isAnyOf } from "../../db/bulk.js";
 import { byId, distinctValues, insertRow } from "../../db/rows.js";
 import { campsites } from "../../models/campsites.js";
 import { corrections } from "../../models/proposals.js";
+import { markJudged } from "../answers/disputes.js";
 import { deriveFacts } from "../campsites/facts.js";
+import { WITH_LAYERS } from "../campsites/layers.js";
 import { getCampsite } from "../campsites/read.js";
 import { differences } from "../owners/differences.js";
 import { applyEdit } from "../owners/edits.js";
@@ -35,10 +37,16 @@ async function approve(tx, moderator, { campsiteId, change }) {
   return { status: "applied" };
 }
 
+async function onDecided(tx, correction) {
+  if (!correction.campers) return;
+  await markJudged(tx, correction);
+  return { campers: correction.campers };
+}
+
 /** Adds the `changes` that approving would make, each with its old and its proposed value. */
 async function withContext(ctx, moderator, rows) {
   const corrected = isAnyOf(campsites.id, distinctValues(rows, "campsiteId"));
-  const sites = byId(await ctx.db.select().from(campsites).where(corrected));
+  const sites = byId(await ctx.db.select(WITH_LAYERS).from(campsites).where(corrected));
   const items = rows.map((row) => ({
     ...present(row),
     changes: differences(deriveFacts(sites.get(row.campsiteId)), asEdit(row.change)),
@@ -50,6 +58,7 @@ export const correctionQueue = proposalQueue({
   kind: "correction",
   table: corrections,
   approve,
+  onDecided,
   withContext,
   present,
 });

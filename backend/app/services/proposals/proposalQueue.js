@@ -8,9 +8,17 @@ import { withCampsites } from "../records/names.js";
 
 /**
  * What suggestions, corrections and claims share. `approve(tx, moderator, row)` carries one out, and
- * resolves to the changes for its row, its new status among them.
+ * resolves to the changes for its row, its new status among them. `onDecided(tx, row)` follows
+ * either decision, and may resolve to more details for the audit log.
  */
-export function proposalQueue({ kind, table, approve, withContext, present = (row) => row }) {
+export function proposalQueue({
+  kind,
+  table,
+  approve,
+  onDecided,
+  withContext,
+  present = (row) => row,
+}) {
   async function decide(tx, moderator, id, { action, note }) {
     const proposal = await lockRow(tx, table, eq(table.id, id));
     if (!proposal) throw notFound(kind);
@@ -19,11 +27,12 @@ export function proposalQueue({ kind, table, approve, withContext, present = (ro
       action === "approve" ? await approve(tx, moderator, proposal) : { status: "rejected" };
     const decision = { ...outcome, decisionNote: note || null, decidedAt: new Date() };
     const decided = await updateRow(tx, table, id, decision);
+    const more = await onDecided?.(tx, decided);
     await auditAndTell(tx, moderator, {
       action: `${kind}_${decided.status}`,
       userId: decided.userId,
       campsiteId: decided.campsiteId,
-      details: { [`${kind}Id`]: id, name: decided.name, note: decided.decisionNote },
+      details: { [`${kind}Id`]: id, name: decided.name, note: decided.decisionNote, ...more },
     });
     return present(decided);
   }

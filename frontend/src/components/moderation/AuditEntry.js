@@ -49,16 +49,17 @@ export default function AuditEntry({ entry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { undo } = useModeratorTools();
-  const { actor, user, campsite, post, note, createdAt } = entry;
+  const { actor, user, campers, campsite, post, note, createdAt } = entry;
   const { action, changes } = asShown(entry);
   const name = actor?.displayName ?? t("moderation.deletedAccount");
+  const concerned = campers ? t("answers.disagree", { count: campers }) : user?.displayName;
 
   return (
     <Card role="article">
       <CardHeading
         {...LOOKS[action]}
         title={t(`moderation.actions.${action}`)}
-        subtitle={dotted(user?.displayName, campsite ? campsiteName(t, campsite) : entry.name)}
+        subtitle={dotted(concerned, campsite ? campsiteName(t, campsite) : entry.name)}
       >
         <CampsiteLink site={campsite} />
       </CardHeading>

@@ -11,11 +11,14 @@ import Button from "../ui/Button";
 import Text from "../ui/Text";
 import CampsiteLink from "./CampsiteLink";
 import CardHeading from "./CardHeading";
+import DisputeLine from "./DisputeLine";
 import FromAuthor from "./FromAuthor";
+import Inset from "./Inset";
 import UserNote from "./UserNote";
 
 export default function CorrectionItem({ item }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const { campsite, changes } = item;
 
@@ -26,9 +29,15 @@ export default function CorrectionItem({ item }) {
       </CardHeading>
       <MovedPin changes={changes} />
       {changes.length > 0 && <FactChanges changes={changes} />}
-      <FromAuthor item={item}>
-        <UserNote of={item} />
-      </FromAuthor>
+      {item.campers ? (
+        <Inset>
+          <DisputeLine item={item} detail={format.ago(item.createdAt)} />
+        </Inset>
+      ) : (
+        <FromAuthor item={item}>
+          <UserNote of={item} />
+        </FromAuthor>
+      )}
       {changes.length === 0 &&
         (item.field ? (
           <Text color="textSoft">{t("moderation.alreadyRight")}</Text>

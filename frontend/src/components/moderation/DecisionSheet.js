@@ -9,11 +9,14 @@ import SubmitButton from "../form/SubmitButton";
 import PersonLine from "../safety/PersonLine";
 import ModalSheet from "../ui/ModalSheet";
 import Text from "../ui/Text";
+import DisputeLine from "./DisputeLine";
 
 /** The last look before `decision` is made on `item`. Closing it by mistake keeps the note. */
 export default function DecisionSheet({ visible, item, decision, onDecide, onClose }) {
   const { t } = useTranslation();
-  const { label, effect, takesNote, danger } = decision;
+  const { label, effect, danger } = decision;
+  const takesNote = decision.takesNote && Boolean(item.author);
+  const about = item.campsite ? campsiteName(t, item.campsite) : item.name;
   const form = useSchemaForm(decisionInput.pick(takesNote ? { note: true } : {}), {
     defaultValues: { note: "" },
     onSubmit: ({ note }) => onDecide(note).then(onClose),
@@ -26,10 +29,11 @@ export default function DecisionSheet({ visible, item, decision, onDecide, onClo
       onClose={onClose}
       footer={<SubmitButton form={form} label={t(label)} variant={danger ? "danger" : "primary"} />}
     >
-      <PersonLine
-        person={item.author}
-        detail={item.campsite ? campsiteName(t, item.campsite) : item.name}
-      />
+      {item.campers ? (
+        <DisputeLine item={item} detail={about} />
+      ) : (
+        <PersonLine person={item.author} detail={about} />
+      )}
       {effect && <Text color="textSoft">{t(effect)}</Text>}
       {takesNote && (
         <ProseField form={form} name="note" label={t("moderation.note")} max={MAX_NOTE_LENGTH} />

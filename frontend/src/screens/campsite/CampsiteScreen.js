@@ -1,13 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import ContactSection from "../../components/campsite/detail/ContactSection";
-import FacilitiesSection from "../../components/campsite/detail/FacilitiesSection";
+import FactSections from "../../components/campsite/detail/FactSections";
 import Hero from "../../components/campsite/detail/Hero";
 import Overview from "../../components/campsite/detail/Overview";
 import ShareButton from "../../components/campsite/detail/ShareButton";
 import SourceNote from "../../components/campsite/detail/SourceNote";
-import StaySection from "../../components/campsite/detail/StaySection";
-import SuitabilitySection from "../../components/campsite/detail/SuitabilitySection";
 import CompareTray from "../../components/compare/CompareTray";
 import SaveButton from "../../components/favourites/SaveButton";
 import HeroPage from "../../components/layout/HeroPage";
@@ -68,9 +66,7 @@ export default function CampsiteScreen({ navigation, route }) {
       <HiddenCampsiteNotice site={site} />
       <Overview site={site} />
       <UnsentEdits campsiteId={site.id} />
-      <SuitabilitySection site={site} />
-      <FacilitiesSection site={site} />
-      <StaySection site={site} />
+      <FactSections site={site} />
       <PhotosSection site={site} />
       <ReviewsSection site={site} />
       <ContactSection site={site} />

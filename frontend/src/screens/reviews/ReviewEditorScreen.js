@@ -11,6 +11,7 @@ import RatingField from "../../components/reviews/RatingField";
 import BlankState from "../../components/ui/BlankState";
 import Button from "../../components/ui/Button";
 import { useDialogs } from "../../context/DialogContext";
+import useAnswers from "../../hooks/useAnswers";
 import useCampsiteOrId from "../../hooks/useCampsiteOrId";
 import useReviewAction from "../../hooks/useReviewAction";
 import useReviewForm from "../../hooks/useReviewForm";
@@ -20,12 +21,14 @@ export default function ReviewEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { toast } = useDialogs();
   const site = useCampsiteOrId(route.params.campsiteId);
+  const { questions } = useAnswers(site);
   const [preparing, setPreparing] = useState(false);
 
   /** Every review ends here, once it is safe in the outbox. */
   function finish({ isNew }) {
     if (isNew) toast(t("reviews.thanks"));
-    navigation.goBack();
+    if (isNew && questions.length > 0) navigation.replace("Answers", { campsiteId: site.id });
+    else navigation.goBack();
   }
 
   const { form, mine, deletion } = useReviewForm(site, finish);

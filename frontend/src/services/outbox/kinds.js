@@ -1,3 +1,4 @@
+import answers from "./kinds/answers";
 import chat from "./kinds/chat";
 import favourites from "./kinds/favourites";
 import moderation from "./kinds/moderation";
@@ -20,4 +21,12 @@ import routes from "./kinds/routes";
  * - `onSent(answer, payload)`: puts the server's answer into the query cache.
  * - `editor(payload)`: the `[screen, params]` that edits a refused one, which also gets `refusedId`.
  */
-export const KINDS = { ...chat, ...favourites, ...moderation, ...proposals, ...reviews, ...routes };
+export const KINDS = {
+  ...answers,
+  ...chat,
+  ...favourites,
+  ...moderation,
+  ...proposals,
+  ...reviews,
+  ...routes,
+};

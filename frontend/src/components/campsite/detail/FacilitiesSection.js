@@ -5,7 +5,7 @@ import Notice from "../../ui/Notice";
 import Section from "../../ui/Section";
 import FactGrid from "./FactGrid";
 
-export default function FacilitiesSection({ site }) {
+export default function FacilitiesSection({ site, onOpen }) {
   const { t } = useTranslation();
   const [there, missing, notKnown] = [true, false, null].map((value) =>
     FACILITIES.filter((facility) => statedFact(site, facility) === value),
@@ -13,7 +13,7 @@ export default function FacilitiesSection({ site }) {
   return (
     <Section title={t("campsite.sections.facilities")}>
       {notKnown.length === FACILITIES.length && <Notice text={t("campsite.facilitiesNotKnown")} />}
-      <FactGrid site={site} facts={[...there, ...missing, ...notKnown]} />
+      <FactGrid site={site} facts={[...there, ...missing, ...notKnown]} onOpen={onOpen} />
     </Section>
   );
 }

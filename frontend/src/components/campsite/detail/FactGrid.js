@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { themed } from "../../../theme/themed";
 import { radius, shadow, space } from "../../../theme/tokens";
 import Icon from "../../ui/Icon";
+import Tappable from "../../ui/Tappable";
 import Text from "../../ui/Text";
 import { FACT_ICONS } from "../factIcons";
 import FactMark from "../FactMark";
@@ -12,34 +13,36 @@ import FactMark from "../FactMark";
 const NARROWEST_TILE = 100;
 
 /** A tile for each of `facts`: raised for yes, sunken for no, and only an outline for not known. */
-export default function FactGrid({ site, facts }) {
+export default function FactGrid({ site, facts, onOpen }) {
   const styles = useStyles();
   return (
     <View role="list" style={styles.grid}>
       {facts.map((fact) => (
-        <Tile key={fact} fact={fact} value={statedFact(site, fact)} />
+        <Tile key={fact} fact={fact} value={statedFact(site, fact)} onPress={() => onOpen(fact)} />
       ))}
     </View>
   );
 }
 
-function Tile({ fact, value }) {
+function Tile({ fact, value, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const minWidth = NARROWEST_TILE * Math.min(2, useWindowDimensions().fontScale);
   const ground = { true: styles.yes, false: styles.no, null: styles.notKnown }[value];
   return (
-    <View accessible role="listitem" style={[styles.tile, ground, { minWidth }]}>
-      <Icon
-        name={FACT_ICONS[fact]}
-        size={20}
-        color={value ? "primary" : "outline"}
-        style={styles.icon}
-      />
-      <Text variant="smallStrong" color={value ? "text" : "textSoft"} center style={styles.name}>
-        {t(`campsite.facts.${fact}`)}
-      </Text>
-      <FactMark value={value} small />
+    <View role="listitem" style={[styles.place, { minWidth }]}>
+      <Tappable onPress={onPress} style={[styles.tile, ground]}>
+        <Icon
+          name={FACT_ICONS[fact]}
+          size={20}
+          color={value ? "primary" : "outline"}
+          style={styles.icon}
+        />
+        <Text variant="smallStrong" color={value ? "text" : "textSoft"} center style={styles.name}>
+          {t(`campsite.facts.${fact}`)}
+        </Text>
+        <FactMark value={value} small />
+      </Tappable>{" "}
     </View>
   );
 }
@@ -47,8 +50,8 @@ function Tile({ fact, value }) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     grid: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+    place: { flexBasis: "30%", flexGrow: 1 },
     tile: {
-      flexBasis: "30%",
       flexGrow: 1,
       alignItems: "center",
       paddingHorizontal: space.xxs,

@@ -10,7 +10,7 @@ import Tag from "../../ui/Tag";
 import FactRow from "./FactRow";
 import SeasonBar from "./SeasonBar";
 
-export default function StaySection({ site }) {
+export default function StaySection({ site, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const textOf = (fact) => factText(site, fact, { t, format });
@@ -25,12 +25,17 @@ export default function StaySection({ site }) {
     <Section title={t("campsite.sections.stay")}>
       <Card rows>
         <View>
-          <FactRow fact="season" text={textOf("season")} trailing={inSeason} />
+          <FactRow
+            fact="season"
+            text={textOf("season")}
+            onPress={textOf("season") && (() => onOpen("season"))}
+            trailing={inSeason || null}
+          />
           {seasonal && <SeasonBar site={site} />}
         </View>
-        <FactRow fact="priceBand" text={textOf("priceBand")} />
+        <FactRow fact="priceBand" text={textOf("priceBand")} onPress={() => onOpen("priceBand")} />
         {RARE_FACTS.filter(textOf).map((fact) => (
-          <FactRow key={fact} fact={fact} text={textOf(fact)} />
+          <FactRow key={fact} fact={fact} text={textOf(fact)} onPress={() => onOpen(fact)} />
         ))}
       </Card>
     </Section>

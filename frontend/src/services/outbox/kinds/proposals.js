@@ -13,6 +13,12 @@ const listedIn = (list) => ({
   },
 });
 
+/** For a write that the server answers with the campsite's detail. */
+export const CHANGES_CAMPSITE = {
+  invalidates: () => [["campsites"]],
+  onSent: (site) => queryClient.setQueryData(["campsites", "detail", site.id], site),
+};
+
 const editedOn =
   (screen) =>
   ({ campsiteId }) => [screen, { campsiteId }];
@@ -40,11 +46,10 @@ export default {
     editor: editedOn("Claim"),
   },
   editCampsite: {
+    ...CHANGES_CAMPSITE,
     title: "owner.yours",
     icon: "pen-to-square",
     send: patchCampsite,
     editor: editedOn("OwnerEdit"),
-    invalidates: () => [["campsites"]],
-    onSent: (site) => queryClient.setQueryData(["campsites", "detail", site.id], site),
   },
 };

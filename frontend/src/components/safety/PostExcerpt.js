@@ -24,5 +24,5 @@ export default function PostExcerpt({ person, post }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs },
-  photo: { width: 96, height: 72, borderRadius: radius.sm },
+  photo: { width: 72, height: 72, borderRadius: radius.sm },
 });

@@ -7,7 +7,7 @@ import { applicableFilters, countFilters } from "../utils/filters";
 
 const KEY = "filters";
 
-const FiltersContext = createContext(null);
+export const FiltersContext = createContext(null);
 
 /** Filters are kept on the device: someone with a caravan wants the same ones every day. */
 export function FiltersProvider({ children }) {

@@ -7,6 +7,7 @@ import { clusterTarget, placeTarget } from "../utils/map/targets";
 import useBackPress from "./useBackPress";
 import useExploreCamera from "./useExploreCamera";
 import useMapMarkers from "./useMapMarkers";
+import useSpot from "./useSpot";
 
 /** A pin this near the bottom of the view would end up under its own preview. */
 const PREVIEW_PX = 200;
@@ -18,7 +19,7 @@ const liesLow = (pin, { box: [, south], zoom }) =>
 export default function useExplore(mapRef) {
   const navigation = useNavigation();
   const { params = {} } = useRoute();
-  const [spot, setSpot] = useState(null);
+  const { spot, openPreview, nextAtSpot, closePreview } = useSpot();
   const [typedPosition, setTypedPosition] = useState(null);
   const camera = useExploreCamera(mapRef, { onLink: markPlace });
   const { view } = camera;
@@ -27,15 +28,14 @@ export default function useExplore(mapRef) {
   const stop = ["split", "list"].includes(params.view) ? params.view : "map";
   function setStop(next) {
     if (next === stop) return;
-    if (next !== "map") setSpot(null);
+    if (next !== "map") closePreview();
     navigation.setParams({ view: next === "map" ? undefined : next });
   }
 
-  const closePreview = () => setSpot(null);
   useBackPress(Boolean(spot) || stop !== "map", () => (spot ? closePreview() : setStop("map")));
 
   function pressPin(pin) {
-    setSpot({ pins: pinsAtSpot(pin, markers?.sites ?? [], view.zoom), index: 0 });
+    openPreview(pinsAtSpot(pin, markers?.sites ?? [], view.zoom));
     setStop("map");
     if (liesLow(pin, view)) {
       mapRef.current.show({ lat: pin.lat, lon: view.lon, zoom: view.zoom });
@@ -51,7 +51,8 @@ export default function useExplore(mapRef) {
 
   function markPlace(place) {
     const { campsiteId: id, name, lat, lon } = place;
-    setSpot(id ? { pins: [{ id, name, lat, lon }], index: 0 } : null);
+    if (id) openPreview([{ id, name, lat, lon }]);
+    else closePreview();
     setTypedPosition(place.kind === "position" ? place : null);
   }
 
@@ -70,7 +71,7 @@ export default function useExplore(mapRef) {
     filtersOpen: params.filters === "open",
     setFiltersOpen: (open) => navigation.setParams({ filters: open ? "open" : undefined }),
     spot,
-    nextAtSpot: () => setSpot({ ...spot, index: (spot.index + 1) % spot.pins.length }),
+    nextAtSpot,
     closePreview,
     typedPosition,
     pressPin,

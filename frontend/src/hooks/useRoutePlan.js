@@ -2,11 +2,10 @@ import { sketchOf } from "@campfern/common/route";
 import { skipToken, useQuery } from "@tanstack/react-query";
 
 import { fetchPlannedRoute } from "../services/api/routes";
-import { setPreferences } from "../services/preferences";
 import { newId } from "../utils/newId";
 import useOnline from "./useOnline";
-import usePreferences from "./usePreferences";
 import useRouteStart from "./useRouteStart";
+import useTravelMode from "./useTravelMode";
 import useVehicle from "./useVehicle";
 
 const positionOf = ({ lat, lon }) => ({ lat, lon });
@@ -22,7 +21,7 @@ function problemOf({ code, status }, vehicle) {
  */
 export default function useRoutePlan(destination) {
   const online = useOnline();
-  const { travelMode: mode = "car" } = usePreferences();
+  const [mode] = useTravelMode();
   const own = useVehicle();
   const { start, locating, ...changeStart } = useRouteStart();
 
@@ -62,7 +61,6 @@ export default function useRoutePlan(destination) {
     start,
     mode,
     vehicle,
-    setMode: (travelMode) => setPreferences({ travelMode }),
     retry: () => trip && refetch(),
   };
 }

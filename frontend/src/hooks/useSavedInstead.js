@@ -22,13 +22,13 @@ function useIsOverdue(waiting) {
  * With Plus, the saved campsites that pass the filters stand in for a search that the server does
  * not answer. This is null while they do not.
  */
-export default function useSavedInstead(query) {
+export default function useSavedInstead(query, { enabled = true } = {}) {
   const { isPlus } = useAccount();
   const { collections } = useCollections();
   const { filterQuery } = useFilters();
   const findSite = useKnownSites();
   const online = useOnline();
-  const waiting = isPlus && query.data === undefined;
+  const waiting = enabled && isPlus && query.data === undefined;
   const overdue = useIsOverdue(waiting);
   const standsIn = waiting && (!online || overdue || query.isError);
 

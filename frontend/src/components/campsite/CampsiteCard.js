@@ -5,6 +5,7 @@ import useFormat from "../../hooks/useFormat";
 import { radius, space, TOUCH } from "../../theme/tokens";
 import { campsiteName } from "../../utils/campsiteName";
 import { dotted } from "../../utils/format";
+import PlaceOnRoute from "../along/PlaceOnRoute";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import Tappable from "../ui/Tappable";
@@ -22,9 +23,10 @@ const PADDING = 10;
 export default function CampsiteCard({ site, onPress, onCover, trailing, extra, style }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isOnRoute = site.alongM != null;
   // A site with no name has its town in its title already.
   const whereabouts = dotted(
-    site.distanceM != null && format.distance(site.distanceM),
+    !isOnRoute && site.distanceM != null && format.distance(site.distanceM),
     site.name && site.nearTown,
   );
 
@@ -44,6 +46,7 @@ export default function CampsiteCard({ site, onPress, onCover, trailing, extra, 
               </Text>
             </View>
           </View>
+          {isOnRoute && <PlaceOnRoute site={site} />}
           <CampsiteTags site={site} />
           <Offer site={site} />
           {extra}

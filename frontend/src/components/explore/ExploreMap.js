@@ -4,6 +4,7 @@ import useLocation from "../../hooks/useLocation";
 import useWideScreen from "../../hooks/useWideScreen";
 import { themed } from "../../theme/themed";
 import { radius, shadow, space } from "../../theme/tokens";
+import PlanTripButton from "../along/PlanTripButton";
 import CampsiteMarkers from "../map/CampsiteMarkers";
 import MapControls from "../map/MapControls";
 import Pin from "../map/Pin";
@@ -19,13 +20,15 @@ export default function ExploreMap({ explore, ref, ...canvas }) {
 
   const controls = view && (wide || (explore.stop === "map" && !spot)) && (
     <View style={styles.controls}>
-      {spot && (
+      {spot ? (
         <SitePreview
           spot={spot}
           onNext={explore.nextAtSpot}
           onClose={explore.closePreview}
           style={styles.preview}
         />
+      ) : (
+        <PlanTripButton near={position ?? view} style={styles.trip} />
       )}
       <MapControls view={view} onShow={(target) => ref.current?.show(target)} />
     </View>
@@ -71,6 +74,7 @@ const useStyles = themed((colors) =>
       gap: space.sm,
       pointerEvents: "box-none",
     },
+    trip: { flexShrink: 1, marginEnd: "auto", marginBottom: space.xs },
     preview: {
       flexBasis: 400,
       flexShrink: 1,

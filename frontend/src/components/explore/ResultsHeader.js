@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { useFilters } from "../../context/FiltersContext";
 import { space } from "../../theme/tokens";
+import SavedOnlyNotice from "../offline/SavedOnlyNotice";
 import PromotionBanner from "../plus/PromotionBanner";
 import SuggestButton from "../proposals/SuggestButton";
 import Button from "../ui/Button";
 import LoadFailure from "../ui/LoadFailure";
-import Notice from "../ui/Notice";
 import ResultsCount from "./ResultsCount";
 
 /** How many campsites are in view, with `children` beside it, and a way on when there are none. */
@@ -21,13 +21,7 @@ export default function ResultsHeader({ view, results, children }) {
         <ResultsCount results={results} />
         {children}
       </View>
-      {query.savedOnly && (
-        <Notice
-          icon="heart"
-          text={t("offline.savedOnly")}
-          action={{ label: t("ui.retry"), onPress: () => query.refetch() }}
-        />
-      )}
+      {query.savedOnly && <SavedOnlyNotice query={query} />}
       {query.isError && !query.savedOnly && (
         <LoadFailure inline error={query.error} onRetry={query.refetch} />
       )}

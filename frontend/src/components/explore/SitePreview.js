@@ -8,14 +8,13 @@ import useCampsite from "../../hooks/useCampsite";
 import useLocation from "../../hooks/useLocation";
 import { space } from "../../theme/tokens";
 import { campsiteName } from "../../utils/campsiteName";
+import { siteOfPin } from "../../utils/map/markers";
 import CampsiteCard from "../campsite/CampsiteCard";
 import CompareToggle from "../compare/CompareToggle";
 import Button from "../ui/Button";
 import RoundButton from "../ui/RoundButton";
 import Text from "../ui/Text";
 import CoverHeart from "./CoverHeart";
-
-const NOTHING_KNOWN = { facilities: [], missingFacilities: [], restrictions: [] };
 
 /** The chosen one of the pins at a `spot`. What the pin knows shows at once; the rest follows. */
 export default function SitePreview({ spot: { pins, index }, onNext, onClose, style }) {
@@ -24,7 +23,8 @@ export default function SitePreview({ spot: { pins, index }, onNext, onClose, st
   const { position } = useLocation();
   const pin = pins[index];
   const site = {
-    ...(useCampsite(pin.id).data ?? { ...NOTHING_KNOWN, ...pin }),
+    ...siteOfPin(pin),
+    ...useCampsite(pin.id).data,
     distanceM: position && distanceM(position, pin),
   };
   const open = () => navigation.navigate("Campsite", { id: pin.id });

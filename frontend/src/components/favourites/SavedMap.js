@@ -1,17 +1,15 @@
 import { boxOf } from "@campfern/common/geo";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import useBottomClearance from "../../hooks/useBottomClearance";
 import useLocation from "../../hooks/useLocation";
+import useSpot from "../../hooks/useSpot";
 import { themed } from "../../theme/themed";
 import { column, radius, shadow, space } from "../../theme/tokens";
-import { markersOf } from "../../utils/map/clusters";
-import { pinsAtSpot } from "../../utils/map/markers";
-import { clusterTarget } from "../../utils/map/targets";
 import CompareTray from "../compare/CompareTray";
 import SitePreview from "../explore/SitePreview";
-import CampsiteMarkers from "../map/CampsiteMarkers";
+import KnownSiteMarkers from "../map/KnownSiteMarkers";
 import MapControls from "../map/MapControls";
 import OfflineBanner from "../map/OfflineBanner";
 import TileMap from "../map/TileMap";
@@ -41,24 +39,13 @@ function Pins({ sites, notice }) {
   const bottom = useBottomClearance() + space.xs;
   const map = useRef(null);
   const [view, setView] = useState(null);
-  const [spot, setSpot] = useState(null);
+  const chosen = useSpot();
+  const { spot, nextAtSpot, closePreview } = chosen;
   const [opening] = useState(() => ({ box: boxOf(sites), maxZoom: CLOSEST_OPENING_ZOOM }));
-  const markers = useMemo(() => (view ? markersOf(sites, view.area) : undefined), [sites, view]);
   const show = (target) => map.current.show(target);
-  const closePreview = () => setSpot(null);
-
-  function choose(pin) {
-    setSpot({ pins: pinsAtSpot(pin, sites, view.zoom), index: 0 });
-    show({ lat: pin.lat, lon: pin.lon, zoom: view.zoom });
-  }
 
   const preview = spot && (
-    <SitePreview
-      spot={spot}
-      onNext={() => setSpot({ ...spot, index: (spot.index + 1) % spot.pins.length })}
-      onClose={closePreview}
-      style={styles.preview}
-    />
+    <SitePreview spot={spot} onNext={nextAtSpot} onClose={closePreview} style={styles.preview} />
   );
 
   return (
@@ -77,12 +64,7 @@ function Pins({ sites, notice }) {
         style={styles.map}
       >
         {position && <UserDot position={position} />}
-        <CampsiteMarkers
-          markers={markers}
-          chosen={spot?.pins[spot.index]}
-          onSitePress={choose}
-          onClusterPress={(cluster) => show(clusterTarget(cluster, view.zoom))}
-        />
+        {view && <KnownSiteMarkers sites={sites} view={view} preview={chosen} onShow={show} />}
       </TileMap>
     </>
   );

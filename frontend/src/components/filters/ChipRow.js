@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { space } from "../../theme/tokens";
 
-export default function ChipRow({ children }) {
-  return <View style={styles.row}>{children}</View>;
+export default function ChipRow(props) {
+  return <View style={styles.row} {...props} />;
 }
 
 const styles = StyleSheet.create({

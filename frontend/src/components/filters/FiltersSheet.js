@@ -11,7 +11,7 @@ import FreeFilters from "./FreeFilters";
 import PaidFilters from "./PaidFilters";
 
 /** Each change applies at once, and `summary` says what is left to see. */
-export default function FiltersSheet({ visible, onClose, summary }) {
+export default function FiltersSheet({ visible, onClose, summary, radiusFilter }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { filterCount, clearFilters } = useFilters();
@@ -33,7 +33,7 @@ export default function FiltersSheet({ visible, onClose, summary }) {
         <Tag tone="accent" icon="crown" label={t("filters.plus")} />
         <View style={styles.rule} />
       </View>
-      <PaidFilters />
+      <PaidFilters radiusFilter={radiusFilter} />
     </ModalSheet>
   );
 }

@@ -15,7 +15,7 @@ import LocationPrompt from "./LocationPrompt";
 /** In kilometres or miles, whichever the user reads. */
 const RADII = [10, 25, 50, 100];
 
-export default function PaidFilters() {
+export default function PaidFilters({ radiusFilter = <RadiusFilter /> }) {
   const { t } = useTranslation();
   const openNow = useFilterControl("openNow");
   return (
@@ -43,7 +43,7 @@ export default function PaidFilters() {
           onChange={openNow.change}
         />
       </Card>
-      <RadiusFilter />
+      {radiusFilter}
     </>
   );
 }

@@ -3,11 +3,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
+import RouteFilters from "../../context/RouteFilters";
+import useAlong from "../../hooks/useAlong";
 import useBottomClearance from "../../hooks/useBottomClearance";
 import useWideScreen from "../../hooks/useWideScreen";
 import { space, TOUCH } from "../../theme/tokens";
 import { destinationName } from "../../utils/routeText";
+import AlongList from "../along/AlongList";
+import AlongSwitch from "../along/AlongSwitch";
+import CompareTray from "../compare/CompareTray";
 import ResultsSheet, { SHEET_PEEK } from "../explore/ResultsSheet";
+import SitePreview from "../explore/SitePreview";
 import PageHeader from "../layout/PageHeader";
 import { CREDIT_HEIGHT } from "../map/MapCredit";
 import OfflineBanner from "../map/OfflineBanner";
@@ -16,37 +22,55 @@ import RoundButton from "../ui/RoundButton";
 import RouteMap from "./RouteMap";
 import StepList from "./StepList";
 
-const SHEET_SHARE = 0.54;
+const SHEET_SHARE = 0.58;
+const SWITCH_HEIGHT = TOUCH + space.sm;
 const CONTROLS_HEIGHT = 5 * TOUCH + CREDIT_HEIGHT;
 
 /**
  * A route's map, with a sheet over it or a panel beside it. The `summary` is always in view, and
- * `children`, the directions and the `footer` scroll.
+ * `children`, the directions and the `footer` scroll, or make way for the campsites along it.
  */
-export default function RouteLayout({
-  destination,
-  route,
-  subtitle,
-  summary,
-  problem,
-  footer,
-  children,
-}) {
+export default function RouteLayout(props) {
+  return (
+    <RouteFilters>
+      <Layout {...props} />
+    </RouteFilters>
+  );
+}
+
+function Layout({ destination, route, subtitle, summary, problem, footer, children }) {
   const { t } = useTranslation();
   const wide = useWideScreen();
-  const lowered = SHEET_PEEK + useBottomClearance();
+  const along = useAlong(route);
+  const lowered = SHEET_PEEK + (route ? SWITCH_HEIGHT : 0) + useBottomClearance();
   const gapAbove = CREDIT_HEIGHT * useWindowDimensions().fontScale;
   const sheetHeight = useSharedValue(lowered);
   const [room, setRoom] = useState(null);
   const [stop, setStop] = useState("split");
   const [picked, setPicked] = useState(null);
 
-  const step = route?.steps.find((one) => one === picked);
+  const step = along.shown ? undefined : route?.steps.find((one) => one === picked);
   function pick(next) {
     setPicked(next === step ? null : next);
     setStop("split");
   }
-  const details = (
+
+  function moveSheet(next) {
+    along.closePreview();
+    setStop(next);
+  }
+
+  const header = along.spot ? (
+    <SitePreview spot={along.spot} onNext={along.nextAtSpot} onClose={along.closePreview} />
+  ) : (
+    <>
+      {summary}
+      {route && <AlongSwitch along={along} />}
+    </>
+  );
+  const details = along.shown ? (
+    <AlongList along={along} />
+  ) : (
     <StepList steps={route?.steps} chosen={step} onChoose={pick} problem={problem} footer={footer}>
       {children}
     </StepList>
@@ -54,8 +78,12 @@ export default function RouteLayout({
 
   const toggle =
     stop === "map"
-      ? { icon: "list-ul", label: t("route.showDirections"), onPress: () => setStop("split") }
-      : { icon: "expand", label: t("route.largerMap"), onPress: () => setStop("map") };
+      ? {
+          icon: "list-ul",
+          label: along.shown ? t("explore.list") : t("route.showDirections"),
+          onPress: () => moveSheet("split"),
+        }
+      : { icon: "expand", label: t("route.largerMap"), onPress: () => moveSheet("map") };
 
   function framing({ y, height }) {
     if (wide) return { insets: { top: space.lg, start: PANEL_WIDTH } };
@@ -73,6 +101,7 @@ export default function RouteLayout({
           actions={!wide && <RoundButton variant="onBrand" {...toggle} />}
         />
         <OfflineBanner style={styles.banner} />
+        {along.shown && <CompareTray style={styles.banner} />}
         <View
           style={styles.fill}
           testID="route-room"
@@ -81,15 +110,15 @@ export default function RouteLayout({
         >
           {wide ? (
             <>
-              <View style={styles.summary}>{summary}</View>
+              <View style={styles.summary}>{header}</View>
               {details}
             </>
           ) : (
             <ResultsSheet
-              stop={stop}
-              onStopChange={setStop}
+              stop={along.spot ? "map" : stop}
+              onStopChange={moveSheet}
               height={sheetHeight}
-              header={summary}
+              header={header}
               gapAbove={gapAbove}
               splitShare={SHEET_SHARE}
             >
@@ -99,7 +128,13 @@ export default function RouteLayout({
         </View>
       </OverMap>
       {room && (
-        <RouteMap points={route?.points} destination={destination} step={step} {...framing(room)} />
+        <RouteMap
+          points={route?.points}
+          destination={destination}
+          step={step}
+          along={along}
+          {...framing(room)}
+        />
       )}
     </View>
   );
@@ -107,6 +142,6 @@ export default function RouteLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1, pointerEvents: "box-none" },
-  summary: { padding: space.md, paddingBottom: space.xs },
+  summary: { gap: space.xs, padding: space.md, paddingBottom: space.xs },
   banner: { marginHorizontal: space.md, marginTop: space.xs },
 });

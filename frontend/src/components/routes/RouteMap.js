@@ -8,6 +8,7 @@ import useLivePosition from "../../hooks/useLivePosition";
 import useRouteCamera from "../../hooks/useRouteCamera";
 import { space } from "../../theme/tokens";
 import { destinationName, stepText } from "../../utils/routeText";
+import KnownSiteMarkers from "../map/KnownSiteMarkers";
 import MapControls from "../map/MapControls";
 import Pin from "../map/Pin";
 import TileMap from "../map/TileMap";
@@ -16,8 +17,11 @@ import RoundButton from "../ui/RoundButton";
 import RouteDot from "./RouteDot";
 import RouteLine from "./RouteLine";
 
-/** The destination, the user, and the `points` of the route with its chosen `step`, if there are any. */
-export default function RouteMap({ points, destination, step, insets, cover, bare }) {
+/**
+ * The destination, the user and, if there are any, the `points` of the route with its chosen `step`
+ * or the campsites `along` it.
+ */
+export default function RouteMap({ points, destination, step, along, insets, cover, bare }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const map = useRef(null);
@@ -25,6 +29,7 @@ export default function RouteMap({ points, destination, step, insets, cover, bar
   const turn = useMemo(() => step && positionAt(points[step.pointIndex]), [step, points]);
   const camera = useRouteCamera(map, {
     points,
+    marginM: along.shown ? along.radiusM : 0,
     destination,
     turn,
     position,
@@ -32,6 +37,10 @@ export default function RouteMap({ points, destination, step, insets, cover, bar
   });
   const { lat, lon, campsite } = destination;
   const openCampsite = () => navigation.navigate("Campsite", { id: campsite.id }, { pop: true });
+  const show = (target) => map.current?.show(target);
+  // The destination has a pin of its own.
+  const endId = campsite?.id;
+  const sites = useMemo(() => along.sites?.filter(({ id }) => id !== endId), [along.sites, endId]);
 
   const controls = camera.view && !bare && (
     <>
@@ -39,15 +48,11 @@ export default function RouteMap({ points, destination, step, insets, cover, bar
         <RoundButton
           icon="route"
           label={t("route.wholeRoute")}
-          onPress={() => map.current.show(camera.whole)}
+          onPress={() => show(camera.whole)}
           style={styles.control}
         />
       )}
-      <MapControls
-        view={camera.view}
-        livePosition={position}
-        onShow={(target) => map.current?.show(target)}
-      />
+      <MapControls view={camera.view} livePosition={position} onShow={show} />
     </>
   );
 
@@ -59,11 +64,15 @@ export default function RouteMap({ points, destination, step, insets, cover, bar
       cover={cover}
       controls={controls}
       onViewChange={camera.onViewChange}
+      onPress={along.closePreview}
       style={StyleSheet.absoluteFill}
     >
       {points && <RouteLine points={points} lat={lat} lon={lon} />}
       {turn && <RouteDot position={turn} label={stepText(t, step)} fill="accent" />}
       {position && <UserDot position={position} />}
+      {sites && camera.view && (
+        <KnownSiteMarkers sites={sites} view={camera.view} preview={along} onShow={show} />
+      )}
       <Pin
         lat={lat}
         lon={lon}

@@ -1,18 +1,17 @@
-import { TRAVEL_MODES } from "@campfern/common/route";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import useRoutePlan from "../../hooks/useRoutePlan";
-import Segments from "../ui/Segments";
-import { MODE_ICONS } from "./icons";
+import PlaceSheet from "../search/PlaceSheet";
+import MenuRow from "../ui/MenuRow";
 import NavigateButton from "./NavigateButton";
 import RouteLayout from "./RouteLayout";
 import RouteNotes from "./RouteNotes";
 import RouteProblem from "./RouteProblem";
 import RouteSummary from "./RouteSummary";
 import SaveRouteButton from "./SaveRouteButton";
-import StartSheet from "./StartSheet";
+import TravelModes from "./TravelModes";
 import TripCard from "./TripCard";
 
 export default function RoutePlanner({ destination }) {
@@ -49,16 +48,7 @@ export default function RoutePlanner({ destination }) {
             <NavigateButton variant="secondary" destination={destination} mode={mode} />
           </RouteProblem>
         )}
-        <Segments
-          label={t("route.modes.label")}
-          options={TRAVEL_MODES.map((value) => ({
-            value,
-            icon: MODE_ICONS[value],
-            label: t(`route.modes.${value}`),
-          }))}
-          value={mode}
-          onChange={plan.setMode}
-        />
+        <TravelModes />
         <TripCard
           from={start?.name ?? t(start || waitingFor ? "map.myLocation" : "route.chooseStart")}
           mode={mode}
@@ -68,12 +58,19 @@ export default function RoutePlanner({ destination }) {
         />
         {route && <RouteNotes route={route} destination={destination} />}
       </RouteLayout>
-      <StartSheet
+      <PlaceSheet
+        title={t("route.chooseStart")}
         visible={choosingStart}
         near={{ lat: destination.lat, lon: destination.lon }}
         onChoose={startFrom}
         onClose={() => setChoosingStart(false)}
-      />
+      >
+        <MenuRow
+          icon="location-crosshairs"
+          title={t("map.myLocation")}
+          onPress={() => startFrom(null)}
+        />
+      </PlaceSheet>
     </>
   );
 }

@@ -5,6 +5,14 @@ import { pixelsBetween } from "./camera";
 /** Pins closer than this hide one another too well to be tapped apart. */
 const OVERLAP_PX = 20;
 
+/** As much of a Campsite as its pin knows, which is enough for a card. */
+export const siteOfPin = (pin) => ({
+  facilities: [],
+  missingFacilities: [],
+  restrictions: [],
+  ...pin,
+});
+
 /** A pin, followed by those that lie under it. */
 export const pinsAtSpot = (pin, sites, zoom) => [
   pin,

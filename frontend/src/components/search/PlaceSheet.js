@@ -5,22 +5,26 @@ import { StyleSheet, View } from "react-native";
 import usePlaceSearch from "../../hooks/usePlaceSearch";
 import useRecentPlaces from "../../hooks/useRecentPlaces";
 import { space } from "../../theme/tokens";
-import PlaceResults from "../search/PlaceResults";
-import MenuRow from "../ui/MenuRow";
 import ModalSheet from "../ui/ModalSheet";
 import SearchField from "../ui/SearchField";
+import PlaceResults from "./PlaceResults";
 
-/** Asks where a route starts. It answers with a place, or with null for where the user is. */
-export default function StartSheet({ visible, onClose, ...choices }) {
-  const { t } = useTranslation();
+/** Asks for a place. `children` show under the search field until something is typed. */
+export default function PlaceSheet({ title, visible, onClose, ...choices }) {
   return (
-    <ModalSheet visible={visible} onClose={onClose} title={t("route.chooseStart")} scroll={false} style={styles.sheet}>
+    <ModalSheet
+      visible={visible}
+      onClose={onClose}
+      title={title}
+      scroll={false}
+      style={styles.sheet}
+    >
       <Choices {...choices} />
     </ModalSheet>
   );
 }
 
-function Choices({ near, onChoose }) {
+function Choices({ near, onChoose, children }) {
   const { t } = useTranslation();
   const [text, setText] = useState("");
   const typed = text.trim();
@@ -44,9 +48,11 @@ function Choices({ near, onChoose }) {
           onChangeText={setText}
           onSubmitEditing={() => best && pick(best)}
         />
-        {!typed && <MenuRow icon="location-crosshairs" title={t("map.myLocation")} onPress={() => onChoose(null)} />}
+        {!typed && children}
       </View>
-      {(typed !== "" || recent.places.length > 0) && <PlaceResults query={typed ? query : null} recent={recent} onPick={pick} />}
+      {(typed !== "" || recent.places.length > 0) && (
+        <PlaceResults query={typed ? query : null} recent={recent} onPick={pick} />
+      )}
     </>
   );
 }

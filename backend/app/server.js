@@ -1,5 +1,6 @@
 import Fastify, { LogController } from "fastify";
 
+import { serveAppLinks } from "./api/appLinks.js";
 import { checkInput, replyWithError } from "./api/errorReplies.js";
 import { setResponseHeaders } from "./api/headers.js";
 import { API_PREFIX, serveApi } from "./api/index.js";
@@ -51,6 +52,7 @@ export async function buildServer({ settings, parts, plugins = [], webAppFolder,
   await setResponseHeaders(app, settings);
   for (const plugin of plugins) await plugin(app);
   await app.register(serveApi, { prefix: API_PREFIX, ctx });
+  serveAppLinks(app, settings);
   await serveWebApp(app, webAppFolder);
   return app;
 }

@@ -37,8 +37,10 @@ test("a newcomer signs in with a mailed code, stays signed in offline, and signs
     await press(page, "Create account");
     await expect(page.getByText(t("validation.terms"))).toBeVisible();
     await press(page, "Read the terms");
-    await expect(page.getByRole("heading", { name: "Your data" })).toBeVisible();
-    await expect(page.getByRole("link")).toHaveAttribute("href", /openstreetmap\.org/);
+    await expect(page.getByRole("heading", { name: "What you share" })).toBeVisible();
+    await press(page, "Back");
+    await press(page, "Privacy notice");
+    await expect(page.getByRole("heading", { name: "What we store" })).toBeVisible();
     await press(page, "Back");
     await page.getByRole("checkbox").click();
     await press(page, "Create account");

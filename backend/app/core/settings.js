@@ -18,6 +18,7 @@ const appleId = (what) => matching(/^[A-Z0-9]{10}$/, `the 10 characters of ${wha
 // A key that was pasted in place of its path must not be printed as a missing file's name.
 const keyFile = () => matching(/^(?![^]*PRIVATE KEY)/, "the path of a key, not the key itself");
 
+const APP_ID = "app.campfern.mobile";
 const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"];
 
 // Each message ends the sentence "Set NAME to …".
@@ -28,6 +29,7 @@ const environment = z.object({
   PUBLIC_URL: webAddress("https://campfern.example").optional(),
   SMTP_URL: matching(/^smtps?:\/\//, "an address like smtps://user:password@mail.example"),
   MAIL_FROM: matching(/@/, "a sender like Campfern <hello@campfern.example>"),
+  CONTACT_EMAIL: z.email("an address like help@campfern.example").optional(),
   DATA_DIR: z.string().default(".data"),
   TILE_URL: matching(
     /^https?:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/,
@@ -43,11 +45,22 @@ const environment = z.object({
   APNS_KEY_FILE: keyFile().optional(),
   APNS_KEY_ID: appleId("that key's id").optional(),
   APNS_TEAM_ID: appleId("your Apple team's id").optional(),
-  APNS_TOPIC: z.string().default("app.campfern.mobile"),
+  APNS_TOPIC: z.string().default(APP_ID),
   APNS_ENVIRONMENT: z
     .enum(["production", "sandbox"], "production or sandbox")
     .default("production"),
   FCM_KEY_FILE: keyFile().optional(),
+  APPLE_APP_ID: matching(
+    /^[A-Z0-9]{10}\.[\w.-]+$/,
+    `your team's id and the app's, like ABCDE12345.${APP_ID}`,
+  ).optional(),
+  ANDROID_PACKAGE: matching(/^\w+(\.\w+)+$/, `a package name like ${APP_ID}`).default(APP_ID),
+  ANDROID_FINGERPRINTS: matching(
+    /^(([0-9A-F]{2}:){31}[0-9A-F]{2}(\s*,\s*|$))+$/i,
+    "the signing certificates' SHA-256 fingerprints, like 14:6D:…:E5, with commas between them",
+  )
+    .transform((list) => list.toUpperCase().match(/[^\s,]+/g))
+    .optional(),
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `one of ${LOG_LEVELS.join(", ")}`).default("info"),
 });
@@ -73,6 +86,7 @@ function parse(schema, env) {
   requireAllOrNone(data, APNS_CREDENTIALS);
   return {
     ...Object.fromEntries(Object.entries(data).map(([name, value]) => [camelCase(name), value])),
+    contactEmail: data.CONTACT_EMAIL ?? data.MAIL_FROM?.match(/[^\s<"]*@[^\s>"]*/g).at(-1),
     dataDir: path.resolve(data.DATA_DIR),
     publicUrl: (data.PUBLIC_URL ?? `http://localhost:${data.PORT}`).replace(/\/+$/, ""),
   };

@@ -12,7 +12,14 @@ const webAppFolder = await mkdtemp(path.join(os.tmpdir(), "campfern-web-"));
 await writeFile(path.join(webAppFolder, "index.html"), "<title>Campfern</title>");
 await writeFile(path.join(webAppFolder, SCRIPT), "start();");
 
-const server = await startServer({ webAppFolder });
+const FINGERPRINTS = ["AB", "0C"].map((byte) => Array(32).fill(byte).join(":"));
+const env = {
+  CONTACT_EMAIL: " help@campfern.example ",
+  APPLE_APP_ID: "ABCDE12345.app.campfern.mobile",
+  ANDROID_FINGERPRINTS: FINGERPRINTS.join(", ").toLowerCase(),
+};
+
+const server = await startServer({ webAppFolder, env });
 after(() => Promise.all([server.stop(), rm(webAppFolder, { recursive: true })]));
 
 const fetchPath = (address, options) => fetch(`${server.origin}${address}`, options);
@@ -48,4 +55,38 @@ test("every missing or wrong setting is named at once", () => {
     () => readSettings({ DATABASE_URL: " ", PORT: "eighty", MAIL_FROM: "a@example.org" }),
     ({ message }) => message.match(/(?<=^Set )\w+/gm).join() === "DATABASE_URL,PORT,SMTP_URL",
   );
+});
+
+test("the phones can check that the app may open shared campsite links", async () => {
+  const apple = await fetchPath("/.well-known/apple-app-site-association");
+  assert.match(apple.headers.get("content-type"), /^application\/json/);
+  assert.deepEqual((await apple.json()).applinks.details, [
+    { appIDs: [env.APPLE_APP_ID], components: [{ "/": "/campsites/*" }] },
+  ]);
+  const [{ target }] = await (await fetchPath("/.well-known/assetlinks.json")).json();
+  assert.deepEqual(target, {
+    namespace: "android_app",
+    package_name: "app.campfern.mobile",
+    sha256_cert_fingerprints: FINGERPRINTS,
+  });
+});
+
+test("the app is told the operator's contact, which is the mail's sender unless set", async () => {
+  assert.equal((await server.guest.get("/config")).body.contactEmail, "help@campfern.example");
+  assert.equal(
+    readSettings({ ...server.env, CONTACT_EMAIL: "" }).contactEmail,
+    "hello@campfern.example",
+  );
+});
+
+test("a contact, an app's id or a fingerprint that would not work is refused", () => {
+  const sha1 = Array(20).fill("AB").join(":");
+  const wrong = {
+    CONTACT_EMAIL: "help",
+    APPLE_APP_ID: "app.campfern.mobile",
+    ANDROID_FINGERPRINTS: sha1,
+  };
+  for (const [name, value] of Object.entries(wrong)) {
+    assert.throws(() => readSettings({ ...server.env, [name]: value }), RegExp(`Set ${name} to`));
+  }
 });

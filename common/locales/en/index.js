@@ -22,6 +22,7 @@ import offline from "./offline.json" with { type: "json" };
 import onboarding from "./onboarding.json" with { type: "json" };
 import outbox from "./outbox.json" with { type: "json" };
 import owner from "./owner.json" with { type: "json" };
+import permissions from "./permissions.json" with { type: "json" };
 import photos from "./photos.json" with { type: "json" };
 import plus from "./plus.json" with { type: "json" };
 import profile from "./profile.json" with { type: "json" };
@@ -64,6 +65,7 @@ export default {
   onboarding,
   outbox,
   owner,
+  permissions,
   photos,
   plus,
   profile,

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import { useDialogs } from "../context/DialogContext";
 import { serverLink } from "../services/api/serverLink";
 import { shareLink } from "../services/shareLink";
 import { campsiteName } from "../utils/campsiteName";
 import { coordinates } from "../utils/format";
+import useOpenOrCopy from "./useOpenOrCopy";
 
 const SITE_ZOOM = 16;
 
@@ -15,14 +14,7 @@ export default function useCampsiteActions(site) {
   const { t } = useTranslation();
   const { toast } = useDialogs();
   const navigation = useNavigation();
-
-  async function copy(text, message) {
-    if (await setStringAsync(text)) toast(message);
-  }
-
-  // A tablet cannot dial, but its owner still wants the number.
-  const open = (url, text) =>
-    Linking.openURL(url).catch(() => copy(text, t("campsite.cannotOpen")));
+  const { open, copy } = useOpenOrCopy();
 
   return {
     call: () => open(`tel:${site.phone.replace(/[^+\d]/g, "")}`, site.phone),

@@ -5,6 +5,7 @@ import { enableScreens } from "react-native-screens";
 
 import TabPill from "../components/navigation/TabPill";
 import useKeptPurchases from "../hooks/useKeptPurchases";
+import useServerConfig from "../hooks/useServerConfig";
 import { withScreens } from "./screenFor";
 import { TABS } from "./tabs";
 
@@ -17,6 +18,8 @@ const SCREENS = withScreens(TABS);
 export default function HomeTabs() {
   const { t } = useTranslation();
   useKeptPurchases();
+  // Heard now, so that Help has the contact address when there is no signal.
+  useServerConfig();
   return (
     <Tab.Navigator tabBar={(bar) => <TabPill {...bar} />} screenOptions={{ headerShown: false }}>
       {SCREENS.map(({ name, component, title, icon, useBadge }) => (

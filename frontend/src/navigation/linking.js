@@ -7,7 +7,7 @@ const pathsOf = (routes) =>
   Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]));
 
 export const linking = {
-  prefixes: [createURL("/"), "campfern://"],
+  prefixes: [createURL("/"), "campfern://", process.env.EXPO_PUBLIC_API_URL].filter(Boolean),
   config: {
     // Puts the tabs beneath whatever a link opens, so that its back button leads somewhere.
     initialRouteName: "Tabs",

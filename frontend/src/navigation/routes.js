@@ -1,5 +1,6 @@
 import campsite from "../screens/campsite/routes";
 import favourites from "../screens/favourites/routes";
+import help from "../screens/help/routes";
 import legal from "../screens/legal/routes";
 import moderation from "../screens/moderation/routes";
 import outbox from "../screens/outbox/routes";
@@ -20,6 +21,7 @@ const notFound = { name: "NotFound", path: "*", load: () => import("../screens/N
 export const ROUTES = [
   ...campsite,
   ...favourites,
+  ...help,
   ...legal,
   ...moderation,
   ...outbox,

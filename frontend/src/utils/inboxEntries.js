@@ -11,7 +11,7 @@ const thePost = ({ campsite, postType, photoId }) =>
     { campsiteId: campsite.id, ...(photoId && { photoId }) },
   ];
 
-const theTerms = () => ["Terms"];
+const theRules = () => ["CommunityRules"];
 
 function outcomes(kind, accepted, icon) {
   const itsList = ["Contributions", { list: `${kind}s` }];
@@ -37,8 +37,8 @@ const ENTRY_TYPES = {
   content_restored: { icon: "eye", tone: "success", opens: thePost },
   owner_removed: { icon: "key", tone: "danger", opens: theCampsite },
   owner_restored: { icon: "key", tone: "success", opens: theCampsite },
-  user_suspended: { icon: "ban", tone: "danger", title: "rules.suspended", opens: theTerms },
-  user_unsuspended: { icon: "lock-open", tone: "success", opens: theTerms },
+  user_suspended: { icon: "ban", tone: "danger", title: "rules.suspended", opens: theRules },
+  user_unsuspended: { icon: "lock-open", tone: "success", opens: theRules },
 };
 
 // A newer server may write entries that this version of the app has no words for.

@@ -44,6 +44,11 @@ export default function SubscriptionMenu({ paywall }) {
           title={t("legal.terms.title")}
           onPress={() => navigation.navigate("Terms")}
         />
+        <MenuRow
+          icon="user-shield"
+          title={t("legal.privacy.title")}
+          onPress={() => navigation.navigate("Privacy")}
+        />
       </Card>
     </Section>
   );

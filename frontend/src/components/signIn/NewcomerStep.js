@@ -10,6 +10,11 @@ import DisplayNameField from "../profile/DisplayNameField";
 import Button from "../ui/Button";
 import StepPage from "./StepPage";
 
+const READING = [
+  { icon: "file-lines", label: "signIn.newcomer.readTerms", screen: "Terms" },
+  { icon: "user-shield", label: "legal.privacy.title", screen: "Privacy" },
+];
+
 export default function NewcomerStep({ onSubmit, onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -17,7 +22,6 @@ export default function NewcomerStep({ onSubmit, onBack }) {
     defaultValues: { displayName: "", acceptTerms: false },
     onSubmit,
   });
-  const openTerms = () => navigation.navigate("Terms");
 
   return (
     <StepPage
@@ -31,14 +35,17 @@ export default function NewcomerStep({ onSubmit, onBack }) {
       <DisplayNameField form={form} />
       <View>
         <CheckField form={form} name="acceptTerms" label={t("signIn.newcomer.acceptTerms")} />
-        <Button
-          variant="quiet"
-          compact
-          icon="file-lines"
-          label={t("signIn.newcomer.readTerms")}
-          onPress={openTerms}
-          style={styles.terms}
-        />
+        {READING.map(({ icon, label, screen }) => (
+          <Button
+            key={screen}
+            variant="quiet"
+            compact
+            icon={icon}
+            label={t(label)}
+            onPress={() => navigation.navigate(screen)}
+            style={styles.reading}
+          />
+        ))}
       </View>
     </StepPage>
   );
@@ -46,5 +53,5 @@ export default function NewcomerStep({ onSubmit, onBack }) {
 
 const styles = StyleSheet.create({
   // Lines its icon up with the box above, and its words with the box's label.
-  terms: { alignSelf: "flex-start", gap: space.md, paddingHorizontal: space.xs },
+  reading: { alignSelf: "flex-start", gap: space.md, paddingHorizontal: space.xs },
 });

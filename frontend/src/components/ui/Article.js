@@ -37,6 +37,12 @@ const rules = {
   heading2: headingRule(2),
   heading3: headingRule(3),
   textgroup: (node, children) => <Text key={node.key}>{children}</Text>,
+  // Backticks mark a button's or screen's name. Unlike asterisks, they work with no space beside them.
+  code_inline: (node, children, parents, styles) => (
+    <InlineText key={node.key} style={styles.strong}>
+      {node.content}
+    </InlineText>
+  ),
   link: (node, children) => (
     <InlineText key={node.key} role="link" {...linkTo(node.attributes.href)}>
       {children}
@@ -64,5 +70,6 @@ const useStyles = themed((colors) => ({
   headingGap: { marginTop: space.md },
   paragraph: { marginTop: 0, marginBottom: 0 },
   bullet_list: { gap: space.xxs },
+  strong: { fontWeight: "600" },
   link: { color: colors.primary, fontWeight: "600" },
 }));

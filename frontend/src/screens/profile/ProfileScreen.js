@@ -20,14 +20,17 @@ function catchUp() {
 export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { user, isPlus } = useAccount();
-  const readTerms = { label: t("legal.terms.title"), onPress: () => navigation.navigate("Terms") };
+  const readRules = {
+    label: t("legal.rules.title"),
+    onPress: () => navigation.navigate("CommunityRules"),
+  };
   useFocusEffect(catchUp);
 
   return (
     <Page title={t("tabs.profile")} header={user && <AccountSummary user={user} isPlus={isPlus} />}>
       {!user && <GuestInvitation />}
       {user?.suspended && (
-        <Notice tone="warning" icon="ban" text={t("rules.suspended")} action={readTerms} />
+        <Notice tone="warning" icon="ban" text={t("rules.suspended")} action={readRules} />
       )}
       {PROFILE_MENU.map((section, index) => (
         <MenuSection key={index} {...section} />

@@ -1,4 +1,3 @@
-import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 
 import Page from "../../components/layout/Page";
@@ -8,9 +7,9 @@ import LanguageRow from "../../components/profile/LanguageRow";
 import MenuSection from "../../components/profile/MenuSection";
 import SignOutRow from "../../components/profile/SignOutRow";
 import ConsentRow from "../../components/translation/ConsentRow";
-import Text from "../../components/ui/Text";
 import VehicleRow from "../../components/vehicle/VehicleRow";
-import { signedIn } from "./menu";
+import { DOCUMENTS } from "../legal/documents";
+import { HELP_ROW, signedIn } from "./menu";
 
 const SECTIONS = [
   {
@@ -37,7 +36,11 @@ const SECTIONS = [
   },
   {
     title: "settings.about",
-    rows: [{ icon: "file-lines", title: "legal.terms.title", screen: "Terms" }],
+    rows: [
+      HELP_ROW,
+      ...DOCUMENTS,
+      { icon: "circle-info", title: "legal.about.title", screen: "About" },
+    ],
   },
   {
     title: "settings.account",
@@ -61,9 +64,6 @@ export default function SettingsScreen() {
       {SECTIONS.map((section) => (
         <MenuSection key={section.title} {...section} />
       ))}
-      <Text variant="small" color="textSoft" center>
-        {t("settings.version", { version: Constants.expoConfig.version })}
-      </Text>
     </Page>
   );
 }

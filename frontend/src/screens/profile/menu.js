@@ -7,6 +7,8 @@ const moderators = ({ user }) => user?.role === "moderator";
 // A moderator who owns a campsite keeps their role.
 const mayOwn = (viewer) => viewer.user?.role === "owner" || moderators(viewer);
 
+export const HELP_ROW = { icon: "circle-question", title: "help.title", screen: "Help" };
+
 const useUnsentCount = () => useUnsentRows().length;
 
 /** The props of each `MenuSection` on the Profile tab. */
@@ -58,6 +60,7 @@ export const PROFILE_MENU = [
     rows: [
       { icon: "crown", title: "profile.plus", screen: "Paywall" },
       { icon: "gear", title: "settings.title", screen: "Settings" },
+      HELP_ROW,
     ],
   },
 ];

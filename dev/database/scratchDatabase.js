@@ -5,9 +5,10 @@ import { readMigrationFiles } from "drizzle-orm/migrator";
 
 import { dropDatabase, ensureDatabase, withServer } from "./localServer.js";
 
-function templateName() {
+/** Changes whenever the tables do. */
+export function migrationsKey() {
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER });
-  return `campfern_template_${hash("sha1", JSON.stringify(migrations)).slice(0, 12)}`;
+  return hash("sha1", JSON.stringify(migrations)).slice(0, 12);
 }
 
 /**
@@ -15,7 +16,7 @@ function templateName() {
  * from a template, which is several times quicker than enabling PostGIS each time.
  */
 export function createScratchDatabase() {
-  const template = templateName();
+  const template = `campfern_template_${migrationsKey()}`;
   const name = `campfern_scratch_${randomBytes(6).toString("hex")}`;
   return withServer(async (server) => {
     // A template cannot be copied while another process is connected to it.

@@ -5,16 +5,16 @@ import { fileURLToPath } from "node:url";
 
 const MAIN = fileURLToPath(new URL("../../app/main.js", import.meta.url));
 
-/** The production server, in a process of its own. */
-export async function startInstance(env) {
-  const child = spawn(process.execPath, [MAIN], {
+/** The production server, or another that says where it listens, in a process of its own. */
+export async function startInstance(env, main = MAIN) {
+  const child = spawn(process.execPath, [main], {
     env: { ...process.env, ...env, HOST: "127.0.0.1", PORT: "0", LOG_LEVEL: "info" },
     stdio: ["ignore", "pipe", "inherit"],
   });
   const exited = once(child, "exit");
   for await (const line of createInterface(child.stdout)) {
     const origin = line.match(/listening at ([^"]+)/)?.[1];
-    if (origin) return { origin, exited, kill: (signal) => child.kill(signal) };
+    if (origin) return { origin, exited, pid: child.pid, kill: (signal) => child.kill(signal) };
   }
   throw new Error("The server did not start");
 }

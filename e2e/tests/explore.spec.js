@@ -77,9 +77,11 @@ test("clusters open down to campsites that share a spot, and the List pages", as
   const page = await openApp(patch.link({ zoom: 10, view: "list" }), { position: patch.centre });
 
   const row = (name) => listOf(page, t).getByText(name, { exact: true });
-  await row("Meadow 1").hover();
   await expect(async () => {
-    await page.mouse.wheel(0, 600);
+    // Only as far as the rows that are built: a wheel can outrun them on a busy machine.
+    await row(/^Meadow/)
+      .last()
+      .scrollIntoViewIfNeeded();
     expect(await row("Meadow 40").count()).toBe(1);
   }).toPass({ intervals: [100] });
   await row("Meadow 40").click();

@@ -15,6 +15,7 @@ import { useDialogs } from "../../context/DialogContext";
 import useAccount from "../../hooks/useAccount";
 import useFormat from "../../hooks/useFormat";
 import usePaywall from "../../hooks/usePaywall";
+import useWideScreen from "../../hooks/useWideScreen";
 import { refreshAccount } from "../../services/account/session";
 import { space } from "../../theme/tokens";
 
@@ -23,6 +24,7 @@ export default function PaywallScreen({ navigation, route: { params } }) {
   const { toast } = useDialogs();
   const format = useFormat();
   const { user, isPlus } = useAccount();
+  const crop = useWideScreen() ? "0 190 600 355" : "0 190 600 390";
   const paywall = usePaywall();
   const wanted = PLUS_FEATURES.find(({ name }) => name === params?.for)?.name;
   const endedAt = !isPlus && user?.entitlement?.expiresAt;
@@ -39,7 +41,7 @@ export default function PaywallScreen({ navigation, route: { params } }) {
   useFocusEffect(checkPlan);
 
   return (
-    <HeroPage title={t("profile.plus")} picture={<EveningScene viewBox="0 190 600 390" />}>
+    <HeroPage title={t("profile.plus")} picture={<EveningScene viewBox={crop} />}>
       <View style={styles.top}>
         <View style={styles.words}>
           <Text variant="display" level={1}>

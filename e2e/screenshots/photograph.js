@@ -1,13 +1,24 @@
+import { appendFile } from "node:fs/promises";
 import path from "node:path";
 
 import { test } from "../support/fixtures.js";
 import { findScenes, waitUntilStill } from "../support/scenes.js";
+import { doubleText, findMisfits } from "../support/textFit.js";
 
 for (const [name, setUp] of await findScenes()) {
-  test(name, async ({ server, openApp, patch, t }, { project }) => {
+  test(name, async ({ server, openApp, patch, t }, { project: { metadata } }) => {
     const page = await setUp({ server, openApp, patch, t });
-    await waitUntilStill(page);
-    const file = path.join(project.metadata.folder, `${name}.png`);
-    await page.screenshot({ path: file, animations: "disabled" });
+    for (const { viewport, folder, misfitsFile } of metadata.looks) {
+      await page.setViewportSize(viewport);
+      await waitUntilStill(page);
+      if (metadata.largeText) {
+        await doubleText(page);
+        await waitUntilStill(page);
+      }
+      await page.screenshot({ path: path.join(folder, `${name}.png`), animations: "disabled" });
+      for (const misfit of await findMisfits(page)) {
+        await appendFile(misfitsFile, `  ${name}: ${misfit}\n`);
+      }
+    }
   });
 }

@@ -1,19 +1,19 @@
 import { defineConfig } from "@playwright/test";
 
 import tests from "../playwright.config.js";
-import { SIZES } from "../support/sizes.js";
 
-const { folder, size, language, dark } = JSON.parse(process.env.SCREENSHOTS);
+const { looks, language, scheme, largeText, scale } = JSON.parse(process.env.SCREENSHOTS);
 
 export default defineConfig(tests, {
   testDir: ".",
   testMatch: "photograph.js",
   globalSetup: "../support/webApp.js",
-  metadata: { folder },
+  reporter: "dot",
+  metadata: { looks, largeText },
   use: {
-    ...SIZES[size],
+    viewport: looks[0].viewport,
     language,
-    colorScheme: dark ? "dark" : "light",
-    deviceScaleFactor: size === "wide" ? 1 : 2,
+    colorScheme: scheme,
+    deviceScaleFactor: Number(scale),
   },
 });

@@ -42,7 +42,7 @@ function Tile({ fact, value, onPress }) {
           {t(`campsite.facts.${fact}`)}
         </Text>
         <FactMark value={value} small />
-      </Tappable>{" "}
+      </Tappable>
     </View>
   );
 }

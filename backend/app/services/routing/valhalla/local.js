@@ -11,7 +11,7 @@ export const MAX_WAITING = 250;
 const notSetUp = (why, cause) =>
   unavailable("routing_not_set_up", `Routing is not set up: ${why}, or set VALHALLA_URL.`, cause);
 
-async function openActor(graph) {
+export async function openActor(graph) {
   const { Actor } = await import("@valhallajs/valhallajs").catch((error) => {
     throw notSetUp("run this server where Valhalla can load", error);
   });

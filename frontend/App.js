@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
+import { InteractionManager, Platform } from "react-native";
 
 import AppFrame from "./src/components/layout/AppFrame";
 import { BillingContext } from "./src/context/BillingContext";
@@ -13,6 +14,10 @@ import { queryClient } from "./src/services/queryClient";
 import { startUp } from "./src/services/startUp";
 
 SplashScreen.preventAutoHideAsync();
+
+// With no deadline, a list in a browser waits for idle time to add its rows, and Chromium grants
+// none while someone keeps trying to scroll it.
+if (Platform.OS === "web") InteractionManager.setDeadline(16);
 
 /**
  * `apiUrl` is the server's origin, `billing` sells Plus, and `translator` translates on the device.

@@ -31,3 +31,6 @@ export const goOnline = (page) => page.context().setOffline(false);
 
 /** Starts the app afresh at `path`, with only what it has stored on the device. */
 export const restartApp = (page, path = "/") => page.goto(path);
+
+/** Grants the page no idle time, as Chromium does while someone keeps scrolling. */
+export const neverIdle = (page) => page.addInitScript("window.requestIdleCallback = () => 1");

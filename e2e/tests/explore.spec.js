@@ -1,6 +1,6 @@
 import { addSite, addSites } from "@campfern/backend/testing/campsites";
 
-import { goOffline, goOnline, restartApp } from "../support/device.js";
+import { goOffline, goOnline, neverIdle, restartApp } from "../support/device.js";
 import {
   addCrowd,
   addPlaces,
@@ -74,7 +74,10 @@ test("clusters open down to campsites that share a spot, and the List pages", as
     { name: "Twin Oaks", ...patch.at(20, 0), tents: true },
     { name: "Twin Oaks Stopover", ...patch.at(20, 0), motorhomes: true },
   ]);
-  const page = await openApp(patch.link({ zoom: 10, view: "list" }), { position: patch.centre });
+  const page = await openApp(patch.link({ zoom: 10, view: "list" }), {
+    position: patch.centre,
+    beforeLoad: neverIdle,
+  });
 
   const row = (name) => listOf(page, t).getByText(name, { exact: true });
   await expect(async () => {

@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import useBottomClearance from "../../hooks/useBottomClearance";
+import useListEnd from "../../hooks/useListEnd";
 import { column, space } from "../../theme/tokens";
 import { itemsOf } from "../../utils/pages";
 import LoadFailure from "./LoadFailure";
@@ -16,11 +17,7 @@ export default function PagedList({ query, data, empty, contentContainerStyle, .
   const paddingBottom = useBottomClearance() + space.md;
   const [refreshing, setRefreshing] = useState(false);
   const items = useMemo(() => data ?? itemsOf(query.data), [data, query.data]);
-
-  function loadMore() {
-    // After a failure it waits to be asked, or it would hammer a server that is down.
-    if (query.hasNextPage && !query.isError && !query.isFetchingNextPage) query.fetchNextPage();
-  }
+  const loadMore = useListEnd(query, items);
 
   async function refresh() {
     setRefreshing(true);

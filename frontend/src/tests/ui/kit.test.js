@@ -117,6 +117,10 @@ describe("forms", () => {
 describe("a paged list", () => {
   const page = (...ids) => ({ items: ids.map((id) => ({ id })) });
 
+  const listOf = (query) => (
+    <PagedList query={query} renderItem={({ item }) => <Text>Site {item.id}</Text>} />
+  );
+
   async function reachEnd(state) {
     const query = {
       data: { pages: [page("a", "b"), page("b", "c")] },
@@ -124,9 +128,7 @@ describe("a paged list", () => {
       fetchNextPage: jest.fn(),
       ...state,
     };
-    await render(
-      <PagedList query={query} renderItem={({ item }) => <Text>Site {item.id}</Text>} />,
-    );
+    await render(listOf(query));
     await fireEvent(screen.getByText("Site a"), "endReached");
     return query;
   }
@@ -135,6 +137,18 @@ describe("a paged list", () => {
     const query = await reachEnd();
     expect(screen.getAllByText(/^Site/)).toHaveLength(3);
     expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
+  });
+
+  test("goes on asking, through a refresh and a page with nothing new, until it has grown", async () => {
+    const query = await reachEnd({ isFetching: true });
+    const arrive = (...pages) =>
+      screen.rerender(listOf({ ...query, isFetching: false, data: { pages } }));
+    await arrive(page("a", "b", "c"));
+    expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
+    await arrive(page("a", "b", "c"), page("c"));
+    expect(query.fetchNextPage).toHaveBeenCalledTimes(2);
+    await arrive(page("a", "b", "c"), page("c"), page("d"));
+    expect(query.fetchNextPage).toHaveBeenCalledTimes(2);
   });
 
   test("keeps its items when a page fails, and tries again only when asked", async () => {

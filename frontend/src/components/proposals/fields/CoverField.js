@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import useCampsitePhotos from "../../../hooks/useCampsitePhotos";
+import useListEnd from "../../../hooks/useListEnd";
 import { themed } from "../../../theme/themed";
 import { radius, space } from "../../../theme/tokens";
 import { itemsOf } from "../../../utils/pages";
@@ -25,7 +26,7 @@ export default function CoverField({ form, site: { id: campsiteId, cover } }) {
   const photos = cover ? [cover, ...others] : others;
   const title = t("owner.facts.coverPhotoId");
   const addPhoto = () => navigation.navigate("PhotoUpload", { campsiteId });
-  const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
+  const loadMore = useListEnd(query, photos);
 
   function renderPhoto({ item: photo }) {
     const chosen = photo.id === field.value;

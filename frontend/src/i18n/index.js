@@ -7,6 +7,7 @@ import { initReactI18next } from "react-i18next";
 
 import { loadCountryNames } from "./countries";
 import { loadDateLocale } from "./dateLocales";
+import { TEXT_LOADERS } from "./loaders";
 
 i18next.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
@@ -16,10 +17,14 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+async function loadTexts(language) {
+  i18next.addResourceBundle(language, "translation", (await TEXT_LOADERS[language]?.()) ?? {});
+}
+
 /** Loads all that a language needs, then switches the app to it. */
 export async function applyLanguage(language) {
   if (language !== DEFAULT_LANGUAGE) {
-    await Promise.all([loadCountryNames(language), loadDateLocale(language)]);
+    await Promise.all([loadTexts(language), loadCountryNames(language), loadDateLocale(language)]);
   }
   await i18next.changeLanguage(language);
 }

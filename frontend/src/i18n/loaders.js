@@ -1,4 +1,8 @@
 // English is in the first load. The bundler needs each of the other paths written out.
+export const TEXT_LOADERS = {
+  de: () => import("@campfern/common/locales/de.json"),
+};
+
 export const COUNTRY_NAME_LOADERS = {
   ar: () => import("i18n-iso-countries/langs/ar.json"),
   bg: () => import("i18n-iso-countries/langs/bg.json"),

@@ -26,6 +26,10 @@ export async function buildServer({ settings, parts, plugins = [], webAppFolder,
     bodyLimit: MAX_BODY_BYTES,
     // Five photos over one bar of signal take a while.
     requestTimeout: 15 * MINUTE,
+    // A phone that has lost its signal must not keep its upload's room for that long.
+    connectionTimeout: 2 * MINUTE,
+    // What still arrives on an open connection during a shutdown is served.
+    return503OnClosing: false,
     // A slow or busy machine must still start.
     pluginTimeout: 0,
     frameworkErrors: replyWithError,
@@ -36,6 +40,10 @@ export async function buildServer({ settings, parts, plugins = [], webAppFolder,
   let stopJobs;
   app.addHook("onReady", async () => {
     stopJobs = await startJobs(ctx);
+  });
+  app.addHook("preClose", async () => {
+    // Idle connections are closed now. A busy one would outlast its answer, and hold up the exit.
+    app.server.keepAliveTimeout = 1;
   });
   app.addHook("onClose", async () => {
     await stopJobs?.();

@@ -1,6 +1,7 @@
 import { BEARER_PROTOCOL } from "@campfern/common/chat";
 
-import { forbidden, unauthenticated } from "../core/errors.js";
+import { forbidden, Refusal, unauthenticated } from "../core/errors.js";
+import { isDatabaseOutage } from "../db/failures.js";
 import { createTokenReader } from "../services/accounts/sessions.js";
 import { isModerator, requirePoster } from "../services/accounts/roles.js";
 import { spendAllowance } from "../services/limits/allowances.js";
@@ -57,5 +58,12 @@ export function guardRoutes(api, ctx) {
     } else if (request.user && !["GET", "HEAD"].includes(request.method)) {
       await spendAllowance(ctx, "writes", request.user.id);
     }
+  });
+
+  // An account may be deleted after its request has passed the guard, and then any query may fail.
+  api.setErrorHandler(async (error, { user, headers }) => {
+    const isUnforeseen = !(error instanceof Refusal || isDatabaseOutage(error));
+    if (user && isUnforeseen) requireUser(await readToken(tokenOf(headers)));
+    throw error;
   });
 }

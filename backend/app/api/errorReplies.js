@@ -1,6 +1,6 @@
-import { invalid, Refusal, tooLarge, unavailable } from "../core/errors.js";
+import { invalid, notFound, Refusal, tooLarge, unavailable } from "../core/errors.js";
 import { SECOND } from "../core/time.js";
-import { isDatabaseOutage } from "../db/failures.js";
+import { isDatabaseOutage, refersToDeletedRow } from "../db/failures.js";
 
 const MAX_FIELDS_NAMED = 20;
 
@@ -18,12 +18,13 @@ export function asRefusal(error) {
   // Fastify and its plugins refuse malformed and oversized requests before a route sees them.
   if (error.statusCode === 413) return tooLarge("The request is too large.");
   if (error.statusCode < 500) return invalid(undefined, error.message);
-  if (["ENOSPC", "EDQUOT"].includes(error.code)) {
+  if (["ENOSPC", "EDQUOT", "EFBIG"].includes(error.code)) {
     return unavailable("storage_full", "The server has no room for this now. Try again later.");
   }
   if (isDatabaseOutage(error)) {
     return unavailable("database_unavailable", "The database does not answer. Try again soon.");
   }
+  if (refersToDeletedRow(error)) return notFound("record any more");
   return new Refusal(500, "internal", "Something went wrong on the server.");
 }
 

@@ -11,6 +11,9 @@ const limits = {
   fieldSize: 100,
 };
 
+/** The files, with room for the form around them. */
+export const MAX_UPLOAD_BYTES = limits.files * limits.fileSize + 2 ** 20;
+
 function explain(error) {
   if (error.code === "FST_REQ_FILE_TOO_LARGE") return tooLarge("A file may have up to 8 MB.");
   if (error.code === "FST_FILES_LIMIT") {

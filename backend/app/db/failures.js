@@ -10,8 +10,14 @@ export const sqlState = (error) => driverError(error).code;
 export const breaksUnique = (error, constraint) =>
   sqlState(error) === "23505" && driverError(error).constraint === constraint;
 
+export const refersToDeletedRow = (error) => sqlState(error) === "23503";
+
 const isUnreachable = ({ syscall, errors }) =>
   ["connect", "getaddrinfo"].includes(syscall) || Boolean(errors?.every(isUnreachable));
+
+// pg gives these no code.
+const LOST_CONNECTION =
+  /^(Connection terminated|timeout exceeded when|Client has encountered|Query read timeout)/;
 
 /** Whether the database was away, overloaded or too slow, so that the same call may work later. */
 export function isDatabaseOutage(error) {
@@ -21,7 +27,7 @@ export function isDatabaseOutage(error) {
   return (
     isUnreachable(cause) ||
     (cause !== error && Boolean(cause.syscall)) ||
-    /^(Connection terminated|timeout exceeded when|Client has encountered)/.test(cause.message)
+    LOST_CONNECTION.test(cause.message)
   );
 }
 

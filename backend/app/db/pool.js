@@ -2,6 +2,8 @@ import os from "node:os";
 import { drizzle } from "drizzle-orm/node-postgres";
 import pg from "pg";
 
+import { isDatabaseOutage } from "./failures.js";
+
 // Like psql, fall back on the system's user. pg itself only looks at $USER, which services lack.
 pg.defaults.user ??= os.userInfo().username;
 
@@ -22,6 +24,9 @@ export function openDatabase(url, { statementTimeoutMs = STATEMENT_TIMEOUT_MS } 
     application_name: "campfern",
     connectionTimeoutMillis: STATEMENT_TIMEOUT_MS,
     statement_timeout: statementTimeoutMs,
+    // When a connection dies without a word, we give it up, and PostgreSQL frees its locks.
+    query_timeout: 4 * statementTimeoutMs,
+    idle_in_transaction_session_timeout: 15 * statementTimeoutMs,
     keepAlive: true,
     options: PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
   });
@@ -37,10 +42,15 @@ export const closeDatabase = (db) => db.$client.end();
 /** Lends `work` one connection, for what lasts as long as a connection does, such as a lock. */
 export async function withConnection(db, work) {
   const client = await db.$client.connect();
+  let isBroken = false;
   try {
     return await work(drizzle(client, { casing: "snake_case" }));
+  } catch (error) {
+    // Its rollback may never have arrived, so nobody else may have it.
+    isBroken = isDatabaseOutage(error);
+    throw error;
   } finally {
-    client.release();
+    client.release(isBroken);
   }
 }
 

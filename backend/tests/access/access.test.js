@@ -4,7 +4,7 @@ import { after, test } from "node:test";
 import { startServer } from "../support/server.js";
 import { goodRequest, listingRoutes, PARTS, ROUTE_TABLE, send } from "./routeTable.js";
 
-const served = [];
+const served = new Map();
 const server = await startServer({ parts: PARTS, plugins: [listingRoutes(served)] });
 after(server.stop);
 
@@ -16,7 +16,7 @@ const CALLERS = [
 ];
 
 test("the table names every route, and no other", () => {
-  assert.deepEqual(Object.keys(ROUTE_TABLE).sort(), served.sort());
+  assert.deepEqual(Object.keys(ROUTE_TABLE).sort(), [...served.keys()].sort());
 });
 
 for (const [route, [expected]] of Object.entries(ROUTE_TABLE)) {

@@ -18,11 +18,11 @@ export const ROUTE_TABLE = Object.assign({}, ...files.map((file) => file.default
 /** The outside parts that those routes call. Each file of the table may export its `parts`. */
 export const PARTS = Object.assign({}, ...files.map((file) => file.parts));
 
-/** A plugin for `startServer` that adds the name of each API route to `names`. */
-export const listingRoutes = (names) => (app) =>
-  app.addHook("onRoute", ({ method, url }) => {
+/** A plugin for `startServer` that puts each API route's name and schema in the map `schemas`. */
+export const listingRoutes = (schemas) => (app) =>
+  app.addHook("onRoute", ({ method, url, schema }) => {
     if (method !== "HEAD" && url.startsWith(API_PREFIX)) {
-      names.push(`${method} ${url.slice(API_PREFIX.length)}`);
+      schemas.set(`${method} ${url.slice(API_PREFIX.length)}`, schema);
     }
   });
 
@@ -32,7 +32,10 @@ export async function goodRequest(server, route, author) {
   return { method, pattern, ...(await prepare?.({ server, author, site: await addSite(server) })) };
 }
 
-export function send(person, { method, pattern, params, query, body }) {
+export function addressOf({ pattern, params, query }) {
   const path = pattern.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
-  return person.call(method, `${path}?${new URLSearchParams(query)}`, body);
+  return `${path}?${new URLSearchParams(query)}`;
 }
+
+export const send = (person, request) =>
+  person.call(request.method, addressOf(request), request.body);

@@ -1,3 +1,6 @@
+import { once } from "node:events";
+import http from "node:http";
+
 import { API_PREFIX } from "../../app/api/index.js";
 
 async function readBody(response) {
@@ -28,4 +31,25 @@ export function createClient(origin, token) {
     patch: (path, body) => call("PATCH", path, body),
     delete: (path) => call("DELETE", path),
   };
+}
+
+/** Sends a POST's headers alone. Resolves, once the server has them, to the `request` and its coming `status`. */
+export async function beginPost({ origin }, { token }, path, { bytes, type = "application/json" }) {
+  const request = http.request(`${origin}${API_PREFIX}${path}`, {
+    method: "POST",
+    // As a proxy does, it keeps the connection for as long as the server lets it.
+    agent: new http.Agent({ keepAlive: true }),
+    headers: {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      "Content-Length": bytes,
+      "Content-Type": type,
+      Expect: "100-continue",
+    },
+  });
+  const status = once(request, "response").then(
+    ([response]) => response.resume().statusCode,
+    (error) => error.code,
+  );
+  await once(request, "continue");
+  return { request, status };
 }

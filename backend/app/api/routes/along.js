@@ -6,7 +6,7 @@ import { listAlong, mapAlong } from "../../services/along/along.js";
 
 export default async function alongRoutes(api, { ctx }) {
   api.post("/campsites/along", {
-    config: { access: "anyone" },
+    config: { access: "anyone", costly: true },
     bodyLimit: MAX_ROUTE_BYTES,
     schema: {
       summary: "Campsites along a route, in the order they come",
@@ -17,7 +17,7 @@ export default async function alongRoutes(api, { ctx }) {
   });
 
   api.post("/campsites/along/map", {
-    config: { access: "anyone" },
+    config: { access: "anyone", costly: true },
     bodyLimit: MAX_ROUTE_BYTES,
     schema: { summary: "The pins of all the campsites along a route", body: alongRequest },
     handler: ({ user, body }) => mapAlong(ctx, user, body),

@@ -2,19 +2,20 @@ import { codeAttempt, codeRequest } from "@campfern/common/schemas/account";
 
 import { signOut } from "../../services/accounts/sessions.js";
 import { requestCode, verifyCode } from "../../services/accounts/signIn.js";
+import { networkOf } from "../networks.js";
 import { noContent } from "../noContent.js";
 
 export default async function authRoutes(api, { ctx }) {
   api.post("/auth/code", {
     config: { access: "anyone" },
     schema: { summary: "Mail a sign-in code", body: codeRequest },
-    handler: noContent(({ body, ip }) => requestCode(ctx, body, ip)),
+    handler: noContent((request) => requestCode(ctx, request.body, networkOf(request))),
   });
 
   api.post("/auth/verify", {
     config: { access: "anyone" },
     schema: { summary: "Trade a code for a token", body: codeAttempt },
-    handler: ({ body, ip }) => verifyCode(ctx, body, ip),
+    handler: (request) => verifyCode(ctx, request.body, networkOf(request)),
   });
 
   api.post("/auth/sign-out", {

@@ -8,13 +8,14 @@ import { uploadPhotos } from "../../services/photos/uploading.js";
 import { deleteOwnPost } from "../../services/posts/deletion.js";
 import { listOwnPosts } from "../../services/posts/reading.js";
 import { noContent } from "../noContent.js";
-import { readUpload } from "../upload.js";
+import { MAX_UPLOAD_BYTES, readUpload } from "../upload.js";
 
 export default async function photoRoutes(api, { ctx }) {
   await api.register(multipart);
 
   api.post("/photos", {
     config: { access: "poster", creates: true },
+    bodyLimit: MAX_UPLOAD_BYTES,
     schema: {
       summary: "Upload photos of a campsite, or a claim's evidence",
       consumes: ["multipart/form-data"],

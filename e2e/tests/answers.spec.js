@@ -52,7 +52,7 @@ test("two campers fill in a fact, one as a guest and one after a review with no 
     await press(page, "Add review");
     await writeReview(page, t, A_REVIEW);
     await press(page, "Post");
-    await page.waitForURL(/answers$/);
+    await expect(page.getByRole("heading", { name: "Thanks for your review" })).toBeVisible();
     await choiceOf(page, t, "caravans", "No").click();
     await choiceOf(page, t, "caravans", "Yes").click();
     await expect(page.getByRole("main").getByText("Waiting to send")).toBeVisible();

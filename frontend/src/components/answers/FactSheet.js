@@ -36,6 +36,8 @@ export default function FactSheet({ site, fact, visible, onClose }) {
     ? factWord(t, statedFact(site, fact))
     : (factText(site, fact, { t, format }) ?? t("ui.notKnown"));
   const source = site.sources?.[fact];
+  const isNotKnown = site.sources && !source;
+  const isAsked = answers.isAsked && ASKED_FACTS.includes(fact);
   const rowFor = (overline, { by = "campers", count, at }) => (
     <MenuRow
       icon={SOURCE_ICONS[by]}
@@ -51,16 +53,18 @@ export default function FactSheet({ site, fact, visible, onClose }) {
       onClose={onClose}
     >
       <Card rows>
-        <MenuRow icon={FACT_ICONS[fact]} title={value} />
+        <MenuRow
+          icon={FACT_ICONS[fact]}
+          title={value}
+          subtitle={isAsked && isNotKnown && t("answers.why")}
+        />
         {source && rowFor(t("answers.source"), source)}
         {source?.confirmed && rowFor(t("answers.confirmed"), source.confirmed)}
         {!site.sources && !online && (
           <MenuRow icon="wifi" overline={t("answers.source")} title={t("ui.offlineHint")} />
         )}
       </Card>
-      {answers.isAsked && ASKED_FACTS.includes(fact) && (
-        <FactQuestion fact={fact} answers={answers} />
-      )}
+      {isAsked && <FactQuestion fact={fact} answers={answers} />}
     </ModalSheet>
   );
 }

@@ -26,9 +26,11 @@ export default function ReviewEditorScreen({ navigation, route }) {
 
   /** Every review ends here, once it is safe in the outbox. */
   function finish({ isNew }) {
+    if (isNew && questions.length > 0) {
+      return navigation.replace("Answers", { campsiteId: site.id, after: "review" });
+    }
     if (isNew) toast(t("reviews.thanks"));
-    if (isNew && questions.length > 0) navigation.replace("Answers", { campsiteId: site.id });
-    else navigation.goBack();
+    navigation.goBack();
   }
 
   const { form, mine, deletion } = useReviewForm(site, finish);

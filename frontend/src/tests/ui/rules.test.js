@@ -10,6 +10,19 @@ const formats = (language, region) => createFormats({ t: i18n.t, language, regio
 
 describe("formats", () => {
   test.each([
+    [new Date(2026, 6, 3, 23), "today"],
+    [new Date(2026, 6, 3, 0), "today"],
+    [new Date(2026, 5, 30), "3 days ago"],
+    [new Date(2026, 5, 10), "last month"],
+    [new Date(2026, 2, 20), "3 months ago"],
+  ])("on 3 July, a fact checked at %p is from %s", (checked, expected) => {
+    jest.useFakeTimers({ now: new Date(2026, 6, 3, 12) });
+    const when = formats("en", "GB").roughlyAgo(checked.toISOString());
+    jest.useRealTimers();
+    expect(when).toBe(expected);
+  });
+
+  test.each([
     ["IE", 0, "0 m"],
     ["IE", 444, "440 m"],
     ["IE", 996, "1 km"],

@@ -1,11 +1,16 @@
 import assert from "node:assert/strict";
 import { readdir } from "node:fs/promises";
 import { after, test } from "node:test";
-import { sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
+import { lockRow } from "../../app/db/rows.js";
+import { users } from "../../app/models/accounts.js";
+import { lockRows } from "../../app/services/campsites/rows.js";
 import { addSite } from "../support/campsites.js";
 import {
+  A_REVIEW,
   addClaim,
+  addCorrection,
   addPeople,
   addPhoto,
   addReply,
@@ -13,8 +18,10 @@ import {
   addReview,
   addSuggestion,
   decide,
+  makeOwner,
   ok,
 } from "../support/community.js";
+import { queueBehind } from "../support/locks.js";
 import { startServer } from "../support/server.js";
 
 const server = await startServer();
@@ -58,4 +65,27 @@ test("deleting an account leaves no trace of it but the campsites that it sugges
   assert.deepEqual([ratingAvg, ownerUserIds], [5, []]);
   assert.equal((await guest.get(`/campsites/${approved.campsiteId}`)).status, 200);
   assert.equal((await leaver.get("/me")).status, 401);
+});
+
+test("an owner's deletion and a review of their campsite do not wait for each other", async () => {
+  const [[leaver, camper], site] = [await addPeople(server, 2), await addSite(server)];
+  await addReview(leaver, site);
+  await makeOwner(server, leaver, site);
+  const [deleted, reviewed] = await queueBehind(
+    server,
+    (tx) => lockRow(tx, users, eq(users.id, leaver.id)),
+    [() => leaver.delete("/me"), () => camper.post(`/campsites/${site.id}/reviews`, A_REVIEW)],
+  );
+  assert.deepEqual([deleted.status, reviewed.status], [204, 201]);
+});
+
+test("nor do a deletion and a moderator's decision on that person's correction", async () => {
+  const [leaver, site] = [await server.addPerson(), await addSite(server)];
+  const moderator = await server.addPerson({ role: "moderator" });
+  const correction = await addCorrection(leaver, site, { field: "dogs", proposed: true });
+  const [decided, deleted] = await queueBehind(server, (tx) => lockRows(tx, [site.id]), [
+    () => decide(moderator, "corrections", correction, "approve"),
+    () => leaver.delete("/me"),
+  ]);
+  assert.deepEqual([decided.status, deleted.status], [200, 204]);
 });

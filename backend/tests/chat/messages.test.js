@@ -11,8 +11,9 @@ import { saveMessage } from "../../app/services/chat/posting.js";
 import { MAX_REVISED } from "../../app/services/chat/revisions.js";
 import { setEntitlement } from "../../app/services/plus/entitlements.js";
 import { isVisibleTo, visibleTo } from "../../app/services/posts/visibility.js";
-import { fillRoom, letTimePass, newRoom, readRoom, say, until } from "../support/chat.js";
+import { fillRoom, letTimePass, newRoom, readRoom, say } from "../support/chat.js";
 import { addPeople, decide, itemsAt, ok, reportThrice } from "../support/community.js";
+import { untilWaiting } from "../support/locks.js";
 import { startServer } from "../support/server.js";
 
 const server = await startServer();
@@ -82,12 +83,11 @@ test("history pages in both directions, oldest first", async () => {
 test("a slow commit cannot fall behind a message that a reader has already seen", async () => {
   const [[slow, quick], room] = [await addPeople(server, 2), newRoom()];
   const seen = await say(quick, room, "Seen");
-  const isWaiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   let overtaking;
   await inTransaction(ctx, async (tx) => {
     await saveMessage(tx, slow, room, { text: "Slow" });
     overtaking = say(quick, room, "Quick");
-    await until(async () => (await ctx.db.execute(isWaiting)).rowCount > 0);
+    await untilWaiting(server, 1);
     assert.deepEqual(texts(await readRoom(quick, room, { after: seen.id })), []);
   });
   await overtaking;

@@ -23,14 +23,18 @@ const PLACES = {
   reply: { parentKey: "reviewId", code: "already_replied", reason: "rules.alreadyReplied" },
 };
 
-async function publish(tx, user, type, values, readerIds) {
+async function publish(tx, user, type, values) {
   const { parentKey, code, reason } = PLACES[type];
   const written = { ...values, userId: user.id, language: languageOf(values.text, user) };
   const post = await insertRow(tx, POST_KINDS[type].table, written);
   if (!post) throw conflict(code, `There is a ${type} here already.`, { reason });
-  const about = { actorId: user.id, campsiteId: post.campsiteId, postType: type, postId: post.id };
-  await notify(tx, readerIds, { type: `${type}_received`, ...about });
   return holdIfReposted(tx, type, post, post[parentKey]);
+}
+
+/** This locks the readers' rows, so it follows the ratings, as in the deletion of an account. */
+function tellOf(tx, type, { id, userId, campsiteId }, readerIds) {
+  const about = { actorId: userId, campsiteId, postType: type, postId: id };
+  return notify(tx, readerIds, { type: `${type}_received`, ...about });
 }
 
 async function rewrite(tx, user, type, id, changes) {
@@ -59,8 +63,9 @@ export async function createReview(ctx, user, campsiteId, input) {
     if (ownerUserIds.includes(user.id)) {
       throw forbidden("An owner cannot review their own campsite.", "rules.ownSite");
     }
-    const created = await publish(tx, user, "review", { ...input, id, campsiteId }, ownerUserIds);
+    const created = await publish(tx, user, "review", { ...input, id, campsiteId });
     await recountRatings(tx, [created]);
+    await tellOf(tx, "review", created, ownerUserIds);
     return created;
   });
   return presentReview(ctx, user, review);
@@ -82,7 +87,9 @@ export async function createReply(ctx, user, reviewId, input) {
     if (!review) throw notFound("review");
     const { campsiteId, userId: reviewerId } = review;
     await requireOwner(tx, user, campsiteId);
-    return publish(tx, user, "reply", { ...input, id, reviewId, campsiteId }, [reviewerId]);
+    const created = await publish(tx, user, "reply", { ...input, id, reviewId, campsiteId });
+    await tellOf(tx, "reply", created, [reviewerId]);
+    return created;
   });
   return (await presentWritten(ctx, [reply]))[0];
 }

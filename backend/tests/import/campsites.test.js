@@ -5,7 +5,8 @@ import { addCampsite, editCampsite } from "../../app/services/campsites/store.js
 import { importFiles } from "../../app/services/import/importFiles.js";
 import { answer } from "../support/answers.js";
 import { rateSites } from "../support/campsites.js";
-import { addCollection } from "../support/collections.js";
+import { addCollection, addRouteTo } from "../support/collections.js";
+import { addClaim, addPhoto, addReview, reportThrice } from "../support/community.js";
 import { camp, newPatch } from "../support/importing.js";
 import { node, osmIdOf, relation, square } from "../support/osmFiles.js";
 import { startServer } from "../support/server.js";
@@ -136,7 +137,7 @@ test("of two stored sites that turn out to be one, the one with reviews stays", 
   const objects = [square(at, [0, 0], 300, camp("Wide")), node(at(0, 250), camp("Wide"))];
   await load(objects, "out center");
   const [, { id }] = await shown();
-  await rateSites(server, [{ id, ratings: [5] }]);
+  await addReview(await server.addPerson(), { id });
   assert.deepEqual(await load(objects), { updated: 1, hidden: 1, joined: 1 });
   assert.deepEqual(await load(objects), { unchanged: 1, joined: 1 });
   assert.deepEqual(await load(objects, "out center"), { unchanged: 1, joined: 1 });
@@ -148,6 +149,11 @@ test("of two stored sites that turn out to be one, the one with reviews stays", 
 for (const [used, use] of Object.entries({
   "in a collection": (person, site) => addCollection(person, [site]),
   "with answers": (person, site) => answer(person, site, "showers", true),
+  "with a photo": addPhoto,
+  "with a claim": addClaim,
+  "that a saved route leads to": addRouteTo,
+  "with a review that waits for a moderator": async (person, site) =>
+    reportThrice(server, "review", await addReview(person, site)),
 })) {
   test(`of two stored sites that turn out to be one, the one ${used} stays`, async () => {
     const { at, load, shown } = newPatch(server);

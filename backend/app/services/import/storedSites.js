@@ -1,12 +1,17 @@
-import { eq, sql } from "drizzle-orm";
+import { eq, exists, or, sql } from "drizzle-orm";
 
 import { insertAll, isAnyOf } from "../../db/bulk.js";
 import { answers } from "../../models/answers.js";
-import { campsiteOwners, campsiteRatings, campsites } from "../../models/campsites.js";
+import { campsiteOwners, campsites } from "../../models/campsites.js";
 import { savedCampsites } from "../../models/collections.js";
 import { campsiteOutlines } from "../../models/outlines.js";
+import { photos, reviews } from "../../models/posts.js";
+import { claims } from "../../models/proposals.js";
+import { routes } from "../../models/routes.js";
 
 const PAGE_SIZE = 10_000;
+
+const USES = [reviews, photos, answers, savedCampsites, routes, claims, campsiteOwners];
 
 const { id, osmId, imported, edited } = campsites;
 const { outline, facilitiesInside } = campsiteOutlines;
@@ -22,17 +27,13 @@ export const findByOsmIds = (ctx, osmIds) =>
 
 /** Resolves to a map by id. A campsite `isInUse` once people have put anything into it, or saved it. */
 export async function readStoredSites(ctx, ids) {
-  const owners = ctx.db.$count(campsiteOwners, eq(campsiteOwners.campsiteId, id));
-  const saves = ctx.db.$count(savedCampsites, eq(savedCampsites.campsiteId, id));
-  const answered = ctx.db.$count(answers, eq(answers.campsiteId, id));
-  const isInUse = sql`${campsiteRatings.count} > 0 or ${edited} <> '{}'
-    or ${owners} + ${saves} + ${answered} > 0`;
+  const isUsedIn = (table) => exists(ctx.db.select().from(table).where(eq(table.campsiteId, id)));
+  const isInUse = or(sql`${edited} <> '{}'`, ...USES.map(isUsedIn));
   const isHidden = sql`${imported} @> '{"status": "hidden"}'`;
   const rows = await ctx.db
     .select({ id, osmId, imported, edited, outline, isInUse, isHidden })
     .from(campsites)
     .leftJoin(campsiteOutlines, ITS_OUTLINE)
-    .leftJoin(campsiteRatings, eq(campsiteRatings.campsiteId, id))
     .where(isAnyOf(id, ids));
   return new Map(rows.map((row) => [row.id, row]));
 }

@@ -176,3 +176,13 @@ test("the log offers no undo for a post that has gone, or a suspension that has 
   assert.equal((await moderator.post(`/audit-log/${first.id}/undo`)).status, 409);
   assert.equal((await ok(author.get("/me"))).suspended, true);
 });
+
+test("upholding a report of someone who is suspended already is logged, and not told twice", async () => {
+  const [author, reporter] = await addPeople(server, 2);
+  const report = await addReport(reporter, "user", author);
+  await ok(moderator.put(`/suspensions/${author.id}`));
+  await ok(decide(moderator, "reports", report, "hide", "Spam again."));
+  const { action, note } = await lastLogEntry();
+  assert.deepEqual([action, note], ["user_suspended", "Spam again."]);
+  assert.equal((await itemsAt(author, "/me/notifications")).length, 1);
+});

@@ -22,9 +22,12 @@ async function hideOrShow(tx, moderator, { targetType, targetId }, hiddenAs, not
   await auditAndTell(tx, moderator, entry, { postType: targetType, postId: targetId });
 }
 
-function uphold(tx, moderator, report, note) {
+async function uphold(tx, moderator, report, note) {
   if (report.targetType !== "user") return hideOrShow(tx, moderator, report, "removed", note);
-  return setSuspended(tx, moderator, report.targetId, true, note);
+  const userId = report.targetId;
+  if (await setSuspended(tx, moderator, userId, true, note)) return;
+  // They were suspended already, and have been told. This is still a decision.
+  await audit(tx, moderator, { action: "user_suspended", userId, details: { note } });
 }
 
 /** Someone whose post was never hidden does not learn that it was reported. */

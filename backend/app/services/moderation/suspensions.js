@@ -9,6 +9,7 @@ import { isModerator } from "../accounts/roles.js";
 import { recountAnswersOf } from "../answers/answering.js";
 import { auditAndTell, changedSince } from "./audit.js";
 
+/** Resolves to whether this changed anything. */
 export function setSuspended(ctx, moderator, userId, suspended, note) {
   return inTransaction(ctx, async (tx) => {
     const user = await lockRow(tx, users, eq(users.id, userId));
@@ -16,11 +17,12 @@ export function setSuspended(ctx, moderator, userId, suspended, note) {
     if (suspended && isModerator(user)) {
       throw forbidden("A moderator cannot be suspended.", "moderation.cannotSuspend");
     }
-    if (suspended === Boolean(user.suspendedAt)) return;
+    if (suspended === Boolean(user.suspendedAt)) return false;
     await updateRow(tx, users, userId, { suspendedAt: suspended ? new Date() : null });
     await recountAnswersOf(tx, userId);
     const action = suspended ? "user_suspended" : "user_unsuspended";
     await auditAndTell(tx, moderator, { action, userId, details: { note } });
+    return true;
   });
 }
 

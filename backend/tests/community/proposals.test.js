@@ -167,3 +167,11 @@ test("edits of one field are reverted from the last to the first", async () => {
   for (const entry of [last, earlier]) await ok(undo(entry));
   assert.equal((await current(site)).name, "First");
 });
+
+test("an owner's removal is not undone once they own the campsite again", async () => {
+  const { site, owner } = await ownedSite();
+  await ok(moderator.delete(`${pathOf(site)}/owners/${owner.id}`));
+  const [removal] = await itemsAt(moderator, "/audit-log");
+  await makeOwner(server, owner, site);
+  assert.equal((await undo(removal)).status, 409);
+});

@@ -16,8 +16,7 @@ import { restorePost } from "./reportDecisions.js";
 import { isInForce, undoSuspension } from "./suspensions.js";
 
 async function restoreOwner(tx, moderator, { userId, campsiteId }) {
-  if (!userId) throw changedSince();
-  await addOwner(tx, { userId, campsiteId });
+  if (!userId || !(await addOwner(tx, { userId, campsiteId }))) throw changedSince();
   await auditAndTell(tx, moderator, { action: "owner_restored", userId, campsiteId });
 }
 

@@ -40,9 +40,11 @@ export async function listOwnCampsites(ctx, user, { limit, cursor }) {
   return { ...page, items: await readCampsites(ctx, user, page.items) };
 }
 
+/** Resolves to whether they are a new owner of this campsite. */
 export async function addOwner(tx, { campsiteId, userId }) {
-  await insertRow(tx, campsiteOwners, { campsiteId, userId });
+  const added = await insertRow(tx, campsiteOwners, { campsiteId, userId });
   await settleRole(tx, userId);
+  return Boolean(added);
 }
 
 export function removeOwner(ctx, moderator, { campsiteId, userId }) {

@@ -175,3 +175,9 @@ test("an owner's removal is not undone once they own the campsite again", async 
   await makeOwner(server, owner, site);
   assert.equal((await undo(removal)).status, 409);
 });
+
+test("a claim names its evidence by the key that fetches it", async () => {
+  const claimant = await server.addPerson();
+  const { evidencePhotoKey } = await addClaim(claimant, await addSite(server));
+  await ok(claimant.get(`/photos/${evidencePhotoKey}/full.jpg`));
+});

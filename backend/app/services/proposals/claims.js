@@ -19,7 +19,11 @@ const UNUSED_EVIDENCE_LIFETIME = 30 * DAY;
 
 const IS_EVIDENCE = not(isCampsitePhoto);
 
-const present = (row) => ({ ...row, evidencePhoto: photoLinks(row.evidencePhotoId) });
+const present = (row) => ({
+  ...row,
+  evidencePhotoKey: row.evidencePhotoId,
+  evidencePhoto: photoLinks(row.evidencePhotoId),
+});
 
 export async function createClaim(ctx, user, input) {
   const row = await createOnce(ctx, user, { table: claims, id: input.id }, async (tx, id) => {

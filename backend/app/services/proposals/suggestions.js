@@ -1,3 +1,4 @@
+import { boxAround } from "@campfern/common/geo";
 import { listQuery } from "@campfern/common/schemas/campsites";
 
 import { insertRow } from "../../db/rows.js";
@@ -25,7 +26,8 @@ async function approve(tx, moderator, suggestion) {
 }
 
 async function likelyDuplicates(ctx, moderator, { lat, lon }) {
-  const query = listQuery.parse({ near: [lat, lon], sort: "distance", limit: NEARBY.count });
+  const bbox = boxAround({ lat, lon }, NEARBY.withinM);
+  const query = listQuery.parse({ bbox, near: [lat, lon], sort: "distance", limit: NEARBY.count });
   const { items } = await listCampsites(ctx, moderator, query);
   return items.filter(({ distanceM }) => distanceM <= NEARBY.withinM);
 }

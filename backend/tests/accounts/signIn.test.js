@@ -44,6 +44,11 @@ test("a code may be typed with spaces or in Arabic-Indic digits", async () => {
   assert.equal((await verify("digits@example.org", typed)).status, 200);
 });
 
+test("an address may be typed in full-width letters", async () => {
+  const code = await codeFor("wide@example.org");
+  assert.equal((await verify("ｗｉｄｅ＠ｅｘａｍｐｌｅ．ｏｒｇ", code)).status, 200);
+});
+
 test("a code works once, even when sent many times at once", async () => {
   const code = await codeFor("once@example.org");
   const answers = await times(4, () => verify("once@example.org", code));

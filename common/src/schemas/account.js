@@ -6,12 +6,14 @@ import { country, language, line } from "./fields.js";
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
-export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 };
+const DISPLAY_NAME_LENGTH = { min: 2, max: 30 };
 
 export const email = z
   .string({ error: "validation.email" })
   // Right-to-left keyboards and mail apps wrap copied addresses and codes in invisible marks.
   .overwrite(withoutInvisibles)
+  // Chinese and Japanese keyboards type full-width letters.
+  .normalize("NFKC")
   .trim()
   .toLowerCase()
   .max(254, "validation.email")

@@ -17,6 +17,14 @@ export const RESTRICTIONS = ["members", "groups", "scouts", "naturist"];
 /** For a night: free, under €15, up to €30, more. */
 export const PRICE_BANDS = [0, 1, 2, 3];
 
+/** The least and the most that a campsite's limit on vehicles may be. */
+export const SIZE_LIMIT_RANGES = {
+  maxHeightM: { min: 1.5, max: 6 },
+  maxWidthM: { min: 1.5, max: 5 },
+  maxLengthM: { min: 3, max: 30 },
+  maxWeightT: { min: 1, max: 60 },
+};
+
 /** What a Campsite says of a suitability or a facility: true, false, or null for not known. */
 export function statedFact(campsite, name) {
   if (SUITABILITY.includes(name)) return campsite[name] ?? null;

@@ -1,6 +1,12 @@
 import * as z from "zod";
 
-import { FACILITIES, PRICE_BANDS, RESTRICTIONS, SUITABILITY } from "../campsite.js";
+import {
+  FACILITIES,
+  PRICE_BANDS,
+  RESTRICTIONS,
+  SIZE_LIMIT_RANGES,
+  SUITABILITY,
+} from "../campsite.js";
 import { MAX_DESCRIPTION_LENGTH } from "../community.js";
 import { readPhone, readWebsite } from "../contact.js";
 import { id, latitude, line, longitude, position, prose, typedNumber } from "./fields.js";
@@ -19,7 +25,7 @@ export const facilityList = z.array(z.enum(FACILITIES)).max(FACILITIES.length);
 export const campsiteName = line({ min: 2, max: 100, error: "rules.campsiteName" });
 
 const shortText = fact(line({ max: 255, error: "rules.shortText" }));
-const measure = (name, min, max) => fact(typedNumber({ min, max, error: `rules.${name}` }));
+const measure = (name) => fact(typedNumber({ ...SIZE_LIMIT_RANGES[name], error: `rules.${name}` }));
 
 // 2000 was a leap year.
 const dayOfYear = z.string().refine((day) => z.regexes.date.test(`2000-${day}`), "rules.day");
@@ -45,10 +51,10 @@ export const FACT_RULES = {
   openingHours: shortText,
   maxStay: shortText,
   stars: z.int().min(1).max(5).nullable(),
-  maxHeightM: measure("maxHeightM", 1.5, 6),
-  maxWidthM: measure("maxWidthM", 1.5, 5),
-  maxLengthM: measure("maxLengthM", 3, 30),
-  maxWeightT: measure("maxWeightT", 1, 60),
+  maxHeightM: measure("maxHeightM"),
+  maxWidthM: measure("maxWidthM"),
+  maxLengthM: measure("maxLengthM"),
+  maxWeightT: measure("maxWeightT"),
 };
 
 export const PAIR_RULES = {

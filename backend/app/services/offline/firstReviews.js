@@ -1,11 +1,11 @@
-import { RATINGS } from "@campfern/common/community";
 import { OFFLINE_REVIEW_COUNT } from "@campfern/common/offline";
-import { and, count, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 
 import { isAnyOf } from "../../db/bulk.js";
-import { byId } from "../../db/rows.js";
+import { byId, distinctValues } from "../../db/rows.js";
 import { reviews } from "../../models/posts.js";
 import { visibleTo } from "../posts/visibility.js";
+import { ratingSpreads } from "../reviews/ratings.js";
 import { presentReviews } from "../reviews/reading.js";
 
 /** Each campsite's newest reviews, and the reader's own however old it is. */
@@ -24,29 +24,18 @@ function readReviews(ctx, reader, campsiteIds) {
     .orderBy(desc(reviews.createdAt), desc(reviews.id));
 }
 
-const countRatings = (ctx, campsiteIds) =>
-  ctx.db
-    .select({ campsiteId: reviews.campsiteId, rating: reviews.rating, given: count() })
-    .from(reviews)
-    .where(and(isAnyOf(reviews.campsiteId, campsiteIds), visibleTo(null, reviews)))
-    .groupBy(reviews.campsiteId, reviews.rating);
-
-const emptyPage = () => ({
-  items: [],
-  nextCursor: null,
-  spread: Object.fromEntries(RATINGS.map((rating) => [rating, 0])),
-  mine: null,
-});
+const emptyPage = (spread) => ({ items: [], nextCursor: null, spread, mine: null });
 
 /** Gives each Campsite as `{ id, campsite, reviews }`, with a first page as `listReviews` has it. */
 export async function withFirstReviews(ctx, reader, sites) {
-  const entries = byId(
-    sites.map((site) => ({ id: site.id, campsite: site, reviews: emptyPage() })),
-  );
-  const ids = [...entries.keys()];
-  for (const { campsiteId, rating, given } of await countRatings(ctx, ids)) {
-    entries.get(campsiteId).reviews.spread[rating] = given;
-  }
+  const ids = distinctValues(sites, "id");
+  const spreads = await ratingSpreads(ctx, ids);
+  const toEntry = (site) => ({
+    id: site.id,
+    campsite: site,
+    reviews: emptyPage(spreads.get(site.id)),
+  });
+  const entries = byId(sites.map(toEntry));
   const rows = await readReviews(ctx, reader, ids);
   for (const review of await presentReviews(ctx, reader, { ownerUserIds: [] }, rows)) {
     const { campsite, reviews: page } = entries.get(review.campsiteId);

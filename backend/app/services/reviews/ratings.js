@@ -8,8 +8,7 @@ import { reviews } from "../../models/posts.js";
 import { campsitesChanged } from "../campsites/store.js";
 import { visibleTo } from "../posts/visibility.js";
 
-const countedFor = (campsiteId) =>
-  and(eq(reviews.campsiteId, campsiteId), visibleTo(null, reviews));
+const IS_COUNTED = visibleTo(null, reviews);
 
 /** Counts the ratings of the campsites of `changedReviews` afresh. */
 export async function recountRatings(tx, changedReviews) {
@@ -23,19 +22,21 @@ export async function recountRatings(tx, changedReviews) {
   await tx.db.execute(sql`
     update ${campsiteRatings} set (sum, count) = (
       select coalesce(sum(rating), 0), count(*) from ${reviews}
-      where ${countedFor(campsiteRatings.campsiteId)}
+      where ${and(eq(reviews.campsiteId, campsiteRatings.campsiteId), IS_COUNTED)}
     )
     where ${isAnyOf(campsiteRatings.campsiteId, ids)}`);
   await campsitesChanged(tx, ids);
 }
 
-/** How many reviews gave each rating: `{ 1: 0, …, 5: 12 }`. */
-export async function ratingSpread(ctx, campsiteId) {
+/** By campsite, how many reviews gave each rating: `{ 1: 0, …, 5: 12 }`. */
+export async function ratingSpreads(ctx, campsiteIds) {
   const rows = await ctx.db
-    .select({ rating: reviews.rating, given: count() })
+    .select({ campsiteId: reviews.campsiteId, rating: reviews.rating, given: count() })
     .from(reviews)
-    .where(countedFor(campsiteId))
-    .groupBy(reviews.rating);
-  const givenFor = (rating) => rows.find((row) => row.rating === rating)?.given ?? 0;
-  return Object.fromEntries(RATINGS.map((rating) => [rating, givenFor(rating)]));
+    .where(and(isAnyOf(reviews.campsiteId, campsiteIds), IS_COUNTED))
+    .groupBy(reviews.campsiteId, reviews.rating);
+  const none = Object.fromEntries(RATINGS.map((rating) => [rating, 0]));
+  const spreads = new Map(campsiteIds.map((id) => [id, { ...none }]));
+  for (const { campsiteId, rating, given } of rows) spreads.get(campsiteId)[rating] = given;
+  return spreads;
 }

@@ -7,7 +7,7 @@ import { replies, reviews } from "../../models/posts.js";
 import { getCampsite } from "../campsites/read.js";
 import { presentPost, visibleTo } from "../posts/visibility.js";
 import { withPeople } from "../records/names.js";
-import { ratingSpread } from "./ratings.js";
+import { ratingSpreads } from "./ratings.js";
 
 export const presentWritten = (ctx, rows) =>
   withPeople(ctx, rows.map(presentPost), { author: "userId" });
@@ -38,5 +38,6 @@ export async function listReviews(ctx, reader, campsiteId, query) {
   if (query.cursor) return page;
   const own = reader && (await findRow(ctx, reviews, and(where, eq(reviews.userId, reader.id))));
   const mine = own ? (await present([own]))[0] : null;
-  return { ...page, spread: await ratingSpread(ctx, campsiteId), mine };
+  const spreads = await ratingSpreads(ctx, [campsiteId]);
+  return { ...page, spread: spreads.get(campsiteId), mine };
 }

@@ -1,3 +1,5 @@
+import { SIZE_LIMIT_RANGES } from "@campfern/common/campsite";
+
 const METRES = { "": 1, m: 1, cm: 0.01, ft: 0.3048 };
 const TONNES = { "": 1, t: 1, kg: 0.001 };
 
@@ -11,16 +13,16 @@ function inUnits(text, units) {
 }
 
 /** A measure that no vehicle has is a slip, such as a length typed as the width. */
-function measure(text, units, [least, most]) {
+function measure(text, units, { min, max }) {
   const value = text && hundredths(inUnits(text, units));
-  return value >= least && value <= most ? value : undefined;
+  return value >= min && value <= max ? value : undefined;
 }
 
 export const limitsOf = (tags) => ({
   // "none" is no limit, and a bare "48" may be hours or days.
   maxStay: /\d ?\p{L}/u.test(tags.maxstay) ? tags.maxstay : undefined,
-  maxHeightM: measure(tags.maxheight, METRES, [1.5, 6]),
-  maxWidthM: measure(tags.maxwidth, METRES, [1.5, 5]),
-  maxLengthM: measure(tags.maxlength, METRES, [3, 30]),
-  maxWeightT: measure(tags.maxweight, TONNES, [1, 60]),
+  maxHeightM: measure(tags.maxheight, METRES, SIZE_LIMIT_RANGES.maxHeightM),
+  maxWidthM: measure(tags.maxwidth, METRES, SIZE_LIMIT_RANGES.maxWidthM),
+  maxLengthM: measure(tags.maxlength, METRES, SIZE_LIMIT_RANGES.maxLengthM),
+  maxWeightT: measure(tags.maxweight, TONNES, SIZE_LIMIT_RANGES.maxWeightT),
 });

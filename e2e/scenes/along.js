@@ -2,7 +2,7 @@ import { routeTo } from "@campfern/backend/testing/roads";
 
 import { addLongDrive, alongListOf } from "../support/along.js";
 import { goOffline, restartApp } from "../support/device.js";
-import { pinOf, previewOf } from "../support/exploring.js";
+import { addValley, pinOf, previewOf } from "../support/exploring.js";
 import { addSavingCamper, openKeptFavourites } from "../support/favourites.js";
 
 const linkTo = (route) => `/routes/${route.id}?show=campsites`;
@@ -15,9 +15,10 @@ async function openList(fixtures) {
 }
 
 export default {
-  async wayIn({ openApp, patch, t }) {
+  async wayIn({ server, patch, openApp, t }) {
+    const [site] = await addValley(server, patch);
     const page = await openApp(patch.link());
-    await page.getByRole("button", { name: t("along.plan") }).waitFor();
+    await pinOf(page, t, site.name).waitFor();
     return page;
   },
 

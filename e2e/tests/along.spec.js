@@ -93,6 +93,9 @@ test("with Plus, a saved route takes another distance, and keeps saved campsites
   await restartApp(page, `/routes/${route.id}`);
   await page.getByRole("radio", { name: "Along the way" }).click();
   await expect(page.getByText("5 campsites within 5 km")).toBeVisible();
+  // This pin lies level with the map's controls.
+  await pinOf(page, t, "Willow Bend").click();
+  await button(previewOf(page, t), "Close").click();
   await button(page, "Filters").click();
   await radio(page, "10 km").click();
   await button(page, "Done").click();

@@ -46,8 +46,6 @@ export default function AlongList({ along }) {
       query={query}
       data={rows}
       renderItem={renderItem}
-      initialNumToRender={4}
-      maxToRenderPerBatch={4}
       ListHeaderComponent={
         <>
           {savedOnly && <SavedOnlyNotice query={query} />}

@@ -96,7 +96,8 @@ export default function TileMap({
         </MapSurface>
       )}
       <View style={[StyleSheet.absoluteFill, styles.dusk]} />
-      <Animated.View style={[styles.foot, { start, end }, lifted]}>
+      {/* A prop, because an animated view's style loses "box-none" in browsers. */}
+      <Animated.View pointerEvents="box-none" style={[styles.foot, { start, end }, lifted]}>
         {controls}
         <MapCredit />
       </Animated.View>
@@ -114,7 +115,6 @@ const useStyles = themed((colors) =>
       alignItems: "flex-end",
       gap: space.xxs,
       paddingHorizontal: space.md,
-      pointerEvents: "box-none",
     },
   }),
 );

@@ -35,8 +35,5 @@ export default {
 
   displayName: async (stage) =>
     pageAt(stage, "/profile/name", { as: await stage.server.addPerson() }),
-  terms: (stage) => pageAt(stage, "/terms"),
-  communityRules: (stage) => pageAt(stage, "/community-rules"),
-  privacy: (stage) => pageAt(stage, "/privacy"),
   notFound: (stage) => pageAt(stage, "/no/such/page"),
 };

@@ -12,5 +12,8 @@ export default {
   matches: pageAt("/help", "Plus"),
   noMatches: pageAt("/help", "xylophone"),
   article: pageAt("/help/offline"),
+  terms: pageAt("/terms"),
+  communityRules: pageAt("/community-rules"),
+  privacy: pageAt("/privacy"),
   about: pageAt("/about"),
 };

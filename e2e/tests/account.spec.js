@@ -60,7 +60,10 @@ test("a newcomer signs in with a mailed code, stays signed in offline, and signs
   await press(page, "Sign out");
   await press(page.getByRole("dialog"), "Sign out");
   await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(["campfern.preferences"]);
+  expect(await page.evaluate(() => Object.keys(localStorage).sort())).toEqual([
+    "campfern.preferences",
+    "campfern.serverConfig",
+  ]);
 });
 
 test("a guest's link to a screen that needs an account lands there after signing in", async ({

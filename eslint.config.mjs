@@ -84,6 +84,11 @@ export default defineConfig([
         "error",
         { selector: "Literal[regex.flags=/v/]", message: "Hermes does not have the v flag." },
         {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal",
+          message: "Even a space outside Text crashes a phone.",
+        },
+        {
           selector: "Property[key.name=/^(margin|padding|border(Top|Bottom)?)(Left|Right)/]",
           message: "Use Start and End, so that the layout mirrors in Arabic.",
         },

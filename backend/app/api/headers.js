@@ -22,5 +22,10 @@ export async function setResponseHeaders(app, { publicUrl }) {
     exposedHeaders: ["Retry-After"],
     maxAge: 7200,
   });
-  await app.register(compress, { encodings: ["br", "gzip"], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ["br", "gzip"],
+    globalDecompression: false,
+    // Packing most answers at once is quicker than waiting for threads that Valhalla and sharp use.
+    syncThreshold: 64 * 1024,
+  });
 }

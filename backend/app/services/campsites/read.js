@@ -1,7 +1,7 @@
-import { and, eq, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import { notFound } from "../../core/errors.js";
-import { isAnyOf } from "../../db/bulk.js";
+import { preparedSelect } from "../../db/prepared.js";
 import { byId } from "../../db/rows.js";
 import { campsiteOwners, campsites } from "../../models/campsites.js";
 import { isModerator } from "../accounts/roles.js";
@@ -10,7 +10,7 @@ import { WITH_LAYERS } from "./layers.js";
 import { presentCampsite } from "./present.js";
 import { selectWithRatings } from "./rating.js";
 
-const IS_ACTIVE = eq(campsites.status, "active");
+const isActive = (row) => row.status === "active";
 
 const OWNER_IDS = sql`array(
   select ${campsiteOwners.userId} from ${campsiteOwners}
@@ -25,12 +25,20 @@ export const selectCampsites = (ctx, user) =>
     coverId: coverIdFor(user),
   });
 
+const rowsWhere = (name, condition) =>
+  preparedSelect(name, (ctx) =>
+    selectCampsites(ctx, { id: sql.placeholder("readerId") }).where(condition),
+  );
+const rowsWithId = rowsWhere("campsite_by_id", eq(campsites.id, sql.placeholder("id")));
+const rowsWithIds = rowsWhere(
+  "campsites_by_ids",
+  sql`${campsites.id} = any(${sql.placeholder("ids")})`,
+);
+
 /** The Campsites with these ids, in the same order, without the hidden ones. */
 export async function readCampsites(ctx, user, ids, near) {
   if (ids.length === 0) return [];
-  const rows = byId(
-    await selectCampsites(ctx, user).where(and(isAnyOf(campsites.id, ids), IS_ACTIVE)),
-  );
+  const rows = byId((await rowsWithIds(ctx, { ids, readerId: user?.id })).filter(isActive));
   return ids.filter((id) => rows.has(id)).map((id) => presentCampsite(rows.get(id), near));
 }
 
@@ -41,9 +49,8 @@ export const listByIds = async (ctx, user, { ids }) => ({
 
 /** Only moderators see a hidden campsite. */
 export async function getCampsiteRow(ctx, user, id) {
-  const visible = isModerator(user) ? undefined : IS_ACTIVE;
-  const [row] = await selectCampsites(ctx, user).where(and(eq(campsites.id, id), visible));
-  if (!row) throw notFound("campsite");
+  const [row] = await rowsWithId(ctx, { id, readerId: user?.id });
+  if (!row || !(isActive(row) || isModerator(user))) throw notFound("campsite");
   return row;
 }
 

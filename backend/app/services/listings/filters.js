@@ -7,6 +7,7 @@ import {
   COSTS,
   hasAnyTrait,
   IS_PRICED,
+  IS_RATED,
   listings,
   maskOf,
   MAY_SUIT,
@@ -28,9 +29,15 @@ const isWithin = (radiusKm, position) =>
   sql`st_dwithin(${POINT}::geography, ${onGlobe(position)}, ${radiusKm * 1000}, false)`;
 
 // Unlike an envelope, a box with no width or height becomes a valid line or point.
-const isInBox = ([west, south, east, north]) => sql`st_intersects(
-  st_makebox2d(st_point(${west}, ${south}), st_point(${east}, ${north}))::geometry, ${POINT}
-)`;
+const shapeOfBox = ([west, south, east, north]) =>
+  sql`(select st_makebox2d(st_point(${west}, ${south}), st_point(${east}, ${north}))::geometry)`;
+
+/** The grid is exact to under a metre, so PostGIS need only be asked at the very edge. */
+function isInBox(box) {
+  const [{ minX, minY, maxX, maxY }] = areasOfBox(box);
+  return sql`case when x > ${minX} and x < ${maxX} and y > ${minY} and y < ${maxY} then true
+    else st_intersects(${shapeOfBox(box)}, ${POINT}) end`;
+}
 
 /** For days as MMDD. Counting from `first` makes it hold across New Year. */
 const isBetweenDays = (day, first, last) =>
@@ -62,7 +69,7 @@ export function filterConditions(query) {
     ...suitabilityConditions(query),
     ...FACILITIES.map((name) => facilities.includes(name) && hasAnyTrait(OFFERS[name])),
     priceBands.length > 0 && and(IS_PRICED, hasAnyTrait(maskOf(COSTS, priceBands))),
-    minRating && meetsRating(minRating),
+    minRating && and(IS_RATED, meetsRating(minRating)),
     openNow && isNotClosed(),
     radiusKm && isWithin(radiusKm, near),
     bbox && or(...splitBox(bbox).map(isInBox)),

@@ -2,6 +2,7 @@ import { boxContains } from "@campfern/common/geo";
 import { usesPaidFilter } from "@campfern/common/campsite";
 import { sql } from "drizzle-orm";
 
+import { readPrepared } from "../../db/prepared.js";
 import { listings } from "../../models/listings.js";
 import { requirePlus } from "../plus/entitlements.js";
 import { CELL_TOTALS, countedCells } from "./counts.js";
@@ -39,6 +40,10 @@ const LISTING_FOUND = sql`(
   ) as pin
 )`;
 
+/** The paid filters can be joined in too many ways to keep a plan for each. */
+const readRows = async (ctx, query, statement) =>
+  usesPaidFilter(query) ? (await ctx.db.execute(statement)).rows : readPrepared(ctx, statement);
+
 function siteMarker(listing) {
   const { lat, lon } = listing;
   return { lat, lon, count: 1, bbox: [lon, lat, lon, lat], listing };
@@ -46,19 +51,21 @@ function siteMarker(listing) {
 
 /** A marker for each matching site, or nothing if there are more than a few. */
 async function readSites(ctx, query) {
-  const { rows } = await ctx.db.execute(sql`
-    with found as (${matchingListings(query)} limit ${FEW_SITES + 1})
+  // With its limit as a parameter, it would be planned again each time.
+  const statement = sql`
+    with found as (${matchingListings(query)} limit ${sql.raw(`${FEW_SITES + 1}`)})
     select case when count(*) <= ${FEW_SITES} then
       to_json(array(select ${LISTING_FOUND} from found))
-    end as few from found`);
-  return rows[0].few?.map(siteMarker);
+    end as few from found`;
+  const [{ few }] = await readRows(ctx, query, statement);
+  return few?.map(siteMarker);
 }
 
-async function readCells(ctx, cells, zoom) {
-  const { rows } = await ctx.db.execute(sql`
+async function readCells(ctx, query, cells, zoom) {
+  const statement = sql`
     select x, y, count, lat, lon, case when count = 1 then ${LISTING_FOUND} end as listing
-    from (${cells}) as found`);
-  return rows.map((cell) =>
+    from (${cells}) as found`;
+  return (await readRows(ctx, query, statement)).map((cell) =>
     cell.listing ? siteMarker(cell.listing) : { ...cell, bbox: boxOfArea(areaOfCell(cell, zoom)) },
   );
 }
@@ -71,12 +78,12 @@ async function markersFromListings(ctx, query, zoom) {
     from (${matches}) as listing group by 1, 2`;
   const cells = sql`
     select x, y, ${CELL_TOTALS} from (${stripByStrip(query, sumByCell)}) as sums group by x, y`;
-  return (await readSites(ctx, query)) ?? readCells(ctx, cells, zoom);
+  return (await readSites(ctx, query)) ?? readCells(ctx, query, cells, zoom);
 }
 
 async function markersFromCounts(ctx, query, zoom) {
   const views = areasOfBox(query.bbox, zoom).map((area) => ({ area, zoom }));
-  const cells = await readCells(ctx, countedCells(views, query), zoom);
+  const cells = await readCells(ctx, query, countedCells(views, query), zoom);
   const markers = cells.filter((cell) => cell.count > 1 || boxContains(query.bbox, cell));
   const total = markers.reduce((sum, { count }) => sum + count, 0);
   // A high rating is rare: finding those few one by one could mean reading a continent.

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { campsites } from "../../models/campsites.js";
 import { photos } from "../../models/posts.js";
@@ -6,11 +6,16 @@ import { visibleTo } from "../posts/visibility.js";
 
 // Not even its author sees a hidden photo as the cover, where it could not be labelled.
 const isCandidate = and(eq(photos.campsiteId, campsites.id), visibleTo(null, photos));
-const isChosenCover = sql`${photos.id}::text = ${campsites.edited} #>> '{coverPhotoId,value}'`;
+// Clients choose ids, so a later upload may have that of a cover which was deleted.
+const isChosenCover = sql`${photos.id} = (${campsites.edited} #>> '{coverPhotoId,value}')::uuid
+  and ${photos.createdAt} <= (${campsites.edited} #>> '{coverPhotoId,at}')::timestamptz`;
 
 /** For a select from campsites: the photo that the owner chose, or else the first one posted. */
-export const coverIdFor = (reader) => sql`(
-  select ${photos.id} from ${photos}
-  where ${and(isCandidate, visibleTo(reader, photos))}
-  order by ${desc(isChosenCover)}, ${asc(photos.createdAt)} limit 1
-)`;
+export function coverIdFor(reader) {
+  const first = (condition) => sql`(
+    select ${photos.id} from ${photos}
+    where ${and(isCandidate, visibleTo(reader, photos), condition)}
+    order by ${photos.createdAt} limit 1
+  )`;
+  return sql`coalesce(${first(isChosenCover)}, ${first()})`;
+}

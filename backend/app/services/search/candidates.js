@@ -1,6 +1,6 @@
+import { parameter, preparedText } from "../../db/prepared.js";
 import { TOP_TIER } from "../places/kinds.js";
 import { calculable, cellsAround } from "../places/positions.js";
-import { parameter, prepared } from "./prepared.js";
 import { UNSEEN_NAME_COST } from "./ranking.js";
 
 const LOOKUPS = parameter(1, "jsonb");
@@ -25,7 +25,7 @@ const UNSEEN_NAME = `case when shown_in is null or strpos(shown_in, ${LANGUAGE})
 // A range is read only to a fixed depth, so the work has a ceiling however many places match. If it
 // holds more, it is also read for large places alone and for small ones around the user. `offset 0`
 // makes PostgreSQL ask that once and not for each of the two.
-const readCandidates = prepared(
+const readCandidates = preparedText(
   "search_candidates",
   `
   select places.id, kind, coalesce(names ->> ${LANGUAGE}, name) as name, name as "localName", lat, lon,

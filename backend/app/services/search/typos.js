@@ -1,12 +1,12 @@
 import { MIN_LETTERS_FOR_TYPO } from "@campfern/common/match";
 
-import { parameter, prepared } from "./prepared.js";
+import { parameter, preparedText } from "../../db/prepared.js";
 
 // `branches` walks the index like a tree of letters: for each position in the typed term it skips
 // from one letter that some term has there to the next. It keeps to the typed letter's block of
 // Unicode, so that any alphabet works and none is listed. The work depends on the alphabet's size,
 // and hardly on the number of terms.
-const readCorrections = prepared(
+const readCorrections = preparedText(
   "search_corrections",
   `
   with recursive branches(typed, kept, rest, letter, last) as (

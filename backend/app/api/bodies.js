@@ -48,10 +48,11 @@ export function boundLargeBodies(api) {
   });
 }
 
-/** Many clients name JSON as the type of every request, also of a DELETE that has no body. */
-export function acceptEmptyJson(api) {
-  const parseJson = api.getDefaultJsonParser("error", "error");
-  api.addContentTypeParser("application/json", { parseAs: "string" }, (request, text, done) =>
-    text ? parseJson(request, text, done) : done(null),
-  );
+/** Many clients give every request a content type, also a DELETE that has no content. */
+export function acceptEmptyBodies(api) {
+  api.addHook("onRequest", ({ headers }, _reply, done) => {
+    const hasBody = headers["content-length"] > 0 || headers["transfer-encoding"];
+    if (!hasBody) delete headers["content-type"];
+    done();
+  });
 }

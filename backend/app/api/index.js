@@ -2,7 +2,7 @@ import { fileURLToPath } from "node:url";
 import autoload from "@fastify/autoload";
 
 import { guardRoutes } from "./access.js";
-import { acceptEmptyJson, boundLargeBodies } from "./bodies.js";
+import { acceptEmptyBodies, boundLargeBodies } from "./bodies.js";
 import { limitCostlyRoutes } from "./networks.js";
 
 export { API_PREFIX } from "../core/apiPrefix.js";
@@ -12,7 +12,7 @@ export async function serveApi(api, { ctx }) {
   guardRoutes(api, ctx);
   await limitCostlyRoutes(api);
   boundLargeBodies(api);
-  acceptEmptyJson(api);
+  acceptEmptyBodies(api);
   const dir = fileURLToPath(new URL("routes", import.meta.url));
   await api.register(autoload, { dir, options: { ctx } });
 }

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
 import { after, test } from "node:test";
 
 import { startServer } from "../support/server.js";
@@ -17,6 +18,17 @@ const CALLERS = [
 
 test("the table names every route, and no other", () => {
   assert.deepEqual(Object.keys(ROUTE_TABLE).sort(), [...served.keys()].sort());
+});
+
+test("docs/api.md lists every route, with who may call it", async () => {
+  const page = await readFile(new URL("../../../docs/api.md", import.meta.url), "utf8");
+  const rows = [...page.matchAll(/^\| `([A-Z]+ \/\S+)` +\| (\w+)/gm)];
+  const shown = [...served].filter(([, { schema }]) => !schema.hide);
+  const words = { public: "anyone", signedIn: "user" };
+  assert.deepEqual(
+    rows.map(([, route, who]) => `${route} ${who}`).sort(),
+    shown.map(([route, { config }]) => `${route} ${words[config.access] ?? config.access}`).sort(),
+  );
 });
 
 for (const [route, [expected]] of Object.entries(ROUTE_TABLE)) {

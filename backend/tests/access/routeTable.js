@@ -18,11 +18,11 @@ export const ROUTE_TABLE = Object.assign({}, ...files.map((file) => file.default
 /** The outside parts that those routes call. Each file of the table may export its `parts`. */
 export const PARTS = Object.assign({}, ...files.map((file) => file.parts));
 
-/** A plugin for `startServer` that puts each API route's name and schema in the map `schemas`. */
-export const listingRoutes = (schemas) => (app) =>
-  app.addHook("onRoute", ({ method, url, schema }) => {
+/** A plugin for `startServer` that puts each API route's options in the map `routes`, by name. */
+export const listingRoutes = (routes) => (app) =>
+  app.addHook("onRoute", ({ method, url, ...options }) => {
     if (method !== "HEAD" && url.startsWith(API_PREFIX)) {
-      schemas.set(`${method} ${url.slice(API_PREFIX.length)}`, schema);
+      routes.set(`${method} ${url.slice(API_PREFIX.length)}`, options);
     }
   });
 

@@ -12,7 +12,7 @@ import { damaged, spoilersOf } from "./spoiling.js";
 const SEED = Number(process.env.FUZZ_SEED ?? 7);
 const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS ?? 8);
 
-const schemas = new Map();
+const routes = new Map();
 const doomed = new Set();
 
 /** Deletes a doomed caller's account at the worst moment: after the guard, before the handler. */
@@ -23,7 +23,7 @@ const deletingDoomed = (app) =>
 
 const server = await startServer({
   parts: PARTS,
-  plugins: [listingRoutes(schemas), deletingDoomed],
+  plugins: [listingRoutes(routes), deletingDoomed],
 });
 after(server.stop);
 
@@ -37,7 +37,7 @@ async function statusOf({ token }, request) {
   return (await server.app.inject({ method, url, headers, payload })).statusCode;
 }
 
-for (const [route, schema] of schemas) {
+for (const [route, { schema }] of routes) {
   test(`${route} gives no 500 for malformed input, or as its account is deleted`, async () => {
     let author = await addAuthor();
     let good = await goodRequest(server, route, author);
@@ -75,12 +75,21 @@ test("a damaged multipart form gives no 500", async () => {
   await fc.assert(fc.asyncProperty(forms, isAnswered), runs);
 });
 
-test("an empty JSON body is fine where none is needed, and refused where one is", async () => {
+test("an empty body of any type is fine where none is needed, and refused where one is", async () => {
   const author = await addAuthor();
   const expected = { "PUT /me/blocks/:id": 204, "DELETE /reviews/:id": 204, "PATCH /me": 400 };
   for (const [route, status] of Object.entries(expected)) {
-    const good = await goodRequest(server, route, author);
-    assert.equal(await statusOf(author, { ...good, payload: "" }), status, route);
+    for (const type of ["application/json", "application/x-www-form-urlencoded"]) {
+      const good = await goodRequest(server, route, author);
+      assert.equal(await statusOf(author, { ...good, type, payload: "" }), status, route);
+    }
+  }
+});
+
+test("a client that still sends its expired token can sign in again", async () => {
+  for (const route of ["POST /auth/code", "POST /auth/verify"]) {
+    const good = await goodRequest(server, route, await addAuthor());
+    assert.ok((await statusOf({ token: "expired" }, good)) < 300, route);
   }
 });
 

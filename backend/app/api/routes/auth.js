@@ -7,13 +7,13 @@ import { noContent } from "../noContent.js";
 
 export default async function authRoutes(api, { ctx }) {
   api.post("/auth/code", {
-    config: { access: "anyone" },
+    config: { access: "public" },
     schema: { summary: "Mail a sign-in code", body: codeRequest },
     handler: noContent((request) => requestCode(ctx, request.body, networkOf(request))),
   });
 
   api.post("/auth/verify", {
-    config: { access: "anyone" },
+    config: { access: "public" },
     schema: { summary: "Trade a code for a token", body: codeAttempt },
     handler: (request) => verifyCode(ctx, request.body, networkOf(request)),
   });

@@ -28,11 +28,11 @@ function promptsIn(texts) {
 const localeOf = (file) => path.parse(file).name.replace("zh", "zh-Hans");
 
 const locales = Object.fromEntries(
-  readdirSync(LOCALES)
-    .filter((file) => file.endsWith(".json"))
-    .map((file) => [localeOf(file), { ios: promptsIn(require(path.join(LOCALES, file))) }]),
+  readdirSync(LOCALES).map((file) => [
+    localeOf(file),
+    { ios: promptsIn(require(path.join(LOCALES, file))) },
+  ]),
 );
-locales.en ??= { ios: promptsIn({ permissions: require(`${LOCALES}/en/permissions.json`) }) };
 
 // The phones verify a link's owner only over HTTPS.
 const serverUrl = process.env.EXPO_PUBLIC_API_URL;

@@ -1,7 +1,7 @@
 import "intl-pluralrules";
 
 import { DEFAULT_LANGUAGE } from "@campfern/common/languages";
-import english from "@campfern/common/locales/en/index.js";
+import english from "@campfern/common/locales/en.json";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 

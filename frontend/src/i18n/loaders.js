@@ -1,5 +1,6 @@
 // English is in the first load. The bundler needs each of the other paths written out.
 export const TEXT_LOADERS = {
+  ar: () => import("@campfern/common/locales/ar.json"),
   de: () => import("@campfern/common/locales/de.json"),
 };
 

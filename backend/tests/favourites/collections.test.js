@@ -172,7 +172,10 @@ describe("the offline store's parts", () => {
     const { campsite, reviews } = await entryOf(camper, site);
     const path = `/campsites/${site.id}`;
     const page = await ok(camper.get(`${path}/reviews`, { limit: OFFLINE_REVIEW_COUNT }));
-    assert.deepEqual(campsite, await ok(camper.get(path)));
+    assert.deepEqual(
+      [campsite],
+      (await ok(camper.get("/campsites/batch", { ids: site.id }))).items,
+    );
     assert.deepEqual(reviews, { ...page, nextCursor: null });
   });
 

@@ -186,3 +186,15 @@ test("upholding a report of someone who is suspended already is logged, and not 
   assert.deepEqual([action, note], ["user_suspended", "Spam again."]);
   assert.equal((await itemsAt(author, "/me/notifications")).length, 1);
 });
+
+test("a removed reply gives way to another owner's, but not to its own author's", async () => {
+  const { site, review } = await aReview();
+  const [former, present] = await addPeople(server, 2);
+  for (const owner of [former, present]) await makeOwner(server, owner, site);
+  const { report } = await reportThrice(server, "reply", await addReply(former, review));
+  const reply = async (owner) =>
+    (await owner.post(`/reviews/${review.id}/reply`, { text: "We are sorry." })).status;
+  assert.equal(await reply(present), 409);
+  await ok(decide(moderator, "reports", report, "hide"));
+  assert.deepEqual([await reply(former), await reply(present)], [409, 201]);
+});

@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 
 import { conflict, forbidden, notFound } from "../../core/errors.js";
 import { insertRow, lockRow, updateRow } from "../../db/rows.js";
@@ -7,7 +7,7 @@ import { replies, reviews } from "../../models/posts.js";
 import { getCampsite } from "../campsites/read.js";
 import { notify } from "../inbox/notify.js";
 import { ownerIdsOf, requireOwner } from "../owners/ownership.js";
-import { deleteOwnPost } from "../posts/deletion.js";
+import { deleteOwnPost, deletePosts } from "../posts/deletion.js";
 import { holdIfReposted, noteWithdrawal } from "../posts/hiding.js";
 import { POST_KINDS } from "../posts/kinds.js";
 import { lockOwnPost } from "../posts/reading.js";
@@ -80,6 +80,12 @@ export async function editReview(ctx, user, id, changes) {
   return presentReview(ctx, user, review);
 }
 
+/** Someone else's removed reply, which this owner cannot even see, must not silence them for good. */
+function makeRoomForReply(tx, user, reviewId) {
+  const isRemoved = and(eq(replies.hiddenAs, "removed"), ne(replies.userId, user.id));
+  return deletePosts(tx, "reply", and(eq(replies.reviewId, reviewId), isRemoved));
+}
+
 export async function createReply(ctx, user, reviewId, input) {
   const reply = await createOnce(ctx, user, { table: replies, id: input.id }, async (tx, id) => {
     const isAnswered = and(eq(reviews.id, reviewId), visibleTo(user, reviews));
@@ -87,6 +93,7 @@ export async function createReply(ctx, user, reviewId, input) {
     if (!review) throw notFound("review");
     const { campsiteId, userId: reviewerId } = review;
     await requireOwner(tx, user, campsiteId);
+    await makeRoomForReply(tx, user, reviewId);
     const created = await publish(tx, user, "reply", { ...input, id, reviewId, campsiteId });
     await tellOf(tx, "reply", created, [reviewerId]);
     return created;

@@ -5,6 +5,7 @@ import { eq, sql } from "drizzle-orm";
 
 import { lockRow } from "../../app/db/rows.js";
 import { users } from "../../app/models/accounts.js";
+import { reviews } from "../../app/models/posts.js";
 import { lockRows } from "../../app/services/campsites/rows.js";
 import { addSite } from "../support/campsites.js";
 import {
@@ -88,4 +89,17 @@ test("nor do a deletion and a moderator's decision on that person's correction",
     () => leaver.delete("/me"),
   ]);
   assert.deepEqual([decided.status, deleted.status], [200, 204]);
+});
+
+test("nor do the deletions of two people who reported each other", async () => {
+  const [leavers, site] = [await addPeople(server, 2), await addSite(server)];
+  for (const [author, reporter] of [leavers, leavers.toReversed()]) {
+    await addReport(reporter, "review", await addReview(author, site));
+  }
+  const [one, other] = await queueBehind(
+    server,
+    (tx) => lockRow(tx, reviews, eq(reviews.campsiteId, site.id)),
+    leavers.map((leaver) => () => leaver.delete("/me")),
+  );
+  assert.deepEqual([one.status, other.status], [204, 204]);
 });

@@ -3,9 +3,9 @@ import { and, eq, inArray } from "drizzle-orm";
 import { impossible, notFound } from "../../core/errors.js";
 import { readPage } from "../../db/paging.js";
 import { lockRow, updateRow } from "../../db/rows.js";
-import { inTransaction } from "../../db/transaction.js";
 import { users } from "../../models/accounts.js";
 import { auditEntries } from "../../models/moderation.js";
+import { betweenDeletions } from "../accounts/deletionTurns.js";
 import { isModerator } from "../accounts/roles.js";
 import { revertEdit } from "../owners/edits.js";
 import { addOwner, requireOwner } from "../owners/ownership.js";
@@ -61,7 +61,7 @@ export async function listEdits(ctx, user, campsiteId, query) {
 }
 
 export function undoEntry(ctx, moderator, id) {
-  return inTransaction(ctx, async (tx) => {
+  return betweenDeletions(ctx, async (tx) => {
     const entry = await lockRow(tx, auditEntries, eq(auditEntries.id, id));
     if (!entry) throw notFound("log entry");
     if (!UNDO[entry.action]) throw impossible("no_undo", "This kind of entry cannot be undone.");

@@ -1,7 +1,7 @@
 import { invalid } from "../../core/errors.js";
 import { readPage } from "../../db/paging.js";
-import { inTransaction } from "../../db/transaction.js";
 import { users } from "../../models/accounts.js";
+import { betweenDeletions } from "../accounts/deletionTurns.js";
 import { claimQueue } from "../proposals/claims.js";
 import { correctionQueue } from "../proposals/corrections.js";
 import { suggestionQueue } from "../proposals/suggestions.js";
@@ -46,5 +46,5 @@ export function decide(ctx, moderator, { queue: name, id }, decision) {
   if (!queue.actions.includes(decision.action)) {
     throw invalid({ action: "validation.invalid" }, `Choose ${queue.actions.join(" or ")}.`);
   }
-  return inTransaction(ctx, (tx) => queue.decide(tx, moderator, id, decision));
+  return betweenDeletions(ctx, (tx) => queue.decide(tx, moderator, id, decision));
 }

@@ -4,9 +4,9 @@ import { and, eq, gt } from "drizzle-orm";
 import { forbidden, notFound } from "../../core/errors.js";
 import { readCursor, toPage } from "../../db/paging.js";
 import { distinctValues, insertRow } from "../../db/rows.js";
-import { inTransaction } from "../../db/transaction.js";
 import { users } from "../../models/accounts.js";
 import { campsiteOwners } from "../../models/campsites.js";
+import { betweenDeletions } from "../accounts/deletionTurns.js";
 import { settleRole } from "../accounts/roles.js";
 import { readCampsites } from "../campsites/read.js";
 import { auditAndTell } from "../moderation/audit.js";
@@ -48,7 +48,7 @@ export async function addOwner(tx, { campsiteId, userId }) {
 }
 
 export function removeOwner(ctx, moderator, { campsiteId, userId }) {
-  return inTransaction(ctx, async (tx) => {
+  return betweenDeletions(ctx, async (tx) => {
     const { rowCount } = await tx.db
       .delete(campsiteOwners)
       .where(and(eq(campsiteOwners.campsiteId, campsiteId), eq(campsiteOwners.userId, userId)));

@@ -161,3 +161,14 @@ test("evidence cannot be made public, and is swept if no claim ever uses it", as
   assert.equal(await storedFiles(), before - 2);
   assert.equal((await fileOf(claimant, unused)).status, 404);
 });
+
+test("an upload that takes the id of a deleted cover does not become the owner's choice", async () => {
+  const [[owner, stranger], covered] = [await addPeople(server, 2), await addSite(server)];
+  await makeOwner(server, owner, covered);
+  const [first, { id }] = [await addPhoto(owner, covered), await addPhoto(owner, covered)];
+  await ok(owner.patch(`/campsites/${covered.id}`, { coverPhotoId: id }));
+  await ok(owner.delete(`/photos/${id}`));
+  const file = await plainImage().jpeg().toBuffer();
+  await ok(stranger.post("/photos", photoForm({ campsiteId: covered.id, id }, [file])));
+  assert.equal((await ok(guest.get(`/campsites/${covered.id}`))).cover.id, first.id);
+});

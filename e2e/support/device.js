@@ -21,9 +21,12 @@ export async function describeDevice(origin, { language, position, ...state }) {
   };
 }
 
+export const appIsStored = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
+
 /** Cuts the network, once the app has stored its own files. */
 export async function goOffline(page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
+  await appIsStored(page);
   await page.context().setOffline(true);
 }
 

@@ -66,7 +66,7 @@ test.describe("before the app has stored its own files", () => {
 
   test("a screen that fails to download can be tried again", async ({ openApp }) => {
     const page = await openApp("/terms", {
-      beforeLoad: (page) => page.route("**/TermsScreen-*", (route) => route.abort(), { times: 1 }),
+      beforeLoad: (page) => page.route("**/laterParts-*", (route) => route.abort(), { times: 1 }),
     });
     await page.getByRole("button", { name: "Try again" }).click();
     await expect(page.getByRole("heading", { name: "Terms of use" })).toBeVisible();

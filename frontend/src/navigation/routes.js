@@ -12,11 +12,11 @@ import reviews from "../screens/reviews/routes";
 import routes from "../screens/routes/routes";
 import signIn from "../screens/signIn/routes";
 
-const notFound = { name: "NotFound", path: "*", load: () => import("../screens/NotFoundScreen") };
+const notFound = { name: "NotFound", path: "*" };
 
 /**
- * Every screen that opens over the tabs, as `{ name, path, load }` and optionally `needsAccount`,
- * `presentation` and `parse` (for a link's parameters).
+ * Every screen that opens over the tabs, as `{ name, path }` and optionally `needsAccount`,
+ * `presentation` and `parse` (for a link's parameters). Its file is listed in laterParts.js.
  */
 export const ROUTES = [
   ...campsite,

@@ -6,6 +6,7 @@ import ScreenFailure from "../components/navigation/ScreenFailure";
 import Spinner from "../components/ui/Spinner";
 import useAccount from "../hooks/useAccount";
 import useOnline from "../hooks/useOnline";
+import { loadPart } from "./loadPart";
 
 /** React.lazy would remember a failed download for good. This one tries again at each mount. */
 function loadedOnDemand(load) {
@@ -24,13 +25,13 @@ function loadedOnDemand(load) {
   };
 }
 
-const SignInSteps = loadedOnDemand(() => import("../components/signIn/SignInSteps"));
+const SignInSteps = loadedOnDemand(() => loadPart("SignInSteps"));
 
 /**
  * A route's component. Where an account is needed, a guest signs in right on that route, so its
  * link, its parameters and the way back all stay as they were.
  */
-export function screenFor({ load, needsAccount }) {
+export function screenFor({ name, load = () => loadPart(name), needsAccount }) {
   const Content = loadedOnDemand(load);
 
   function ForAccount(props) {

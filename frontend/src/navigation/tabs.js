@@ -14,14 +14,12 @@ export const TABS = [
     path: "favourites",
     title: "favourites.title",
     icon: "heart",
-    load: () => import("../screens/favourites/FavouritesScreen"),
   },
   {
     name: "Chat",
     path: "chat/:country?",
     title: "chat.title",
     icon: "comments",
-    load: () => import("../screens/chat/ChatScreen"),
   },
   {
     name: "Profile",
@@ -29,6 +27,5 @@ export const TABS = [
     title: "tabs.profile",
     icon: "user",
     useBadge: useUnreadCount,
-    load: () => import("../screens/profile/ProfileScreen"),
   },
 ];

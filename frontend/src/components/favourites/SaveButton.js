@@ -5,11 +5,12 @@ import { useDialogs } from "../../context/DialogContext";
 import useAccountAction from "../../hooks/useAccountAction";
 import useCollections from "../../hooks/useCollections";
 import useSaving from "../../hooks/useSaving";
+import { loadPart } from "../../navigation/loadPart";
 import { aNewCollection } from "../../services/favourites";
 import Heart from "./Heart";
 
 // Its form brings libraries that the map, which has hearts, should not wait for.
-const ChooserSheet = lazy(() => import("./ChooserSheet"));
+const ChooserSheet = lazy(() => loadPart("ChooserSheet"));
 
 /** The heart. The first one makes a collection, and with several it asks which. */
 export default function SaveButton({ site, ...props }) {

@@ -7,12 +7,12 @@ import { useColors } from "../../theme/themed";
 
 // Icons that point along the line of reading. A road's left turn is not one of them.
 const FOLLOWS_READING =
-  /^((arrow|chevron)-(left|right)|right-(to|from)-bracket|reply|paper-plane|star-half-stroke)$/;
+new Set(["align-left","arrow-left","arrow-right","arrow-up-right-from-square","chevron-left","chevron-right","file-export","list-check","list-ul","paper-plane","reply","right-from-bracket","right-to-bracket","rotate-left","star-half-stroke"]);
 
 /** A FontAwesome 6 icon. It is decoration: the control around it carries the label. */
 export default function Icon({ name, size = 16, color = "text", outline, style }) {
   const colors = useColors();
-  const Frame = FOLLOWS_READING.test(name) ? MirroredInArabic : View;
+  const Frame = FOLLOWS_READING.has(name) ? MirroredInArabic : View;
   return (
     // The fixed frame keeps the layout still while the font loads, and lines up wide and narrow glyphs.
     <Frame aria-hidden style={[styles.frame, { width: size * 1.25, height: size * 1.25 }, style]}>

@@ -1,10 +1,9 @@
 export default [
-  { name: "Campsite", path: "campsites/:id", load: () => import("./CampsiteScreen") },
+  { name: "Campsite", path: "campsites/:id" },
   {
     name: "Answers",
     path: "campsites/:campsiteId/answers",
-    load: () => import("./AnswersScreen"),
     needsAccount: true,
   },
-  { name: "Compare", path: "compare", load: () => import("./CompareScreen") },
+  { name: "Compare", path: "compare" },
 ];

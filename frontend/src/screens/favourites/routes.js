@@ -2,7 +2,6 @@ export default [
   {
     name: "Collection",
     path: "collections/:id",
-    load: () => import("./CollectionScreen"),
     needsAccount: true,
   },
 ];

@@ -1,4 +1,4 @@
 export default [
-  { name: "Help", path: "help", load: () => import("./HelpScreen") },
-  { name: "HelpArticle", path: "help/:id", load: () => import("./HelpArticleScreen") },
+  { name: "Help", path: "help" },
+  { name: "HelpArticle", path: "help/:id" },
 ];

@@ -1,8 +1,6 @@
-const loadDocument = () => import("./DocumentScreen");
-
 export default [
-  { name: "Terms", path: "terms", load: loadDocument },
-  { name: "CommunityRules", path: "community-rules", load: loadDocument },
-  { name: "Privacy", path: "privacy", load: loadDocument },
-  { name: "About", path: "about", load: () => import("./AboutScreen") },
+  { name: "Terms", path: "terms" },
+  { name: "CommunityRules", path: "community-rules" },
+  { name: "Privacy", path: "privacy" },
+  { name: "About", path: "about" },
 ];

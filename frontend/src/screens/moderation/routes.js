@@ -1,12 +1,11 @@
 export default [
-  { name: "Report", path: "report/:targetType/:targetId", load: () => import("./ReportScreen") },
-  { name: "BlockedUsers", path: "blocked", load: () => import("./BlockedUsersScreen") },
-  { name: "Queue", path: "moderation/:queue?", load: () => import("./QueueScreen") },
+  { name: "Report", path: "report/:targetType/:targetId" },
+  { name: "BlockedUsers", path: "blocked" },
+  { name: "Queue", path: "moderation/:queue?" },
   {
     name: "QueuePhoto",
     path: "moderation/photos/:photoId",
-    load: () => import("./QueuePhotoScreen"),
   },
-  { name: "AuditLog", path: "audit-log", load: () => import("./AuditLogScreen") },
-  { name: "SuspendedUsers", path: "suspended", load: () => import("./SuspendedUsersScreen") },
+  { name: "AuditLog", path: "audit-log" },
+  { name: "SuspendedUsers", path: "suspended" },
 ].map((route) => ({ ...route, needsAccount: true }));

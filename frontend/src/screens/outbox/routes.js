@@ -2,7 +2,6 @@ export default [
   {
     name: "Unsent",
     path: "profile/unsent",
-    load: () => import("./UnsentScreen"),
     needsAccount: true,
   },
 ];

@@ -1,1 +1,1 @@
-export default [{ name: "Paywall", path: "plus", load: () => import("./PaywallScreen") }];
+export default [{ name: "Paywall", path: "plus" }];

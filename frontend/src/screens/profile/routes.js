@@ -1,20 +1,18 @@
 const FOR_ACCOUNTS = [
-  { name: "DisplayName", path: "profile/name", load: () => import("./DisplayNameScreen") },
-  { name: "Inbox", path: "profile/inbox", load: () => import("./InboxScreen") },
+  { name: "DisplayName", path: "profile/name" },
+  { name: "Inbox", path: "profile/inbox" },
   {
     name: "Contributions",
     path: "profile/contributions/:list?",
-    load: () => import("./ContributionsScreen"),
   },
   {
     name: "Notifications",
     path: "settings/notifications",
-    load: () => import("./NotificationsScreen"),
   },
-  { name: "DeleteAccount", path: "delete-account", load: () => import("./DeleteAccountScreen") },
+  { name: "DeleteAccount", path: "delete-account" },
 ];
 
 export default [
-  { name: "Settings", path: "settings", load: () => import("./SettingsScreen") },
+  { name: "Settings", path: "settings" },
   ...FOR_ACCOUNTS.map((route) => ({ ...route, needsAccount: true })),
 ];

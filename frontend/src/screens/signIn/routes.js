@@ -1,1 +1,1 @@
-export default [{ name: "SignIn", path: "sign-in", load: () => import("./SignInScreen") }];
+export default [{ name: "SignIn", path: "sign-in" }];

@@ -10,11 +10,13 @@ import { glob } from "tinyglobby";
 import { expect, test } from "../support/fixtures.js";
 import { ROOT, startScript } from "./startScript.js";
 
+const NOT_FOR_THE_MAP = /\/(zod|react-hook-form|markdown-it|flash-list)\//;
+
 const sourcesOf = ({ sources, sections }) =>
   sources ?? sections.flatMap(({ map }) => sourcesOf(map));
 
-async function sourcesIn(folder) {
-  const files = await glob("**/*.map", { cwd: folder, absolute: true });
+async function sourcesIn(folder, chunks = "*") {
+  const files = await glob(`**/${chunks}.map`, { cwd: folder, absolute: true });
   const maps = await Promise.all(files.map((file) => readFile(file, "utf8")));
   return maps.flatMap((map) => sourcesOf(JSON.parse(map)));
 }
@@ -33,6 +35,12 @@ for (const platform of ["ios", "android", "web"]) {
     const sources = await sourcesIn(folder);
     expect(sources).toContain("/frontend/App.js");
     expect(sources.filter((file) => /(^|@campfern)\/dev\//.test(file))).toEqual([]);
+
+    if (platform !== "web") return;
+    const later = await sourcesIn(folder, "laterParts-*");
+    expect(sources.filter((file) => NOT_FOR_THE_MAP.test(file) && !later.includes(file))).toEqual(
+      [],
+    );
   });
 }
 

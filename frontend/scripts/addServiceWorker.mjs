@@ -24,7 +24,8 @@ export async function addServiceWorker(folder) {
   await generateSW({
     globDirectory: folder,
     globPatterns: ["**/*"],
-    globIgnores: ["**/*.map", "metadata.json"],
+    // The icon set brings a font of company logos, which the app never draws.
+    globIgnores: ["**/*.map", "metadata.json", "**/FontAwesome6_Brands.*"],
     manifestTransforms: [withoutLanguages],
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
     // Lets the worker take these from the browser's cache, and not download them a second time.

@@ -14,6 +14,9 @@ import NewestButton from "./NewestButton";
 /** Within this share of the list's height from its end, the list follows new messages. */
 const FOLLOWS_WITHIN = 0.2;
 
+/** Older messages make the list draw each of its rows twice, so it keeps few out of sight. */
+const DRAW_DISTANCE = Platform.select({ web: 120 });
+
 const keyOf = (message) => message.id;
 
 const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }) =>
@@ -79,6 +82,7 @@ export default function MessageList({
         aria-label={t("chat.messages")}
         data={messages}
         keyExtractor={keyOf}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderMessage}
         initialScrollIndex={startIndex < 0 ? undefined : startIndex}
         initialScrollIndexParams={startIndex < 0 ? undefined : { viewOffset: -3 * space.xxxl }}

@@ -3,6 +3,7 @@ import { memo } from "react";
 
 import CampsiteCard from "../campsite/CampsiteCard";
 import CompareToggle from "../compare/CompareToggle";
+import Deferred from "../ui/Deferred";
 import CoverHeart from "./CoverHeart";
 
 function ResultCard({ site }) {
@@ -11,8 +12,16 @@ function ResultCard({ site }) {
     <CampsiteCard
       site={site}
       onPress={() => navigation.navigate("Campsite", { id: site.id })}
-      onCover={<CoverHeart site={site} />}
-      trailing={<CompareToggle site={site} />}
+      onCover={
+        <Deferred>
+          <CoverHeart site={site} />
+        </Deferred>
+      }
+      trailing={
+        <Deferred>
+          <CompareToggle site={site} />
+        </Deferred>
+      }
     />
   );
 }

@@ -1,11 +1,12 @@
 import { SUITABILITY } from "@campfern/common/campsite";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFilters } from "../../context/FiltersContext";
 import { FACT_ICONS } from "../campsite/factIcons";
 import Chip from "../ui/Chip";
 
-export default function SuitabilityChips(look) {
+function SuitabilityChips(look) {
   const { t } = useTranslation();
   const { filters, setFilter } = useFilters();
   return SUITABILITY.map((name) => (
@@ -19,3 +20,5 @@ export default function SuitabilityChips(look) {
     />
   ));
 }
+
+export default memo(SuitabilityChips);

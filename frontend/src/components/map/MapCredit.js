@@ -1,4 +1,5 @@
 import { openBrowserAsync } from "expo-web-browser";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -12,7 +13,7 @@ const COPYRIGHT_PAGE = "https://www.openstreetmap.org/copyright";
 /** The strip of map that must stay uncovered for the credit to show, at the normal text size. */
 export const CREDIT_HEIGHT = 26;
 
-export default function MapCredit() {
+function MapCredit() {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -23,6 +24,8 @@ export default function MapCredit() {
     </Tappable>
   );
 }
+
+export default memo(MapCredit);
 
 const useStyles = themed((colors) =>
   StyleSheet.create({

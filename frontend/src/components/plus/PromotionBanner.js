@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -21,7 +21,7 @@ const PROMOTIONS = [
 ];
 
 /** The free tier's ad: the app's own promotions in turn. It changes only while no one is looking. */
-export default function PromotionBanner() {
+function PromotionBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -45,6 +45,8 @@ export default function PromotionBanner() {
     </Tappable>
   );
 }
+
+export default memo(PromotionBanner);
 
 const useStyles = themed((colors) =>
   StyleSheet.create({

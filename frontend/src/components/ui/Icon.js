@@ -1,16 +1,32 @@
 import { isRightToLeft } from "@campfern/common/languages";
 import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "../../theme/themed";
 
 // Icons that point along the line of reading. A road's left turn is not one of them.
-const FOLLOWS_READING =
-new Set(["align-left","arrow-left","arrow-right","arrow-up-right-from-square","chevron-left","chevron-right","file-export","list-check","list-ul","paper-plane","reply","right-from-bracket","right-to-bracket","rotate-left","star-half-stroke"]);
+const FOLLOWS_READING = new Set([
+  "align-left",
+  "arrow-left",
+  "arrow-right",
+  "arrow-up-right-from-square",
+  "chevron-left",
+  "chevron-right",
+  "file-export",
+  "list-check",
+  "list-ul",
+  "paper-plane",
+  "reply",
+  "right-from-bracket",
+  "right-to-bracket",
+  "rotate-left",
+  "star-half-stroke",
+]);
 
 /** A FontAwesome 6 icon. It is decoration: the control around it carries the label. */
-export default function Icon({ name, size = 16, color = "text", outline, style }) {
+function Icon({ name, size = 16, color = "text", outline, style }) {
   const colors = useColors();
   const Frame = FOLLOWS_READING.has(name) ? MirroredInArabic : View;
   return (
@@ -20,6 +36,8 @@ export default function Icon({ name, size = 16, color = "text", outline, style }
     </Frame>
   );
 }
+
+export default memo(Icon);
 
 function MirroredInArabic({ style, ...props }) {
   const { i18n } = useTranslation();

@@ -33,6 +33,19 @@
           bold 2.25rem Georgia,
           serif;
       }
+      /* An empty field has no letter to take its direction from. */
+      :placeholder-shown {
+        direction: inherit;
+      }
+      /* The browser's own ring would lie under the tiles, or outside the window. */
+      .leaflet-container:focus-visible::after {
+        content: "";
+        position: absolute;
+        inset: 0;
+        z-index: 1000;
+        border: 4px solid #1d4a38;
+        pointer-events: none;
+      }
       noscript {
         color: #ffffff;
       }

@@ -8,6 +8,7 @@ import useSignedOutNotice from "../hooks/useSignedOutNotice";
 import { layoutDirection } from "../i18n/direction";
 import { useScheme } from "../theme/themed";
 import { palettes } from "../theme/tokens";
+import { keepFocus } from "./focusKeeper";
 import HomeTabs from "./HomeTabs";
 import { linking } from "./linking";
 import { ROUTES } from "./routes";
@@ -51,7 +52,7 @@ export default function RootNavigator({ onReady }) {
       documentTitle={{ formatter: pageTitle }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenListeners={keepFocus}>
         <Stack.Screen name="Tabs" component={Home} />
         {SCREENS.map(({ name, component, presentation }) => (
           <Stack.Screen key={name} name={name} component={component} options={{ presentation }} />

@@ -5,6 +5,8 @@ import { formatDistanceToNowStrict } from "date-fns/formatDistanceToNowStrict";
 import { intlFormat } from "date-fns/intlFormat";
 import { startOfToday } from "date-fns/startOfToday";
 
+import { joinApart } from "./textDirection";
+
 const METRES_IN = { m: 1, km: 1000, ft: 0.3048, yd: 0.9144, mi: 1609.344 };
 
 const METRIC = { short: "m", long: "km" };
@@ -108,7 +110,7 @@ export function createFormats({ t, language, region, dateLocale }) {
 export const leftToRight = (text) => `\u2066${text}\u2069`;
 
 /** Short facts on one line, leaving out those that are missing. */
-export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+export const dotted = (...parts) => joinApart(parts.filter(Boolean), " · ");
 
 /** With a decimal point in every language, which is what a satnav or a search box takes. */
 export const coordinates = ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

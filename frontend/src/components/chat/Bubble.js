@@ -41,7 +41,13 @@ export default function Bubble({
     <View style={[styles.bubble, isOwn ? styles.own : styles.received, paint]}>
       {replyTo ? <Tappable onPress={() => onShowQuoted(replyToId)}>{quote}</Tappable> : quote}
       {onPress ? (
-        <Tappable aria-haspopup="dialog" onPress={onPress} onLongPress={onPress}>
+        <Tappable
+          aria-haspopup="dialog"
+          // The eye tells who wrote it from its side and the name above.
+          accessibilityHint={message.author?.displayName}
+          onPress={onPress}
+          onLongPress={onPress}
+        >
           {words}
         </Tappable>
       ) : (

@@ -6,6 +6,7 @@ import useChatJumps from "../../hooks/useChatJumps";
 import useChatMessages from "../../hooks/useChatMessages";
 import useChatRoom from "../../hooks/useChatRoom";
 import useMessageActions from "../../hooks/useMessageActions";
+import useTabOrderFromTop from "../../hooks/useTabOrderFromTop";
 import { column } from "../../theme/tokens";
 import Page from "../layout/Page";
 import BlankState from "../ui/BlankState";
@@ -25,6 +26,8 @@ export default function ChatRoom({ user, country, onChangeRoom, soughtId, onSoug
   const { list, listKey, spotlightId, showMessage, showNewest } = useChatJumps(room);
   const actions = useMessageActions({ user, composer, showMessage });
   const isLoaded = room.query.data !== undefined;
+  const listArea = useRef(null);
+  useTabOrderFromTop(listArea);
 
   const seek = useEffectEvent((id) => showMessage(id).then(onSought));
   useEffect(() => {
@@ -44,7 +47,7 @@ export default function ChatRoom({ user, country, onChangeRoom, soughtId, onSoug
         )
       }
     >
-      <View style={styles.messages}>
+      <View ref={listArea} style={styles.messages}>
         {messages.length > 0 ? (
           <MessageList
             key={listKey}

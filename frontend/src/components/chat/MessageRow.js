@@ -20,7 +20,7 @@ function MessageRow({ message, isOwn, startsDay, startsRun, spotlit, actions }) 
   const translation = useTextTranslation(message);
 
   return (
-    <View style={column}>
+    <View role="article" style={column}>
       {startsDay && <DayMark day={message.createdAt} />}
       <View style={[styles.row, startsRun && isOwn && styles.apart, spotlit && styles.spotlit]}>
         {startsRun && !isOwn && (
@@ -72,7 +72,13 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     row: { paddingHorizontal: space.md, paddingVertical: 2 },
     apart: { marginTop: space.sm },
-    spotlit: { paddingBottom: space.xs, backgroundColor: colors.accentSoft },
+    spotlit: {
+      paddingStart: space.md - space.xxs,
+      paddingBottom: space.xs,
+      borderStartWidth: space.xxs,
+      borderStartColor: colors.primary,
+      backgroundColor: colors.accentSoft,
+    },
     sender: {
       flexDirection: "row",
       alignItems: "center",

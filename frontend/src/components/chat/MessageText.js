@@ -1,5 +1,3 @@
-import { Platform } from "react-native";
-
 import { splitMentions } from "../../utils/chat/mentions";
 import { textDirection } from "../../utils/textDirection";
 import Text from "../ui/Text";
@@ -7,18 +5,14 @@ import Text from "../ui/Text";
 /** Keeps a name in one piece, with its @ in front, inside text that runs the other way. */
 const isolated = (text) => `\u2068${text}\u2069`;
 
-// A browser takes the direction from `dir`, and refuses it as a style.
-const running = (direction) =>
-  Platform.select({ native: { direction, writingDirection: direction } });
-
 /** What someone wrote, in its own direction, with the people `mentioned` picked out. */
-export default function MessageText({ text, mentioned = [], tone, style, ...props }) {
+export default function MessageText({ text, mentioned = [], tone, ...props }) {
   const parts = splitMentions(text, mentioned);
   const words = parts.filter(({ person }) => !person).map((part) => part.text);
   const direction = textDirection(words.join(""));
 
   return (
-    <Text dir={direction} color={tone.text} style={[running(direction), style]} {...props}>
+    <Text dir={direction} color={tone.text} {...props}>
       {parts.map((part, index) =>
         part.person ? (
           <Text key={index} variant="strong" color={tone.ink}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { themed } from "../../theme/themed";
 import { radius, space } from "../../theme/tokens";
+import { textDirection } from "../../utils/textDirection";
 import Text from "../ui/Text";
 
 export default function ModeratorNote({ note }) {
@@ -14,7 +15,9 @@ export default function ModeratorNote({ note }) {
       <Text variant="caption" color="textSoft">
         {t("contributions.moderatorNote")}
       </Text>
-      <Text variant="small">{note}</Text>
+      <Text variant="small" dir={textDirection(note)}>
+        {note}
+      </Text>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { distanceM } from "@campfern/common/geo";
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import useAnnouncement from "../../hooks/useAnnouncement";
 import useCampsite from "../../hooks/useCampsite";
@@ -30,8 +31,24 @@ export default function SitePreview({ spot: { pins, index }, onNext, onClose, st
   const open = () => navigation.navigate("Campsite", { id: pin.id });
   useAnnouncement(campsiteName(t, pin));
 
+  const frame = useRef(null);
+  useEffect(() => {
+    // A hundred pins can lie between the keyboard's focus and here.
+    if (Platform.OS === "web") frame.current.focus({ preventScroll: true });
+  }, [pins]);
+
   return (
-    <View role="region" aria-label={t("explore.preview.label")} style={[styles.preview, style]}>
+    <View
+      ref={frame}
+      role="region"
+      aria-label={t("explore.preview.label")}
+      tabIndex={-1}
+      // The keys pressed in a sheet that opens from here arrive too.
+      onKeyDown={({ key, target }) =>
+        key === "Escape" && frame.current.contains(target) && onClose()
+      }
+      style={[styles.preview, style]}
+    >
       {pins.length > 1 && (
         <View style={styles.line}>
           <Text variant="smallStrong" color="textSoft" style={styles.place}>
@@ -63,7 +80,7 @@ export default function SitePreview({ spot: { pins, index }, onNext, onClose, st
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: space.xs },
+  preview: { gap: space.xs, outlineStyle: "solid", outlineWidth: 0 },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
   place: { flex: 1, paddingStart: space.xxs },
   next: { marginEnd: space.xs },

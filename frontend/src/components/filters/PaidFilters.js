@@ -36,7 +36,8 @@ export default function PaidFilters({ radiusFilter = <RadiusFilter /> }) {
       />
       <Card rows>
         <ToggleRow
-          icon={openNow.locked ? "lock" : "door-open"}
+          icon="door-open"
+          locked={openNow.locked}
           title={t("filters.openNow")}
           subtitle={t("filters.openNowHint")}
           value={openNow.value}

@@ -15,7 +15,10 @@ export default function AppFrame({ banner, children }) {
       <StatusBar style="auto" />
       <View dir={layoutDirection(language)} style={styles.frame}>
         <SafeAreaProvider>
-          {banner ? <UnderBanner banner={banner}>{children}</UnderBanner> : children}
+          {/* On a phone held sideways, no screen has to mind the notch or the system's buttons. */}
+          <SafeAreaView edges={["left", "right"]} style={styles.frame}>
+            {banner ? <UnderBanner banner={banner}>{children}</UnderBanner> : children}
+          </SafeAreaView>
         </SafeAreaProvider>
       </View>
     </GestureHandlerRootView>

@@ -3,7 +3,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import useScreenTitle from "../../hooks/useScreenTitle";
 import { themed, useColors } from "../../theme/themed";
@@ -31,7 +31,7 @@ export default function HeroPage({ title, picture, actions, floating, children }
   useScreenTitle(title);
 
   return (
-    <SafeAreaView role="main" edges={["left", "right"]} style={styles.page}>
+    <View role="main" style={styles.page}>
       {focused && <StatusBar style="light" />}
       <View style={[styles.bar, pastPicture && styles.solidBar]}>
         {/* Keeps the clock readable on a pale sky. */}
@@ -63,7 +63,7 @@ export default function HeroPage({ title, picture, actions, floating, children }
         </View>
       </ScrollView>
       <View style={[styles.floating, { bottom: insets.bottom + space.sm }]}>{floating}</View>
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -19,7 +19,7 @@ export default function PageHeader({ title, subtitle, onBack, actions, children 
   useScreenTitle(title);
 
   return (
-    <SafeAreaView edges={["top", "left", "right"]} style={styles.header}>
+    <SafeAreaView edges={["top"]} style={styles.header}>
       {focused && <StatusBar style="light" />}
       <View style={styles.content}>
         <View style={styles.line}>

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { nearestLongitude } from "../../utils/map/camera";
 import { LeafletContext } from "./leafletContext";
+import { answerKeys } from "./markerKeys";
 
 /** Leaflet stacks markers by their height on the screen, so a layer outweighs any screen. */
 const LAYER_STEP = 10_000;
@@ -39,14 +40,15 @@ export default function MapMarker({
       zIndexOffset: layer * LAYER_STEP,
     })
       .on("click", () => press())
-      .on("keydown", ({ originalEvent }) => ["Enter", " "].includes(originalEvent.key) && press())
       .addTo(map);
     Object.assign(marker.getElement(), { role: pressable ? "button" : "img", ariaLabel: label });
+    if (pressable) answerKeys(marker, () => press());
 
     const followRoundWorld = () => marker.getLatLng().equals(place()) || marker.setLatLng(place());
     map.on("moveend", followRoundWorld);
     return () => {
       map.off("moveend", followRoundWorld);
+      if (marker.getElement()?.matches(":focus-visible")) map.getContainer().focus();
       marker.remove();
     };
   }, [map, content, lat, lon, width, height, stands, layer, label, pressable]);

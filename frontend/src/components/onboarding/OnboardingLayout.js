@@ -26,7 +26,7 @@ export default function OnboardingLayout({ overlay, children }) {
         {overlay}
       </View>
       <SafeAreaView
-        edges={["bottom", "left", "right"]}
+        edges={["bottom"]}
         style={[styles.panel, wide ? styles.besidePicture : styles.belowPicture]}
       >
         {children}

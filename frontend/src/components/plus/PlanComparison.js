@@ -40,7 +40,7 @@ export default function PlanComparison({ marked }) {
       {ROWS.map(({ name, icon, free }) => (
         <View key={name} style={[styles.row, name === marked && styles.marked]}>
           <Icon name={icon} size={14} color="primary" style={styles.icon} />
-          <Text variant="small" style={styles.feature}>
+          <Text variant={name === marked ? "smallStrong" : "small"} style={styles.feature}>
             {t(`plus.features.${name}`)}
           </Text>
           <Included tier={t("plus.free")} included={free} />

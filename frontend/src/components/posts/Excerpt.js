@@ -5,12 +5,7 @@ import Text from "../ui/Text";
 export default function Excerpt({ text, ...props }) {
   if (!text) return null;
   return (
-    <Text
-      variant="small"
-      numberOfLines={3}
-      style={{ writingDirection: textDirection(text) }}
-      {...props}
-    >
+    <Text variant="small" numberOfLines={3} dir={textDirection(text)} {...props}>
       {text}
     </Text>
   );

@@ -3,7 +3,6 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import useBackPress from "../../hooks/useBackPress";
 import useFormat from "../../hooks/useFormat";
 import useLocation from "../../hooks/useLocation";
 import useNearbyCampsites from "../../hooks/useNearbyCampsites";
@@ -37,7 +36,6 @@ export default function PinPicker({ pin, start, isNew }) {
   const [searching, setSearching] = useState(false);
   const isMove = Boolean(pin.position);
   const movedM = isMove && spot && distanceM(pin.position, spot);
-  useBackPress(isMove && !searching, pin.cancel);
 
   const nextStep =
     view && !spot ? (
@@ -75,7 +73,7 @@ export default function PinPicker({ pin, start, isNew }) {
           {!searching && isNew && <NearbyWarning position={spot} style={styles.notice} />}
         </View>
       </View>
-      <View aria-hidden={searching} style={styles.map}>
+      <View aria-hidden={searching} inert={searching} style={styles.map}>
         <TileMap
           ref={map}
           still={searching}

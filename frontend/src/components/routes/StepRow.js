@@ -21,7 +21,12 @@ export default function StepRow({ step, chosen, onPress }) {
     ...featuresOf([step]).map((feature) => feature !== step.type && t(`route.has.${feature}`)),
   );
   return (
-    <Tappable aria-current={chosen} onPress={onPress} style={[styles.row, chosen && styles.chosen]}>
+    <Tappable
+      aria-current={chosen}
+      accessibilityState={{ selected: chosen }}
+      onPress={onPress}
+      style={[styles.row, chosen && styles.chosen]}
+    >
       <TurnSign type={step.type} exit={step.exit} />
       <View style={styles.words}>
         <Text variant="strong">{stepText(t, step)}</Text>
@@ -42,8 +47,14 @@ export default function StepRow({ step, chosen, onPress }) {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    row: { flexDirection: "row", alignItems: "center", gap: space.sm, padding: space.xs, borderRadius: radius.md },
-    chosen: { backgroundColor: colors.accentSoft },
+    row: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: space.sm,
+      padding: space.xs,
+      borderRadius: radius.md,
+    },
+    chosen: { backgroundColor: colors.accentSoft, boxShadow: `inset 0 0 0 2px ${colors.primary}` },
     words: { flex: 1 },
   }),
 );

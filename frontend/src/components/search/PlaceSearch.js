@@ -48,8 +48,14 @@ export default function PlaceSearch({ open, onOpenChange, near, onPick, style })
     if (!waiting) answered();
   }, [waiting]);
 
+  function answerKey({ nativeEvent: { key, shiftKey } }) {
+    // With nothing listed, Tab is only passing through.
+    const isLeaving = key === "Tab" && !shiftKey && !text && recent.places.length === 0;
+    if (key === "Escape" || isLeaving) close();
+  }
+
   return (
-    <View role="search" style={[open ? styles.open : styles.closed, style]}>
+    <View role="search" onKeyDown={answerKey} style={[open ? styles.open : styles.closed, style]}>
       <View style={[styles.bar, open && styles.openBar]}>
         {open && (
           <RoundButton icon="arrow-left" variant="plain" label={t("ui.back")} onPress={close} />
@@ -62,7 +68,7 @@ export default function PlaceSearch({ open, onOpenChange, near, onPick, style })
           busy={waiting}
           onChangeText={setText}
           onFocus={() => onOpenChange(true)}
-          onKeyPress={({ nativeEvent }) => nativeEvent.key === "Escape" && close()}
+          onKeyPress={answerKey}
           onSubmitEditing={submit}
           style={styles.field}
         />

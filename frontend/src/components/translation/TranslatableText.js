@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import useTextTranslation from "../../hooks/useTextTranslation";
 import useTranslateActions from "../../hooks/useTranslateActions";
 import { space } from "../../theme/tokens";
+import { textDirection } from "../../utils/textDirection";
 import Text from "../ui/Text";
 import TranslationLine from "./TranslationLine";
 
@@ -14,7 +15,7 @@ export default function TranslatableText({ post, children, ...props }) {
   const isForeign = Boolean(post.language) && post.language !== i18n.language;
   return (
     <>
-      <Text lang={translation.language} {...props}>
+      <Text lang={translation.language} dir={textDirection(translation.text)} {...props}>
         {translation.text}
       </Text>
       {children}

@@ -68,6 +68,7 @@ const useStyles = themed((colors) =>
       paddingVertical: space.sm,
       color: colors.text,
       fontSize: type.body.fontSize,
+      textAlign: "start",
       // The frame shows the focus, in place of the browser's own ring.
       outlineStyle: "solid",
       outlineWidth: 0,

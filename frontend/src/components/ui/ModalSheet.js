@@ -73,7 +73,7 @@ function Sheet({ visible, onClose, title, action, footer, scroll = true, style, 
           style={[
             styles.sheet,
             wide && styles.panel,
-            { paddingBottom: homeBar },
+            { paddingBottom: homeBar, marginHorizontal: Math.max(insets.left, insets.right) },
             style,
             sheetStyle,
           ]}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { themed } from "../../theme/themed";
 import { radius, space } from "../../theme/tokens";
+import { textDirection } from "../../utils/textDirection";
 import Button from "./Button";
 import ModalSheet from "./ModalSheet";
 import Text from "./Text";
@@ -20,7 +21,9 @@ export default function Question({ visible, title, text, quote, options, cancelL
       {text ? <Text color="textSoft">{text}</Text> : null}
       {quote ? (
         <View style={styles.quote}>
-          <Text numberOfLines={3}>{quote}</Text>
+          <Text dir={textDirection(quote)} numberOfLines={3}>
+            {quote}
+          </Text>
         </View>
       ) : null}
       <View style={styles.answers}>

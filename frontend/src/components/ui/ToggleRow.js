@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { themed } from "../../theme/themed";
@@ -7,16 +8,18 @@ import Row from "./Row";
 import Tappable from "./Tappable";
 
 /** The whole row is the switch. Its knob is only drawn: a real one would be a control inside a control. */
-export default function ToggleRow({ value = false, onChange, disabled, ...row }) {
+export default function ToggleRow({ value = false, onChange, disabled, locked, ...row }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Tappable
       role="switch"
       aria-checked={value}
+      aria-label={locked ? t("ui.locked", { label: row.title }) : undefined}
       disabled={disabled}
       onPress={() => onChange(!value)}
     >
-      <Row {...row}>
+      <Row {...row} icon={locked ? "lock" : row.icon}>
         <View style={[styles.track, value && styles.trackOn]}>
           <View style={styles.knob}>
             {value && <Icon name="check" size={11} color="primary" />}

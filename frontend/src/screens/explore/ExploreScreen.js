@@ -38,6 +38,7 @@ export default function ExploreScreen() {
   const sheetHeight = useSharedValue(lowered);
   const [searching, setSearching] = useState(false);
   const focused = useIsFocused();
+  const mapCovered = searching && !wide;
   const tilesUnderStatusBar = focused && !searching && !wide;
 
   // Not measured: a notice that made the sheet taller would change the results that it is about.
@@ -68,7 +69,14 @@ export default function ExploreScreen() {
           </UnderCompareTray>
         </View>
       </OverMap>
-      <ExploreMap ref={map} explore={explore} insets={insets} cover={wide ? null : sheetHeight} />
+      <View
+        aria-hidden={mapCovered}
+        inert={mapCovered}
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
+        <ExploreMap ref={map} explore={explore} insets={insets} cover={wide ? null : sheetHeight} />
+      </View>
       <FiltersSheet
         // It makes way for the Paywall, and is back afterwards.
         visible={explore.filtersOpen && focused}

@@ -10,7 +10,6 @@ import NoteField from "../../components/proposals/fields/NoteField";
 import PinPicker from "../../components/proposals/PinPicker";
 import Notice from "../../components/ui/Notice";
 import Text from "../../components/ui/Text";
-import useBackPress from "../../hooks/useBackPress";
 import useFormat from "../../hooks/useFormat";
 import usePinField from "../../hooks/usePinField";
 import useProposalForm from "../../hooks/useProposalForm";
@@ -40,7 +39,6 @@ function Steps({ site }) {
     form.clearErrors();
     if (next === "position") pin.move();
   }
-  useBackPress(Boolean(about) && !pin.placing, () => choose(null));
 
   if (pin.placing) return <PinPicker pin={pin} />;
 

@@ -1,5 +1,5 @@
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { AppState, Button, Linking } from "react-native";
+import { AppState, BackHandler, Button, Linking, Platform } from "react-native";
 
 import App from "../../../App";
 import useAccountAction from "../../hooks/useAccountAction";
@@ -81,6 +81,18 @@ test("a link to a screen that needs an account lands there after signing in", as
   expect(await screen.findByDisplayValue("Robin")).toBeOnTheScreen();
   await press("Back");
   expect(await screen.findByRole("tab")).toBeOnTheScreen();
+});
+
+test("Android's back button goes from the code to the address, as the arrow does", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await launch("campfern://sign-in");
+  await userEvent.paste(await screen.findByLabelText("E-mail address"), CAMPER.email);
+  const android = jest.replaceProperty(Platform, "OS", "android");
+  await press("Send code");
+  await screen.findByLabelText("Code");
+  await act(listen.mock.lastCall[1]);
+  expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue(CAMPER.email);
+  android.restore();
 });
 
 test("a launch does not wait for the server, and a resume asks it again", async () => {

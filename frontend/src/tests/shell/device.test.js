@@ -7,12 +7,15 @@ import * as Location from "expo-location";
 import { t } from "i18next";
 import { I18nManager, Linking } from "react-native";
 
+import { settings } from "../../database/settings";
 import useLocation from "../../hooks/useLocation";
 import { applyLanguage } from "../../i18n";
 import { countryName, countryOptions } from "../../i18n/countries";
 import { deviceCountry, deviceLanguage } from "../../i18n/deviceLocale";
 import { locationStore, refreshLocation } from "../../services/location";
 import { chooseLanguage, restorePreferences } from "../../services/preferences";
+import { dotted } from "../../utils/format";
+import { inInterfaceDirection } from "../../utils/textDirection";
 
 const mockDialogs = { confirm: jest.fn(async () => true), toast: jest.fn() };
 jest.mock("../../context/DialogContext", () => ({ useDialogs: () => mockDialogs }));
@@ -104,5 +107,29 @@ describe("language and country", () => {
     await restorePreferences();
     expect(forceRTL).toHaveBeenLastCalledWith(true);
     expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("leaving Arabic restarts too, once the choice is saved, even on an Arabic phone", async () => {
+    const mirrored = jest.replaceProperty(I18nManager, "isRTL", true);
+    const allowRTL = jest.spyOn(I18nManager, "allowRTL");
+    reloadAppAsync.mockImplementationOnce(() => settings.get("preferences"));
+    await chooseLanguage("ar");
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+
+    await chooseLanguage("en");
+    expect(allowRTL).toHaveBeenLastCalledWith(false);
+    expect(await reloadAppAsync.mock.results[0].value).toMatchObject({ language: "en" });
+    mirrored.restore();
+  });
+
+  test.each([
+    ["en", ["Andorra", "5 km"], "Andorra · 5 km"],
+    ["en", ["الرباط", "5 km"], "\u200eالرباط · \u200e5 km"],
+    ["ar", ["الرباط", "5 كم"], "الرباط · 5 كم"],
+    ["ar", ["Andorra", "5 كم"], "\u200fAndorra · \u200f5 كم"],
+    ["ar", ["Fir & Fern <North>"], "Fir & Fern <North>"],
+  ])("in %s, a line of %j keeps its order", async (language, parts, line) => {
+    await applyLanguage(language);
+    expect(inInterfaceDirection(dotted(...parts))).toBe(line);
   });
 });

@@ -8,6 +8,7 @@ import { countryName } from "../../../i18n/countries";
 import { space } from "../../../theme/tokens";
 import { campsiteName } from "../../../utils/campsiteName";
 import { dotted } from "../../../utils/format";
+import { textDirection } from "../../../utils/textDirection";
 import Icon from "../../ui/Icon";
 import Stars from "../../ui/Stars";
 import Tappable from "../../ui/Tappable";
@@ -34,7 +35,7 @@ export default function Overview({ site }) {
       </View>
       <QuickActions site={site} />
       {site.description ? (
-        <Text selectable style={styles.words}>
+        <Text selectable dir={textDirection(site.description)} style={styles.words}>
           {site.description}
         </Text>
       ) : null}

@@ -1,0 +1,2 @@
+/** A phone returns the focus to a screen by itself. */
+export const keepFocus = () => ({});

@@ -15,8 +15,6 @@ import { noContent } from "../noContent.js";
 export default async function routeRoutes(api, { ctx }) {
   api.post("/routes", {
     config: { access: "public", costly: true },
-    // Packing most routes at once is quicker than waiting for the threads that Valhalla works in.
-    compress: { syncThreshold: 64 * 1024 },
     schema: { summary: "Plan a route, without storing it", body: routeRequest },
     handler: ({ body }) => planRoute(ctx, body),
   });

@@ -1,5 +1,5 @@
-import { settleFact } from "@campfern/common/settleFact";
-import { and, eq, getTableColumns, isNull } from "drizzle-orm";
+import { ANSWERS_COUNTED, settleFact } from "@campfern/common/settleFact";
+import { and, eq, getTableColumns, isNull, lte, sql } from "drizzle-orm";
 import { groupBy } from "es-toolkit";
 
 import { insertAll, isAnyOf } from "../../db/bulk.js";
@@ -10,12 +10,19 @@ import { campsites } from "../../models/campsites.js";
 import { deriveFacts } from "../campsites/facts.js";
 import { readOpenDisputes, replaceDisputes } from "./disputes.js";
 
-const readCountedAnswers = (tx, campsiteIds) =>
-  tx.db
-    .select(getTableColumns(answers))
+/** Of the answers that are alike in all but their time, only the newest few can count. */
+function readCountedAnswers(tx, campsiteIds) {
+  const place = sql`row_number() over (
+    partition by campsite_id, fact, value::text, judged_values @> value order by answered_at desc
+  )`;
+  const ranked = tx.db
+    .select({ ...getTableColumns(answers), place: place.as("place") })
     .from(answers)
     .innerJoin(users, eq(users.id, answers.userId))
-    .where(and(isAnyOf(answers.campsiteId, campsiteIds), isNull(users.suspendedAt)));
+    .where(and(isAnyOf(answers.campsiteId, campsiteIds), isNull(users.suspendedAt)))
+    .as("ranked");
+  return tx.db.select().from(ranked).where(lte(ranked.place, ANSWERS_COUNTED));
+}
 
 /** An owner's yes or no judges nothing, or an owner could silence campers by editing. */
 function isJudged({ value, judgedValues, answeredAt }, edit) {

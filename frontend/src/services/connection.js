@@ -10,6 +10,8 @@ export const onConnectionChange = (listener) => onlineManager.subscribe(listener
 export function watchConnection(healthUrl) {
   NetInfo.configure({
     reachabilityUrl: healthUrl,
+    // Android's own verdict is whether it can reach Google, which some networks never allow.
+    useNativeReachability: false,
     // A server that says its database is down has still been reached.
     reachabilityTest: async ({ status }) => status === 200 || status === 503,
   });

@@ -100,9 +100,10 @@ test("the connection is probed on our own server, and a probe under way changes 
     return isOnline();
   };
 
-  expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe(
-    "https://campfern.example/api/v1/health",
-  );
+  expect(NetInfo.configure.mock.lastCall[0]).toMatchObject({
+    reachabilityUrl: "https://campfern.example/api/v1/health",
+    useNativeReachability: false,
+  });
   expect(onlineAfter(null, null)).toBe(true);
   expect(onlineAfter(false, null)).toBe(false);
   expect(onlineAfter(true, null)).toBe(false);

@@ -7,7 +7,7 @@ const fileOf = (userId, id) => new File(folderOf(userId), `${id}.jpg`);
 
 /** The photos that each account has picked and not yet sent. */
 export const photoFiles = {
-  /** Takes over the JPEG at `uri`, and resolves to its size in bytes. */
+  /** Takes over the image at `uri`, and resolves to its size in bytes. */
   async keep(userId, id, uri) {
     folderOf(userId).create({ intermediates: true, idempotent: true });
     await new File(uri).move(fileOf(userId, id));

@@ -8,6 +8,7 @@ import { failAs, PhotoError } from "./PhotoError";
 
 // More than any phone's camera takes.
 const ABSURD_PIXELS = 250_000_000;
+const MAY_BE_TRANSPARENT = ["image/png", "image/webp", "image/gif"];
 
 /** A JPEG has no transparency, and a canvas would make it black. Only browsers have `extent`. */
 function layOnWhite(context, { width, height }) {
@@ -15,6 +16,12 @@ function layOnWhite(context, { width, height }) {
   const scaled = (length) => Math.max(1, Math.round(length * scale));
   context.extent({ backgroundColor: "white", width: scaled(width), height: scaled(height) });
 }
+
+/** Android cannot lay a picture on white. A WebP keeps the transparency for the server to fill. */
+const formatFor = ({ mimeType }) =>
+  Platform.OS === "android" && MAY_BE_TRANSPARENT.includes(mimeType)
+    ? SaveFormat.WEBP
+    : SaveFormat.JPEG;
 
 async function compress(picked) {
   // Bounds shrink it while it is decoded, whichever way up it is, and never enlarge it.
@@ -24,7 +31,7 @@ async function compress(picked) {
   try {
     if (Platform.OS === "web") layOnWhite(context, picked);
     image = await context.renderAsync();
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_LIMITS.quality });
+    return await image.saveAsync({ format: formatFor(picked), compress: PHOTO_LIMITS.quality });
   } finally {
     image?.release();
     context.release();

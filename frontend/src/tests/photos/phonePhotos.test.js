@@ -5,7 +5,7 @@ import { act, render, screen, userEvent, waitFor } from "@testing-library/react-
 import { disk } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
-import { Linking, View } from "react-native";
+import { Linking, Platform, View } from "react-native";
 
 import PrivateImage from "../../components/photos/PrivateImage";
 import { DialogProvider } from "../../context/DialogContext";
@@ -25,7 +25,7 @@ jest.mock("expo-image-picker", () => ({
 }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", WEBP: "webp" },
 }));
 
 const KEPT = /^file:\/\/\/documents\/unsent-photos\/camper\/[\w-]+\.jpg$/;
@@ -124,6 +124,18 @@ test("check 10: six photos stop at five, which are compressed, kept, sent and fr
   const file = { uri: expect.stringMatching(KEPT), type: "image/jpeg" };
   const sent = append.mock.calls.filter(([name]) => name === "file");
   expect(sent).toMatchObject(Array(5).fill(["file", file]));
+});
+
+test.each([
+  ["android", "image/png", "webp"],
+  ["android", "image/jpeg", "jpeg"],
+  ["ios", "image/png", "jpeg"],
+])("on %s an %s is saved as %s", async (system, mimeType, format) => {
+  const phone = jest.replaceProperty(Platform, "OS", system);
+  await pick({ ...picked("logo"), mimeType });
+  await screen.findByRole("button", { name: "Remove photo 1" });
+  phone.restore();
+  expect(saved).toHaveBeenLastCalledWith({ format, compress: 0.8 });
 });
 
 test("a photo that is too large, absurd or unreadable is refused and leaves nothing", async () => {

@@ -77,7 +77,7 @@ export default function CollectionMenu({ collection, variant, onDeleted }) {
         onClose={close}
         title={renaming ? t("favourites.rename") : name}
       >
-        {renaming ? <NameForm name={name} onName={rename} /> : choices}
+        {renaming ? <NameForm collection={collection} onName={rename} /> : choices}
       </ModalSheet>
     </>
   );

@@ -2,19 +2,29 @@ import { collectionChanges } from "@campfern/common/schemas/collections";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import useDraft from "../../hooks/useDraft";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import { SLIDE_MS } from "../../hooks/useSheetMotion";
 import SubmitButton from "../form/SubmitButton";
 import TextField from "../form/TextField";
 
-/** Asks, inside a sheet, for the name of a new collection, or for a change to its `name`. */
-export default function NameForm({ name = "", onName }) {
+/**
+ * Asks, inside a sheet, for a new name for `collection`, or for the name of a new one. Closing the
+ * sheet by mistake keeps what was typed.
+ */
+export default function NameForm({ collection: { id = "new", name = "" } = {}, onName }) {
   const { t } = useTranslation();
   const form = useSchemaForm(collectionChanges, {
     defaultValues: { name },
-    onSubmit: (values) => onName(values.name),
+    onSubmit: send,
   });
+  const forgetDraft = useDraft(form, `collection.${id}`);
   const { setFocus } = form;
+
+  async function send(values) {
+    await onName(values.name);
+    await forgetDraft();
+  }
 
   useEffect(() => {
     // A sheet takes the focus and closes the keyboard as it opens.

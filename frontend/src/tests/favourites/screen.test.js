@@ -1,0 +1,34 @@
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { forgetAccount } from "../../services/account/accountStore";
+import { setPreferences } from "../../services/preferences";
+import { queryClient } from "../../services/queryClient";
+import { ANSWERS, coldStart, press, signInWithPlusFor } from "./phone";
+
+jest.mock("expo-linking", () => ({ createURL: () => "campfern://" }));
+
+const HOUR_MS = 3_600_000;
+
+beforeAll(() => setPreferences({ onboarded: true }));
+beforeEach(() => signInWithPlusFor(HOUR_MS));
+afterEach(() => act(() => forgetAccount()));
+afterAll(() => queryClient.clear());
+
+test("a collection's typed name outlasts its sheet, until it has been used", async () => {
+  const nameField = () => screen.queryByLabelText("Name");
+  async function reopenAfter(button) {
+    await press(button);
+    await waitFor(() => expect(nameField()).toBeNull());
+    await press("New collection");
+  }
+  await coldStart("favourites", { online: true, answers: ANSWERS });
+  await press("New collection");
+  await userEvent.paste(nameField(), "Lakes");
+
+  await reopenAfter("Close");
+  await screen.findByDisplayValue("Lakes");
+
+  await reopenAfter("Create");
+  expect(screen.getByText("Lakes")).toBeOnTheScreen();
+  expect(nameField()).toHaveDisplayValue("");
+});

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import useOnline from "../../hooks/useOnline";
 import useSavedRoutes from "../../hooks/useSavedRoutes";
+import LoadFailure from "../ui/LoadFailure";
 import Section from "../ui/Section";
 import SavedRouteCard from "./SavedRouteCard";
 
@@ -11,13 +13,19 @@ const SHOWN = 3;
 export default function SavedRoutesSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { routes } = useSavedRoutes();
-  if (routes.length === 0) return null;
+  const { query, routes } = useSavedRoutes();
+  // Offline, the top of Favourites has said so already.
+  const failed = useOnline() && query.isError && !query.data;
+  if (routes.length === 0 && !failed) return null;
   return (
-    <Section title={t("route.saved.title")} action={{ label: t("route.saved.all"), onPress: () => navigation.navigate("SavedRoutes") }}>
+    <Section
+      title={t("route.saved.title")}
+      action={{ label: t("route.saved.all"), onPress: () => navigation.navigate("SavedRoutes") }}
+    >
       {routes.slice(0, SHOWN).map((route) => (
         <SavedRouteCard key={route.id} route={route} />
       ))}
+      {failed && <LoadFailure inline error={query.error} onRetry={query.refetch} />}
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { forgetAccount } from "../../services/account/accountStore";
 import { setPreferences } from "../../services/preferences";
 import { queryClient } from "../../services/queryClient";
+import { fakeServer, refusal } from "../support/fakeServer";
 import { ANSWERS, coldStart, press, signInWithPlusFor } from "./phone";
 
 jest.mock("expo-linking", () => ({ createURL: () => "campfern://" }));
@@ -31,4 +32,15 @@ test("a collection's typed name outlasts its sheet, until it has been used", asy
   await reopenAfter("Create");
   expect(screen.getByText("Lakes")).toBeOnTheScreen();
   expect(nameField()).toHaveDisplayValue("");
+});
+
+test("saved routes that cannot be loaded offer a retry, and do not look like none", async () => {
+  await signInWithPlusFor(-HOUR_MS);
+  const answers = { ...ANSWERS, "GET /me/routes/summaries": () => refusal(503) };
+  await coldStart("favourites", { online: true, answers });
+  await screen.findByText("Saved routes");
+
+  fakeServer(ANSWERS);
+  await press("Try again");
+  await screen.findByText("From Millbrook");
 });

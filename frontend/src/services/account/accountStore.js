@@ -11,6 +11,8 @@ const GUEST = { token: null, user: null, isPlus: false, endedByServer: false };
 /** Who is signed in. Code outside React uses its `getState()` and `subscribe()`. */
 export const accountStore = createStore(() => GUEST);
 
+export const isSignedIn = (userId) => accountStore.getState().user?.id === userId;
+
 /** Calls `listener(user, previousUser)` at each sign-in and sign-out. A guest is null. */
 export const onAccountChange = (listener) =>
   accountStore.subscribe(({ user }, previous) => {

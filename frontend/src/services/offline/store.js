@@ -5,7 +5,7 @@ import { createStore } from "zustand";
 
 import { accountShelf } from "../../database/accountData";
 import { offlineFiles } from "../../database/offlineFiles";
-import { accountStore } from "../account/accountStore";
+import { accountStore, isSignedIn } from "../account/accountStore";
 import { queryClient } from "../queryClient";
 
 export const REFRESH_KEY = ["offline", "refresh"];
@@ -78,7 +78,7 @@ export async function openOfflineStore(user) {
   offlineStore.setState({ copy: null, loaded: !user });
   if (!user) return;
   const holder = await inTurn(() => readHeld(user.id)).catch(() => nothingHeld(user.id));
-  if (accountStore.getState().user?.id !== user.id) return;
+  if (!isSignedIn(user.id)) return;
   held = holder;
   publish();
   offlineStore.setState({ loaded: true });

@@ -1,5 +1,5 @@
 import { newId } from "../../utils/newId";
-import { accountStore, onAccountChange } from "../account/accountStore";
+import { accountStore, isSignedIn, onAccountChange } from "../account/accountStore";
 import { onConnectionChange } from "../connection";
 import { onResume } from "../foreground";
 import { erasePhotos, sweepPhotos } from "../photos/keptPhotos";
@@ -17,8 +17,6 @@ import { retire, sendDue, sendNow, stopSending } from "./sender";
 
 let loading;
 let lastQueuedAt = 0;
-
-const isSignedIn = (userId) => accountStore.getState().user?.id === userId;
 
 async function load(user) {
   stopSending();

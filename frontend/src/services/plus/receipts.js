@@ -1,12 +1,11 @@
 import { accountShelf } from "../../database/accountData";
-import { accountStore, rememberAccount } from "../account/accountStore";
+import { accountStore, isSignedIn, rememberAccount } from "../account/accountStore";
 import { postReceipt } from "../api/plus";
 
 /** The server's verdicts on a receipt. After any other failure it is sent again. */
 const REFUSALS = [400, 409, 413, 422];
 
 const shelfOf = (userId) => accountShelf(userId, "receipts");
-const isSignedIn = (userId) => accountStore.getState().user?.id === userId;
 
 export async function rememberEntitlement(entitlement) {
   const { token, user } = accountStore.getState();

@@ -1,5 +1,5 @@
 import { settings } from "../../database/settings";
-import { accountStore } from "../account/accountStore";
+import { accountStore, isSignedIn } from "../account/accountStore";
 import { ApiError } from "../api/ApiError";
 import { putPushToken, withdrawPushToken } from "../api/notifications";
 
@@ -9,12 +9,10 @@ const KEY = "pushRegistration";
 let confirmed = null;
 let lastTurn = Promise.resolve();
 
-const signedInId = () => accountStore.getState().user?.id;
-
 /** After a sign-out with no signal, the server still pushes to this phone for that account. */
 async function withdrawLeftOver() {
   const registered = await settings.get(KEY);
-  if (!registered || registered.userId === signedInId()) return;
+  if (!registered || isSignedIn(registered.userId)) return;
   await withdrawPushToken(registered);
   await settings.remove(KEY);
 }

@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { BillingContext } from "../context/BillingContext";
 import { useDialogs } from "../context/DialogContext";
-import { redeemPurchase, rememberEntitlement } from "../services/plus/receipts";
+import { checkEntitlement } from "../services/plus/entitlement";
+import { redeemPurchase } from "../services/plus/receipts";
 import { errorText } from "../utils/errorText";
 import useAccount from "./useAccount";
 import useAccountAction from "./useAccountAction";
@@ -35,8 +36,7 @@ export default function usePaywall() {
     async mutationFn() {
       const { waiting, refusal } = await redeem(await billing.restore());
       if (waiting || refusal) return;
-      const entitlement = await billing.getEntitlement();
-      await rememberEntitlement(entitlement);
+      const entitlement = await checkEntitlement(billing);
       toast(isEntitled(entitlement) ? t("plus.active") : t("plus.nothingToRestore"));
     },
     onMutate: buying.reset,

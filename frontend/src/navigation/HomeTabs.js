@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import TabPill from "../components/navigation/TabPill";
+import useEntitlementCheck from "../hooks/useEntitlementCheck";
 import useKeptPurchases from "../hooks/useKeptPurchases";
 import useServerConfig from "../hooks/useServerConfig";
 import { withScreens } from "./screenFor";
@@ -17,6 +18,7 @@ const SCREENS = withScreens(TABS);
 
 export default function HomeTabs() {
   const { t } = useTranslation();
+  useEntitlementCheck();
   useKeptPurchases();
   // Heard now, so that Help has the contact address when there is no signal.
   useServerConfig();

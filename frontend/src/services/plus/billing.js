@@ -7,7 +7,8 @@ import { fetchEntitlement } from "../api/plus";
  * - `purchase(plan)` resolves to `{ id, receipt }`, or null if the user cancels. It rejects if the
  *   payment fails.
  * - `restore()` resolves to the customer's latest purchase, or null.
- * - `getEntitlement()` resolves to the Entitlement. The server decides it, never the device.
+ * - `getEntitlement()` resolves to the Entitlement. The server decides it, never the device. It is
+ *   called at launch, on resume and after a restore.
  */
 export const billingWithoutStore = {
   getPlans: async () => [],

@@ -1,17 +1,12 @@
 import { accountShelf } from "../../database/accountData";
-import { accountStore, isSignedIn, rememberAccount } from "../account/accountStore";
+import { isSignedIn } from "../account/accountStore";
 import { postReceipt } from "../api/plus";
+import { rememberEntitlement } from "./entitlement";
 
 /** The server's verdicts on a receipt. After any other failure it is sent again. */
 const REFUSALS = [400, 409, 413, 422];
 
 const shelfOf = (userId) => accountShelf(userId, "receipts");
-
-export async function rememberEntitlement(entitlement) {
-  const { token, user } = accountStore.getState();
-  if (isSignedIn(entitlement.userId))
-    await rememberAccount({ token, user: { ...user, entitlement } });
-}
 
 async function deliver(userId, { id, receipt }) {
   if (!isSignedIn(userId)) return { waiting: true };

@@ -1,4 +1,5 @@
 import { accountStore, rememberAccount } from "../../services/account/accountStore";
+import { checkEntitlement } from "../../services/plus/entitlement";
 import { redeemKeptPurchases, redeemPurchase } from "../../services/plus/receipts";
 import { CAMPER, fakeServer, refusal } from "../support/fakeServer";
 
@@ -44,4 +45,13 @@ test("neither a purchase nor its answer reaches the next account on the device",
   answering(() => signIn(next).then(() => ({ data: ENTITLEMENT })));
   await redeemKeptPurchases(CAMPER.id);
   expect(accountStore.getState()).toMatchObject({ user: next, isPlus: false });
+});
+
+test("a check that a purchase has overtaken does not take Plus away again", async () => {
+  accepting();
+  const lapsed = { ...ENTITLEMENT, expiresAt: "2020-01-01T00:00:00.000Z" };
+  await checkEntitlement({
+    getEntitlement: () => redeemPurchase(CAMPER.id, PURCHASE).then(() => lapsed),
+  });
+  expect(accountStore.getState().isPlus).toBe(true);
 });

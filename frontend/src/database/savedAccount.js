@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 import { savedToken } from "./savedToken";
 import { settings } from "./settings";
 
@@ -14,16 +16,13 @@ async function write(account) {
   }
 }
 
-let lastWrite = Promise.resolve();
+const inTurn = pLimit(1);
 
 /**
  * Saves `{ token, user }`, or null for a guest, after any earlier save. A device that cannot store
  * it still keeps the user signed in until the app closes.
  */
-export function saveAccount(account) {
-  lastWrite = lastWrite.then(() => write(account)).catch(console.warn);
-  return lastWrite;
-}
+export const saveAccount = (account) => inTurn(write, account).catch(console.warn);
 
 export async function readSavedAccount() {
   const [token, user] = await Promise.all([savedToken.get(), settings.get(USER)]);

@@ -1,4 +1,5 @@
 import * as Location from "expo-location";
+import pTimeout from "p-timeout";
 import { createStore } from "zustand";
 
 const FIX_TIME_LIMIT_MS = 15_000;
@@ -33,10 +34,8 @@ async function readFix({ mayShowUserSettingsDialog }) {
 /** Gives the best position to be had in time, or null. A fix that comes later is still used. */
 export async function locate({ mayShowUserSettingsDialog = false } = {}) {
   locationStore.setState({ locating: true });
-  let timer;
-  const timeLimit = new Promise((resolve) => (timer = setTimeout(resolve, FIX_TIME_LIMIT_MS)));
-  await Promise.race([Promise.allSettled([readFix({ mayShowUserSettingsDialog })]), timeLimit]);
-  clearTimeout(timer);
+  const fix = readFix({ mayShowUserSettingsDialog });
+  await Promise.allSettled([pTimeout(fix, { milliseconds: FIX_TIME_LIMIT_MS })]);
   locationStore.setState({ locating: false });
   return locationStore.getState().position;
 }

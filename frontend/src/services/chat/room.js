@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 import {
   firstPage,
   holds,
@@ -29,13 +31,7 @@ export function createRoom(userId, country) {
   /** Names the present stretch of time in which no frame has been missed, if this is one. */
   let spell = null;
   let heardMeanwhile = null;
-  let lastTurn = Promise.resolve();
-
-  function inTurn(task) {
-    const turn = lastTurn.then(task);
-    lastTurn = turn.catch(() => {});
-    return turn;
-  }
+  const inTurn = pLimit(1);
 
   /**
    * Resolves to the new timeline, or to null if `merge` turns the page down. A page may be older

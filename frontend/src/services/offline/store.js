@@ -1,6 +1,7 @@
 import { CAMPSITE_PARTS, OFFLINE_PARTS } from "@campfern/common/offline";
 import { isInSeason } from "@campfern/common/season";
 import { lightFormat } from "date-fns/lightFormat";
+import pLimit from "p-limit";
 import { createStore } from "zustand";
 
 import { accountShelf } from "../../database/accountData";
@@ -23,7 +24,7 @@ export const offlineStore = createStore(() => ({ copy: null, loaded: false }));
 
 // What the device holds for the signed-in account, whether or not it is locked.
 let held = null;
-let lastWrite = Promise.resolve();
+const inTurn = pLimit(1);
 
 const nothingHeld = (userId) => ({
   shelf: accountShelf(userId, "offline"),
@@ -44,12 +45,6 @@ function publish() {
   });
 }
 accountStore.subscribe(publish);
-
-function inTurn(write) {
-  const done = lastWrite.then(write);
-  lastWrite = done.catch(() => {});
-  return done;
-}
 
 function hold(holder, records) {
   holder.records = { ...holder.records, ...records };

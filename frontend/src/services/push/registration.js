@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 import { settings } from "../../database/settings";
 import { accountStore, isSignedIn } from "../account/accountStore";
 import { ApiError } from "../api/ApiError";
@@ -7,7 +9,7 @@ import { putPushToken, withdrawPushToken } from "../api/notifications";
 const KEY = "pushRegistration";
 
 let confirmed = null;
-let lastTurn = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 /** After a sign-out with no signal, the server still pushes to this phone for that account. */
 async function withdrawLeftOver() {
@@ -28,10 +30,9 @@ async function register(device) {
 
 /** A call that fails is made again when the app resumes or the connection returns. */
 function inTurn(step) {
-  lastTurn = lastTurn.then(step).catch((error) => {
+  return oneAtATime(step).catch((error) => {
     if (!(error instanceof ApiError)) console.warn(error);
   });
-  return lastTurn;
 }
 
 export const withdrawLeftOverToken = () => inTurn(withdrawLeftOver);

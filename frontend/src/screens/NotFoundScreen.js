@@ -2,17 +2,18 @@ import { useTranslation } from "react-i18next";
 
 import Page from "../components/layout/Page";
 import BlankState from "../components/ui/BlankState";
+import useMapAction from "../hooks/useMapAction";
 
-export default function NotFoundScreen({ navigation }) {
+export default function NotFoundScreen() {
   const { t } = useTranslation();
-  const openMap = () => navigation.popTo("Tabs", { screen: "Explore" });
+  const toMap = useMapAction();
   return (
     <Page title={t("errors.noPage.heading")}>
       <BlankState
         icon="signs-post"
         title={t("errors.noPage.title")}
         text={t("errors.noPage.text")}
-        action={{ label: t("errors.noPage.action"), onPress: openMap }}
+        action={toMap}
       />
     </Page>
   );

@@ -1,18 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import useMapAction from "../../hooks/useMapAction";
 import BlankState from "../ui/BlankState";
 
 export default function NothingSaved() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openMap = () => navigation.popTo("Tabs", { screen: "Explore" });
+  const toMap = useMapAction();
   return (
     <BlankState
       icon="heart"
       title={t("favourites.empty")}
       text={t("favourites.emptyHint")}
-      action={{ label: t("errors.noPage.action"), onPress: openMap }}
+      action={toMap}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import useIsModerator from "../../hooks/useIsModerator";
+import useMapAction from "../../hooks/useMapAction";
 import Page from "../layout/Page";
 import BlankState from "../ui/BlankState";
 
@@ -8,15 +9,11 @@ import BlankState from "../ui/BlankState";
 export default function forModerators(Screen) {
   return function ForModerators(props) {
     const { t } = useTranslation();
+    const toMap = useMapAction();
     if (useIsModerator()) return <Screen {...props} />;
-    const openMap = () => props.navigation.popTo("Tabs", { screen: "Explore" });
     return (
       <Page title={t("moderation.title")}>
-        <BlankState
-          icon="lock"
-          title={t("moderation.only")}
-          action={{ label: t("errors.noPage.action"), onPress: openMap }}
-        />
+        <BlankState icon="lock" title={t("moderation.only")} action={toMap} />
       </Page>
     );
   };

@@ -20,23 +20,24 @@ import UnsentEdits from "../../components/proposals/UnsentEdits";
 import ReviewsSection from "../../components/reviews/ReviewsSection";
 import BlankState from "../../components/ui/BlankState";
 import useCampsite, { isUnlisted } from "../../hooks/useCampsite";
+import useMapAction from "../../hooks/useMapAction";
 import { useWithUnsentEdits } from "../../hooks/useUnsentEdits";
 import { campsiteName } from "../../utils/campsiteName";
 
-export default function CampsiteScreen({ navigation, route }) {
+export default function CampsiteScreen({ route }) {
   const { t } = useTranslation();
+  const toMap = useMapAction();
   const query = useCampsite(route.params.id);
   const site = useWithUnsentEdits(query.data);
 
   if (isUnlisted(query)) {
-    const openMap = () => navigation.popTo("Tabs", { screen: "Explore" });
     return (
       <Page title={t("campsite.unnamed")}>
         <BlankState
           icon="signs-post"
           title={t("campsite.gone.title")}
           text={t("campsite.gone.text")}
-          action={{ label: t("errors.noPage.action"), onPress: openMap }}
+          action={toMap}
         />
       </Page>
     );

@@ -8,11 +8,11 @@ import Section from "../../components/ui/Section";
 import { helpArticles } from "../../utils/helpArticles";
 import NotFoundScreen from "../NotFoundScreen";
 
-export default function HelpArticleScreen({ navigation, route }) {
+export default function HelpArticleScreen({ route }) {
   const { t } = useTranslation();
   const articles = helpArticles(t);
   const article = articles.find(({ id }) => id === route.params.id);
-  if (!article) return <NotFoundScreen navigation={navigation} />;
+  if (!article) return <NotFoundScreen />;
 
   const related = articles.filter((other) => other.topic === article.topic && other !== article);
   return (

@@ -5,8 +5,8 @@ import NotFoundScreen from "../NotFoundScreen";
 
 const reportTarget = newReport.pick({ targetType: true, targetId: true });
 
-export default function ReportScreen(props) {
-  const { data: target } = reportTarget.safeParse(props.route.params);
-  if (!target) return <NotFoundScreen {...props} />;
+export default function ReportScreen({ route }) {
+  const { data: target } = reportTarget.safeParse(route.params);
+  if (!target) return <NotFoundScreen />;
   return <ReportForm key={target.targetId} target={target} />;
 }

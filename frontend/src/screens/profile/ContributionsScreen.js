@@ -8,6 +8,7 @@ import BlankState from "../../components/ui/BlankState";
 import Chip from "../../components/ui/Chip";
 import PagedList from "../../components/ui/PagedList";
 import useContributions from "../../hooks/useContributions";
+import useMapAction from "../../hooks/useMapAction";
 import { space } from "../../theme/tokens";
 import { CONTRIBUTION_LISTS } from "../../utils/contributions";
 
@@ -15,6 +16,7 @@ const LISTS = Object.keys(CONTRIBUTION_LISTS);
 
 export default function ContributionsScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const toMap = useMapAction();
   const list = LISTS.find((name) => name === route.params?.list) ?? LISTS[0];
   const { query, items } = useContributions(list);
   const { icon, postType } = CONTRIBUTION_LISTS[list];
@@ -23,10 +25,7 @@ export default function ContributionsScreen({ navigation, route }) {
   const firstStep =
     list === "suggestions"
       ? { label: t("suggest.title"), onPress: () => navigation.navigate("Suggest") }
-      : {
-          label: t("errors.noPage.action"),
-          onPress: () => navigation.popTo("Tabs", { screen: "Explore" }),
-        };
+      : toMap;
 
   const chips = (
     <View role="radiogroup" aria-label={t("contributions.title")} style={styles.chips}>

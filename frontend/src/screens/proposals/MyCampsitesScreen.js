@@ -7,6 +7,7 @@ import PendingMark from "../../components/outbox/PendingMark";
 import BlankState from "../../components/ui/BlankState";
 import PagedList from "../../components/ui/PagedList";
 import RoundButton from "../../components/ui/RoundButton";
+import useMapAction from "../../hooks/useMapAction";
 import usePagedQuery from "../../hooks/usePagedQuery";
 import { useEditRows, useWithUnsentEdits } from "../../hooks/useUnsentEdits";
 import { fetchOwnCampsites } from "../../services/api/proposals";
@@ -14,15 +15,15 @@ import { campsiteName } from "../../utils/campsiteName";
 
 const renderItem = ({ item }) => <OwnCampsite stored={item} />;
 
-export default function MyCampsitesScreen({ navigation }) {
+export default function MyCampsitesScreen() {
   const { t } = useTranslation();
+  const toMap = useMapAction();
   const query = usePagedQuery({
     queryKey: ["campsites", "list", "own"],
     fetchPage: fetchOwnCampsites,
     // A claim may have been approved a moment ago.
     staleTime: 0,
   });
-  const openMap = () => navigation.popTo("Tabs", { screen: "Explore" });
 
   return (
     <Page scroll={false} title={t("owner.myCampsites")}>
@@ -34,7 +35,7 @@ export default function MyCampsitesScreen({ navigation }) {
             icon="key"
             title={t("owner.none")}
             text={t("owner.howToClaim")}
-            action={{ label: t("errors.noPage.action"), onPress: openMap }}
+            action={toMap}
           />
         }
       />

@@ -8,14 +8,14 @@ import useCampsite, { isUnlisted } from "../../hooks/useCampsite";
 import { linkedTarget } from "../../utils/map/targets";
 import NotFoundScreen from "../NotFoundScreen";
 
-export default function RouteScreen(screen) {
+export default function RouteScreen({ route }) {
   const { t } = useTranslation();
-  const { campsiteId, name, ...linked } = screen.route.params ?? {};
+  const { campsiteId, name, ...linked } = route.params ?? {};
   const query = useCampsite(campsiteId);
   const campsite = query.data;
   const end = campsiteId ? campsite : linkedTarget(linked);
 
-  if (campsiteId ? isUnlisted(query) : !end) return <NotFoundScreen {...screen} />;
+  if (campsiteId ? isUnlisted(query) : !end) return <NotFoundScreen />;
   if (end) return <RoutePlanner destination={{ lat: end.lat, lon: end.lon, campsite, name }} />;
   return (
     <Page title={t("route.title")}>

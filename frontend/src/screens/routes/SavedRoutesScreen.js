@@ -5,17 +5,16 @@ import OfflineQueryState from "../../components/offline/OfflineQueryState";
 import SavedRouteCard from "../../components/routes/SavedRouteCard";
 import BlankState from "../../components/ui/BlankState";
 import PagedList from "../../components/ui/PagedList";
+import useMapAction from "../../hooks/useMapAction";
 import useOfflineLock from "../../hooks/useOfflineLock";
 import useSavedRoutes from "../../hooks/useSavedRoutes";
 
-export default function SavedRoutesScreen({ navigation }) {
+export default function SavedRoutesScreen() {
   const { t } = useTranslation();
+  const toMap = useMapAction();
   const { query, routes } = useSavedRoutes();
   const locked = useOfflineLock(query);
-  const toMap = {
-    label: t("errors.noPage.action"),
-    onPress: () => navigation.popTo("Tabs", { screen: "Explore" }),
-  };
+
   const empty = (
     <BlankState
       icon="route"

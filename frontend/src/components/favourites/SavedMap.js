@@ -1,9 +1,10 @@
 import { boxOf } from "@campfern/common/geo";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import useBottomClearance from "../../hooks/useBottomClearance";
 import useLocation from "../../hooks/useLocation";
+import useMorePages from "../../hooks/useMorePages";
 import useSpot from "../../hooks/useSpot";
 import { themed } from "../../theme/themed";
 import { column, radius, shadow, space } from "../../theme/tokens";
@@ -22,11 +23,9 @@ const COVERED_AT_TOP = 150;
 
 /** A collection's campsites, as `useCollectionSites` gives them. It opens on all of them. */
 export default function SavedMap({ saved: { query, sites, complete } }) {
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const { hasNextPage, isFetching, isError } = query;
   const loading = !complete && !isError && (isFetching || hasNextPage);
-  useEffect(() => {
-    if (loading && !isFetching) fetchNextPage();
-  }, [loading, isFetching, fetchNextPage]);
+  useMorePages(query, !complete);
 
   if (loading || sites.length === 0) return <QueryState query={{ ...query, data: undefined }} />;
   const failure = <LoadFailure inline error={query.error} onRetry={query.refetch} />;

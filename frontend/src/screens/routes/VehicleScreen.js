@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import SubmitButton from "../../components/form/SubmitButton";
@@ -7,29 +6,25 @@ import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
 import Text from "../../components/ui/Text";
 import MeasureGroup from "../../components/vehicle/MeasureGroup";
-import useDiscardQuestion from "../../hooks/useDiscardQuestion";
 import useFormat from "../../hooks/useFormat";
-import useSchemaForm from "../../hooks/useSchemaForm";
+import useSettingForm from "../../hooks/useSettingForm";
 import useVehicle from "../../hooks/useVehicle";
 import { setPreferences } from "../../services/preferences";
 import { vehicleForm, vehicleFormValues } from "../../utils/routes/vehicleForm";
 
-export default function VehicleScreen({ navigation }) {
+export default function VehicleScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const kept = useVehicle();
-  const form = useSchemaForm(vehicleForm, {
+  const form = useSettingForm(vehicleForm, {
     defaultValues: vehicleFormValues(kept.vehicle, kept.units, format),
     onSubmit: ({ vehicle, units }) => setPreferences({ vehicle, vehicleUnits: units }),
   });
-  const { isDirty, isSubmitSuccessful: saved } = form.formState;
 
-  useDiscardQuestion(isDirty && !saved);
-  useEffect(() => {
-    if (saved) navigation.goBack();
-  }, [saved, navigation]);
-
-  const clear = () => form.reset(vehicleFormValues(null, form.getValues("units"), format), { keepDefaultValues: true });
+  const clear = () =>
+    form.reset(vehicleFormValues(null, form.getValues("units"), format), {
+      keepDefaultValues: true,
+    });
 
   return (
     <Page title={t("vehicle.title")} footer={<SubmitButton form={form} label={t("ui.save")} />}>

@@ -1,15 +1,19 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDialogs } from "../context/DialogContext";
+import useSchemaForm from "./useSchemaForm";
 
-/** While something typed is `unsaved`, leaving the screen by any means asks first. */
-export default function useDiscardQuestion(unsaved) {
+/** The form of a screen that changes one setting. It goes back once saved, and asks before discarding. */
+export default function useSettingForm(schema, options) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useDialogs();
+  const form = useSchemaForm(schema, options);
+  const { isDirty, isSubmitSuccessful: saved } = form.formState;
 
-  usePreventRemove(unsaved, async ({ data }) => {
+  usePreventRemove(isDirty && !saved, async ({ data }) => {
     const discard = await confirm({
       title: t("validation.unsaved.title"),
       confirmLabel: t("validation.unsaved.discard"),
@@ -18,4 +22,10 @@ export default function useDiscardQuestion(unsaved) {
     });
     if (discard) navigation.dispatch(data.action);
   });
+
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  return form;
 }

@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 
-import useBackPress from "./useBackPress";
 import useSitesAlong from "./useSitesAlong";
 import useSpot from "./useSpot";
 
@@ -10,7 +9,6 @@ export default function useAlong(route) {
   const { params } = useRoute();
   const shown = Boolean(route) && params?.show === "campsites";
   const preview = useSpot();
-  useBackPress(Boolean(preview.spot), preview.closePreview);
 
   return {
     ...useSitesAlong(shown ? route : undefined),

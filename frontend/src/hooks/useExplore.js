@@ -32,7 +32,7 @@ export default function useExplore(mapRef) {
     navigation.setParams({ view: next === "map" ? undefined : next });
   }
 
-  useBackPress(Boolean(spot) || stop !== "map", () => (spot ? closePreview() : setStop("map")));
+  useBackPress(!spot && stop !== "map", () => setStop("map"));
 
   function pressPin(pin) {
     openPreview(pinsAtSpot(pin, markers?.sites ?? [], view.zoom));

@@ -9,7 +9,7 @@ import Button from "../ui/Button";
 import Notice from "../ui/Notice";
 import QueryState from "../ui/QueryState";
 import Text from "../ui/Text";
-import PlanCard from "./PlanCard";
+import PlanTile from "./PlanTile";
 
 export default function PlanOffer({ paywall }) {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ function PlanChoice({ offers, paywall }) {
     <View style={styles.choice}>
       <View role="radiogroup" aria-label={t("plus.subscription")} style={styles.plans}>
         {offers.map((offer) => (
-          <PlanCard
+          <PlanTile
             key={offer.plan}
             offer={offer}
             percentSaved={percentSaved(offer, offers)}

@@ -12,7 +12,7 @@ import RouteProblem from "./RouteProblem";
 import RouteSummary from "./RouteSummary";
 import SaveRouteButton from "./SaveRouteButton";
 import TravelModes from "./TravelModes";
-import TripCard from "./TripCard";
+import StartAndVehicle from "./StartAndVehicle";
 
 export default function RoutePlanner({ destination }) {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ export default function RoutePlanner({ destination }) {
           </RouteProblem>
         )}
         <TravelModes />
-        <TripCard
+        <StartAndVehicle
           from={start?.name ?? t(start || waitingFor ? "map.myLocation" : "route.chooseStart")}
           mode={mode}
           vehicle={plan.vehicle}

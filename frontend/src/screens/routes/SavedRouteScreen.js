@@ -8,7 +8,7 @@ import NavigateButton from "../../components/routes/NavigateButton";
 import RouteLayout from "../../components/routes/RouteLayout";
 import RouteNotes from "../../components/routes/RouteNotes";
 import RouteSummary from "../../components/routes/RouteSummary";
-import TripCard from "../../components/routes/TripCard";
+import StartAndVehicle from "../../components/routes/StartAndVehicle";
 import BlankState from "../../components/ui/BlankState";
 import Button from "../../components/ui/Button";
 import useFormat from "../../hooks/useFormat";
@@ -72,7 +72,7 @@ export default function SavedRouteScreen({ navigation, route: { params } }) {
       }
     >
       <PendingMark row={unsent} />
-      <TripCard
+      <StartAndVehicle
         from={route.fromName || leftToRight(coordinates(positionAt(route.points[0])))}
         mode={route.mode}
         vehicle={route.vehicle}

@@ -10,7 +10,7 @@ import Text from "../ui/Text";
 
 const NARROWEST = 130;
 
-export default function PlanCard({ offer: { plan, price }, percentSaved, chosen, ...props }) {
+export default function PlanTile({ offer: { plan, price }, percentSaved, chosen, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const flexBasis = NARROWEST * useWindowDimensions().fontScale;

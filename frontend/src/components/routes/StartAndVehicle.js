@@ -9,12 +9,18 @@ import MenuRow from "../ui/MenuRow";
 import { MODE_ICONS } from "./icons";
 
 /** Where a route starts, and which vehicle a drive is for. A row with a handler can be changed. */
-export default function TripCard({ from, mode, vehicle, onChangeStart, onChangeVehicle }) {
+export default function StartAndVehicle({ from, mode, vehicle, onChangeStart, onChangeVehicle }) {
   const { t } = useTranslation();
   const { describe } = useVehicle();
   return (
     <Card rows>
-      <MenuRow icon="circle-dot" overline={t("route.from")} title={from} onPress={onChangeStart} style={styles.row} />
+      <MenuRow
+        icon="circle-dot"
+        overline={t("route.from")}
+        title={from}
+        onPress={onChangeStart}
+        style={styles.row}
+      />
       {mode === "car" && (
         <MenuRow
           icon={vehicle ? FACT_ICONS.motorhomes : MODE_ICONS.car}

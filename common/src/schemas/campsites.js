@@ -5,7 +5,7 @@ import { WORLD } from "../geo.js";
 import { id, MAX_PAGE_SIZE, pageQuery } from "./fields.js";
 import { boxParam, flagParam, listParam, numberParam, positionParam } from "./params.js";
 
-export const MAX_RADIUS_KM = 20_000;
+const MAX_RADIUS_KM = 20_000;
 export const MAX_ZOOM = 24;
 
 /** A filter that is missing, false or an empty list lets every campsite through. */

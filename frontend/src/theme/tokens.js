@@ -126,7 +126,7 @@ export const shadow = {
 
 export const TOUCH = 44;
 export const CONTROL_HEIGHT = 54;
-export const COLUMN_WIDTH = 680;
+const COLUMN_WIDTH = 680;
 export const WIDE_FROM = 768;
 
 /** Keeps content to a centred column on a wide screen. */

@@ -15,6 +15,7 @@ test("two campers fill in a fact, one as a guest and one after a review with no 
   t,
 }) => {
   const site = await addSite(server, { name: "Bare Field", tents: true, ...patch.centre });
+  await addSite(server, { name: "Walkers' Rest", caravans: false, ...patch.at(1, 1) });
   const path = `/campsites/${site.id}`;
   const [first, second] = await addPeople(server, 2);
   const answersOf = async (person) => (await ok(person.get(path))).myAnswers;
@@ -43,6 +44,16 @@ test("two campers fill in a fact, one as a guest and one after a review with no 
   });
 
   const page = await openApp(patch.link({ view: "list" }), { as: second });
+  const compared = page.getByRole("group", { name: "Caravans", exact: true }).getByRole("group");
+  async function expectCompared(values) {
+    await press(page, "Compare (2)");
+    await expect(compared).toHaveText(values);
+    await press(page, "Back");
+  }
+  for (const name of ["Compare Bare Field", "Compare Walkers' Rest"]) {
+    await page.getByRole("checkbox", { name }).check();
+  }
+  await expectCompared([/Not known$/, /No$/]);
   const listed = page.getByText("Bare Field");
   await listed.click();
 
@@ -60,12 +71,13 @@ test("two campers fill in a fact, one as a guest and one after a review with no 
     await goOnline(page);
   });
 
-  await test.step("the fact says who filled it in, and the filter finds the site", async () => {
+  await test.step("the fact says who filled it in, and Compare and the filter follow", async () => {
     const sheet = await openFact(page, t, "caravans");
     await expect(sheet).toContainText("2 campers, today");
     await press(sheet, "Close");
     await expect(page.getByRole("button", { name: "Caravans Yes" })).toBeVisible();
     await press(page, "Back");
+    await expectCompared([/Yes$/, /No$/]);
     const filtered = page.waitForResponse(/campsites\?.*caravans=true/);
     await page.getByRole("checkbox", { name: "Caravans" }).click();
     expect((await (await filtered).json()).items).toMatchObject([{ id: site.id }]);

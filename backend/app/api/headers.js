@@ -27,5 +27,7 @@ export async function setResponseHeaders(app, { publicUrl }) {
     globalDecompression: false,
     // Packing most answers at once is quicker than waiting for threads that Valhalla and sharp use.
     syncThreshold: 64 * 1024,
+    // Twice as quick as the default, for a few more bytes in a hundred.
+    zlibOptions: { level: 4 },
   });
 }

@@ -7,7 +7,6 @@ import {
   COSTS,
   hasAnyTrait,
   IS_PRICED,
-  IS_RATED,
   listings,
   maskOf,
   MAY_SUIT,
@@ -30,7 +29,7 @@ const isWithin = (radiusKm, position) =>
 
 // Unlike an envelope, a box with no width or height becomes a valid line or point.
 const shapeOfBox = ([west, south, east, north]) =>
-  sql`(select st_makebox2d(st_point(${west}, ${south}), st_point(${east}, ${north}))::geometry)`;
+  sql`st_makebox2d(st_point(${west}, ${south}), st_point(${east}, ${north}))::geometry`;
 
 /** The grid is exact to under a metre, so PostGIS need only be asked at the very edge. */
 function isInBox(box) {
@@ -69,7 +68,7 @@ export function filterConditions(query) {
     ...suitabilityConditions(query),
     ...FACILITIES.map((name) => facilities.includes(name) && hasAnyTrait(OFFERS[name])),
     priceBands.length > 0 && and(IS_PRICED, hasAnyTrait(maskOf(COSTS, priceBands))),
-    minRating && and(IS_RATED, meetsRating(minRating)),
+    minRating && meetsRating(minRating),
     openNow && isNotClosed(),
     radiusKm && isWithin(radiusKm, near),
     bbox && or(...splitBox(bbox).map(isInBox)),

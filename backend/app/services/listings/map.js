@@ -40,10 +40,6 @@ const LISTING_FOUND = sql`(
   ) as pin
 )`;
 
-/** The paid filters can be joined in too many ways to keep a plan for each. */
-const readRows = async (ctx, query, statement) =>
-  usesPaidFilter(query) ? (await ctx.db.execute(statement)).rows : readPrepared(ctx, statement);
-
 function siteMarker(listing) {
   const { lat, lon } = listing;
   return { lat, lon, count: 1, bbox: [lon, lat, lon, lat], listing };
@@ -51,39 +47,40 @@ function siteMarker(listing) {
 
 /** A marker for each matching site, or nothing if there are more than a few. */
 async function readSites(ctx, query) {
-  // With its limit as a parameter, it would be planned again each time.
-  const statement = sql`
-    with found as (${matchingListings(query)} limit ${sql.raw(`${FEW_SITES + 1}`)})
+  const { rows } = await ctx.db.execute(sql`
+    with found as (${matchingListings(query)} limit ${FEW_SITES + 1})
     select case when count(*) <= ${FEW_SITES} then
       to_json(array(select ${LISTING_FOUND} from found))
-    end as few from found`;
-  const [{ few }] = await readRows(ctx, query, statement);
-  return few?.map(siteMarker);
+    end as few from found`);
+  return rows[0].few?.map(siteMarker);
 }
 
-async function readCells(ctx, query, cells, zoom) {
-  const statement = sql`
-    select x, y, count, lat, lon, case when count = 1 then ${LISTING_FOUND} end as listing
-    from (${cells}) as found`;
-  return (await readRows(ctx, query, statement)).map((cell) =>
-    cell.listing ? siteMarker(cell.listing) : { ...cell, bbox: boxOfArea(areaOfCell(cell, zoom)) },
-  );
-}
+const withLoneListings = (cells) => sql`
+  select x, y, count, lat, lon, case when count = 1 then ${LISTING_FOUND} end as listing
+  from (${cells}) as found`;
+
+const cellMarkerAt = (zoom) => (cell) =>
+  cell.listing ? siteMarker(cell.listing) : { ...cell, bbox: boxOfArea(areaOfCell(cell, zoom)) };
 
 async function markersFromListings(ctx, query, zoom) {
-  // Summing each strip first keeps every sort small enough for memory.
+  const sites = await readSites(ctx, query);
+  if (sites) return sites;
+  // Summing each strip first keeps every sort small enough for memory, and one key for `x` and `y`
+  // makes it much quicker.
   const sumByCell = (matches) => sql`
-    select x >> ${shiftAt(zoom)} as x, y >> ${shiftAt(zoom)} as y,
+    select (x::bigint >> ${shiftAt(zoom)} << 32) + (y >> ${shiftAt(zoom)}) as cell,
       count(*)::integer, sum(lat) as lat_sum, sum(lon) as lon_sum, sum(number) as number_sum
-    from (${matches}) as listing group by 1, 2`;
+    from (${matches}) as listing group by 1`;
   const cells = sql`
-    select x, y, ${CELL_TOTALS} from (${stripByStrip(query, sumByCell)}) as sums group by x, y`;
-  return (await readSites(ctx, query)) ?? readCells(ctx, query, cells, zoom);
+    select (cell >> 32)::integer as x, cell::bit(32)::integer as y, ${CELL_TOTALS}
+    from (${stripByStrip(query, sumByCell)}) as sums group by cell`;
+  return (await ctx.db.execute(withLoneListings(cells))).rows.map(cellMarkerAt(zoom));
 }
 
 async function markersFromCounts(ctx, query, zoom) {
   const views = areasOfBox(query.bbox, zoom).map((area) => ({ area, zoom }));
-  const cells = await readCells(ctx, query, countedCells(views, query), zoom);
+  const rows = await readPrepared(ctx, withLoneListings(countedCells(views, query)));
+  const cells = rows.map(cellMarkerAt(zoom));
   const markers = cells.filter((cell) => cell.count > 1 || boxContains(query.bbox, cell));
   const total = markers.reduce((sum, { count }) => sum + count, 0);
   // A high rating is rare: finding those few one by one could mean reading a continent.

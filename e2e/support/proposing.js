@@ -23,3 +23,13 @@ export async function fillInClaim(page, t) {
   await pickPhotos(page, t, await drawViews(1));
   await page.getByRole("button", { name: t("photos.remove", { number: 1 }) }).waitFor();
 }
+
+/** Refuses the next such write, as a server with a newer rule than the app's would. */
+export function refuseNext(page, method, path) {
+  let refused = false;
+  return page.context().route(`**/api/v1${path}`, (route) => {
+    if (refused || route.request().method() !== method) return route.fallback();
+    refused = true;
+    return route.fulfill({ status: 400, json: { error: { code: "invalid" } } });
+  });
+}

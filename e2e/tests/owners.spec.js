@@ -4,7 +4,15 @@ import { addPhoto, itemsAt, makeOwner, ok } from "@campfern/backend/testing/comm
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { addModerator, cardWith, decideCard, pressAndConfirm } from "../support/moderating.js";
-import { answerOf, EVIDENCE_NOTE, fieldOf, fillInClaim, press } from "../support/proposing.js";
+import { countKeptPhotos } from "../support/posts.js";
+import {
+  answerOf,
+  EVIDENCE_NOTE,
+  fieldOf,
+  fillInClaim,
+  press,
+  refuseNext,
+} from "../support/proposing.js";
 
 /** The server takes the first claim, but its answer never arrives. */
 const loseFirstAnswer = (page) =>
@@ -99,4 +107,57 @@ test("an owner's draft leaves newer facts alone, and an edit made offline shows 
   await goOnline(page);
   await expect(page.getByText("Your changes", { exact: true })).toBeHidden();
   expect(await ok(owner.get(path))).toMatchObject({ name: "Sedge End Farm", facilities: ["dogs"] });
+});
+
+test("a refused claim and a refused edit open as they were written, and arrive once", async ({
+  server,
+  patch,
+  openApp,
+  t,
+}) => {
+  const site = await addSite(server, { name: "Teasel Green", ...patch.centre });
+  const path = `/campsites/${site.id}`;
+  const owner = await server.addPerson();
+  const page = await openApp(path, { as: owner });
+
+  await test.step("the claim keeps its photo through a restart", async () => {
+    await press(page, "I own this");
+    await fillInClaim(page, t);
+    await refuseNext(page, "POST", "/claims");
+    await press(page, "Send claim");
+    await expect(page.getByText("Not sent", { exact: true })).toBeVisible();
+    await page.getByRole("button", { name: /^Your claim/ }).click();
+    await expect(page.getByRole("button", { name: "Edit", exact: true })).toBeVisible();
+
+    await restartApp(page, "/profile/unsent");
+    await press(page, "Edit");
+    await expect(fieldOf(page, "How can we check?")).toHaveValue(EVIDENCE_NOTE);
+    await expect(page.getByRole("button", { name: "Remove photo 1" })).toBeVisible();
+    const evidenceNote = "Ring the number on our website.";
+    await fieldOf(page, "How can we check?").fill(evidenceNote);
+    await press(page, "Send claim");
+    await expect(page.getByText("Everything is sent")).toBeVisible();
+    expect(await itemsAt(owner, "/me/claims")).toMatchObject([{ role: "manager", evidenceNote }]);
+    await expect.poll(() => countKeptPhotos(page)).toBe(0);
+  });
+
+  await test.step("the edit keeps the changes that are not touched again", async () => {
+    await makeOwner(server, owner, site);
+    await restartApp(page, path);
+    await press(page, "Edit campsite");
+    await fieldOf(page, "Name").fill("Teasel Grene Farm");
+    await answerOf(page, t, "dogs", "yes").click();
+    await refuseNext(page, "PATCH", path);
+    await press(page, "Save 2 changes");
+
+    await press(page, "Edit");
+    await expect(fieldOf(page, "Name")).toHaveValue("Teasel Grene Farm");
+    await fieldOf(page, "Name").fill("Teasel Green Farm");
+    await press(page, "Save 2 changes");
+    await expect(page.getByRole("heading", { name: "Teasel Green Farm" })).toBeVisible();
+    await expect(page.getByText("Your changes", { exact: true })).toBeHidden();
+    const edited = await ok(owner.get(path));
+    expect(edited).toMatchObject({ name: "Teasel Green Farm", facilities: ["dogs"] });
+    expect(await itemsAt(owner, `${path}/edits`)).toHaveLength(1);
+  });
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import useBackPress from "../../hooks/useBackPress";
 import { space } from "../../theme/tokens";
 import SubmitButton from "../form/SubmitButton";
 import Page from "../layout/Page";
@@ -22,7 +21,6 @@ export default function StepPage({
   children,
 }) {
   const { t } = useTranslation();
-  useBackPress(Boolean(onBack), onBack);
   return (
     <Page title={t("signIn.title")} onBack={onBack}>
       <Card style={styles.card}>

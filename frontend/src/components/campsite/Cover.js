@@ -5,18 +5,13 @@ import useOfflineFile from "../../hooks/useOfflineFile";
 import { serverLink } from "../../services/api/serverLink";
 import { coverFile } from "../../services/offline/store";
 import { themed } from "../../theme/themed";
-import Deferred from "../ui/Deferred";
 import Landscape from "./Landscape";
 
 /** A campsite's photo, or its drawn landscape if it has none or the photo fails. `style` sizes it. */
 export default function Cover({ site, thumbnail = false, style }) {
   const styles = useStyles();
   const { id, lat, tents, caravans, motorhomes, cover } = site;
-  const drawing = (
-    <Deferred>
-      <Landscape thumbnail={thumbnail} {...{ id, lat, tents, caravans, motorhomes }} />
-    </Deferred>
-  );
+  const drawing = <Landscape thumbnail={thumbnail} {...{ id, lat, tents, caravans, motorhomes }} />;
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <View style={StyleSheet.absoluteFill}>

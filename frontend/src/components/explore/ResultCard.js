@@ -3,7 +3,6 @@ import { memo } from "react";
 
 import CampsiteCard from "../campsite/CampsiteCard";
 import CompareToggle from "../compare/CompareToggle";
-import Deferred from "../ui/Deferred";
 import CoverHeart from "./CoverHeart";
 
 function ResultCard({ site }) {
@@ -12,16 +11,8 @@ function ResultCard({ site }) {
     <CampsiteCard
       site={site}
       onPress={() => navigation.navigate("Campsite", { id: site.id })}
-      onCover={
-        <Deferred>
-          <CoverHeart site={site} />
-        </Deferred>
-      }
-      trailing={
-        <Deferred>
-          <CompareToggle site={site} />
-        </Deferred>
-      }
+      onCover={<CoverHeart site={site} />}
+      trailing={<CompareToggle site={site} />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -19,20 +19,23 @@ function ResultsList({ view, sort: wantedSort, onSortChange }) {
   const { t } = useTranslation();
   const { position } = useLocation();
   const { query, sort } = useCampsiteList(view.box, wantedSort);
+  // Deferred, so that the first screenful is built in slices that a gesture can interrupt.
+  const hasRows = useDeferredValue(query.data !== undefined);
   const sorts = [
     { value: "distance", icon: "location-arrow", disabled: !position },
     { value: "rating", icon: "star" },
   ].map((option) => ({ ...option, label: t(`explore.sort.${option.value}`) }));
   // When there are none, the header above offers it.
-  const isAllListed = query.isSuccess && !query.hasNextPage && query.data.pages[0].items.length > 0;
+  const isAllListed =
+    hasRows && query.isSuccess && !query.hasNextPage && query.data.pages[0].items.length > 0;
 
   return (
     <PagedList
       role="region"
       aria-label={t("explore.list")}
-      query={query}
+      query={hasRows ? query : { ...query, data: undefined }}
       renderItem={renderItem}
-      initialNumToRender={2}
+      initialNumToRender={6}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       ListHeaderComponent={

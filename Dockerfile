@@ -23,4 +23,4 @@ USER node
 VOLUME /data
 EXPOSE 8000
 HEALTHCHECK --start-period=1m CMD curl -fsS "http://127.0.0.1:${PORT:-8000}/api/v1/health" || exit 1
-CMD ["node", "backend/app/main.js"]
+CMD ["node", "--max-old-space-size=1024", "backend/app/main.js"]

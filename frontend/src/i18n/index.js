@@ -18,7 +18,7 @@ i18next.use(initReactI18next).init({
 });
 
 async function loadTexts(language) {
-  i18next.addResourceBundle(language, "translation", (await TEXT_LOADERS[language]?.()) ?? {});
+  i18next.addResourceBundle(language, "translation", await TEXT_LOADERS[language]());
 }
 
 /** Loads all that a language needs, then switches the app to it. */

@@ -19,7 +19,7 @@ export async function restoreComparison() {
 
 function save(sites) {
   comparisonStore.setState({ sites });
-  return settings.set(KEY, sites);
+  return sites.length > 0 ? settings.set(KEY, sites) : settings.remove(KEY);
 }
 
 const allBut = (id) => comparisonStore.getState().sites.filter((site) => site.id !== id);

@@ -4,7 +4,8 @@ import { AppState, BackHandler, Button, Linking, Platform } from "react-native";
 import App from "../../../App";
 import useAccountAction from "../../hooks/useAccountAction";
 import { accountStore, forgetAccount, rememberAccount } from "../../services/account/accountStore";
-import { setPreferences } from "../../services/preferences";
+import { addToComparison, comparisonStore } from "../../services/comparison";
+import { preferencesStore, setPreferences } from "../../services/preferences";
 import { queryClient } from "../../services/queryClient";
 import { CAMPER, fakeServer } from "../support/fakeServer";
 
@@ -106,4 +107,21 @@ test("a launch does not wait for the server, and a resume asks it again", async 
   await setAppState("background");
   await setAppState("active");
   await waitFor(() => expect(accountStore.getState().user.role).toBe("moderator"));
+});
+
+test("a guest's plans outlast their sign-in, but not their sign-out", async () => {
+  const plans = () => [
+    comparisonStore.getState().sites.length,
+    preferencesStore.getState().chatCountry,
+  ];
+  await launch();
+  await screen.findByRole("button", { name: "Heart" });
+  await act(() =>
+    Promise.all([addToComparison({ id: "site" }), setPreferences({ chatCountry: "NO" })]),
+  );
+
+  await act(() => rememberAccount({ token: "secret", user: CAMPER }));
+  expect(plans()).toEqual([1, "NO"]);
+  await act(() => forgetAccount());
+  expect(plans()).toEqual([0, undefined]);
 });

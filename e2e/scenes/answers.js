@@ -3,9 +3,10 @@ import { addSite } from "@campfern/backend/testing/campsites";
 import { A_REVIEW, addPeople, ok } from "@campfern/backend/testing/community";
 
 import { choiceOf, openFact } from "../support/answering.js";
+import { press } from "../support/buttons.js";
 import { goOffline } from "../support/device.js";
 import { addModerator } from "../support/moderating.js";
-import { press, writeReview } from "../support/posts.js";
+import { writeReview } from "../support/posts.js";
 import { scrollToSection } from "../support/sampleSites.js";
 
 /** A sparse campsite, where three campers have filled in one fact and confirmed another. */

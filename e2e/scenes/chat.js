@@ -1,6 +1,7 @@
 import { fillRoom, letTimePass, newRoom, say } from "@campfern/backend/testing/chat";
 import { ok, reportThrice } from "@campfern/backend/testing/community";
 
+import { pressLike } from "../support/buttons.js";
 import { actOn, bubbleOf, composerOf, openRoom, write } from "../support/chatting.js";
 import { goOffline } from "../support/device.js";
 
@@ -42,8 +43,6 @@ const inConversation = (act, traits) => async (stage) => {
   return scene.page;
 };
 
-const press = ({ page }, name) => page.getByRole("button", { name }).click();
-
 export default {
   async guest({ openApp, t }) {
     const page = await openApp("/chat");
@@ -75,7 +74,7 @@ export default {
   }),
 
   colours: inConversation(async (scene) => {
-    await press(scene, scene.t("chat.colour.title"));
+    await pressLike(scene.page, scene.t("chat.colour.title"));
     await scene.page.getByRole("radio", { name: scene.t("chat.colour.teal") }).click();
   }),
 

@@ -1,10 +1,11 @@
 import { addSite } from "@campfern/backend/testing/campsites";
 import { addClaim, addPhoto, makeOwner, ok } from "@campfern/backend/testing/community";
 
+import { press } from "../support/buttons.js";
 import { goOffline } from "../support/device.js";
 import { addPlaces } from "../support/exploring.js";
 import { drawViews } from "../support/posts.js";
-import { answerOf, fieldOf, fillInClaim, press, suggestAt } from "../support/proposing.js";
+import { answerOf, fieldOf, fillInClaim, suggestAt } from "../support/proposing.js";
 import { addSampleSites, scrollToSection } from "../support/sampleSites.js";
 
 async function showing(page, text) {

@@ -1,8 +1,9 @@
 import { addSite } from "@campfern/backend/testing/campsites";
 import { A_REVIEW, addReview, reportThrice } from "@campfern/backend/testing/community";
 
+import { press } from "../support/buttons.js";
 import { goOffline, restartApp } from "../support/device.js";
-import { addReviewedSite, drawViews, pickPhotos, press, writeReview } from "../support/posts.js";
+import { addReviewedSite, drawViews, pickPhotos, writeReview } from "../support/posts.js";
 import { scrollToSection } from "../support/sampleSites.js";
 
 /** Posts a review with a photo while offline, and lands back on Campsite Detail. */

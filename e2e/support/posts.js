@@ -26,8 +26,6 @@ export function drawView(number, width = 640, height = 480) {
 export const drawViews = (count) =>
   Promise.all(Array.from({ length: count }, (_, number) => drawView(number)));
 
-export const press = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
-
 export const countKeptPhotos = (page) =>
   page.evaluate(async () => {
     const resultOf = (request) =>

@@ -1,7 +1,5 @@
 import { drawViews, pickPhotos } from "./posts.js";
 
-export const press = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
-
 export const fieldOf = (page, name) => page.getByRole("textbox", { name, exact: true });
 
 export const optionOf = (page, group, name) =>

@@ -2,8 +2,8 @@ import { addSite } from "@campfern/backend/testing/campsites";
 import { newRoom, say } from "@campfern/backend/testing/chat";
 import { addPeople, addReply, addReview, makeOwner } from "@campfern/backend/testing/community";
 
+import { press } from "./buttons.js";
 import { actOn, bubbleOf, openRoom } from "./chatting.js";
-import { press } from "./posts.js";
 
 export const MESSAGES = [
   "Bonjour à tous, la route du col est-elle ouverte aux caravanes ?",

@@ -1,8 +1,7 @@
+import { pressLike } from "../support/buttons.js";
 import { goOffline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { askForCode, enterMailedCode, newAddress } from "../support/signIn.js";
-
-const press = (scope, name) => scope.getByRole("button", { name }).click();
 
 test("a newcomer signs in with a mailed code, stays signed in offline, and signs out", async ({
   server,
@@ -15,15 +14,15 @@ test("a newcomer signs in with a mailed code, stays signed in offline, and signs
     homeCountry: "AD",
     beforeLoad: (page) => page.clock.install(),
   });
-  await press(page, "Sign in");
-  await press(page, "Send code");
+  await pressLike(page, "Sign in");
+  await pressLike(page, "Send code");
   await expect(page.getByText(t("validation.email"))).toBeVisible();
   await askForCode({ page, t }, ` ${email.toUpperCase()} `);
 
   await test.step("a new code takes the place of the first", async () => {
     const firstCode = server.mailbox.codeFor(email);
     await page.clock.fastForward(30_000);
-    await press(page, "Send a new code");
+    await pressLike(page, "Send a new code");
     await expect(page.getByText("A new code is on its way")).toBeVisible();
     const code = page.getByRole("textbox", { name: "Code" });
     await code.fill(firstCode);
@@ -34,20 +33,20 @@ test("a newcomer signs in with a mailed code, stays signed in offline, and signs
   await test.step("the name must be free and the terms accepted", async () => {
     const name = page.getByRole("textbox", { name: "Display name" });
     await name.fill(takenName);
-    await press(page, "Create account");
+    await pressLike(page, "Create account");
     await expect(page.getByText(t("validation.terms"))).toBeVisible();
-    await press(page, "Read the terms");
+    await pressLike(page, "Read the terms");
     await expect(page.getByRole("heading", { name: "What you share" })).toBeVisible();
-    await press(page, "Back");
-    await press(page, "Privacy notice");
+    await pressLike(page, "Back");
+    await pressLike(page, "Privacy notice");
     await expect(page.getByRole("heading", { name: "What we store" })).toBeVisible();
-    await press(page, "Back");
+    await pressLike(page, "Back");
     await page.getByRole("checkbox").click();
-    await press(page, "Create account");
+    await pressLike(page, "Create account");
     await expect(page.getByText(t("validation.nameTaken"))).toBeVisible();
     await name.fill(`New ${takenName}`);
     const saving = page.waitForResponse("**/api/v1/me");
-    await press(page, "Create account");
+    await pressLike(page, "Create account");
     expect(await (await saving).json()).toMatchObject({ email, language: "en", homeCountry: "AD" });
   });
 
@@ -56,9 +55,9 @@ test("a newcomer signs in with a mailed code, stays signed in offline, and signs
   await restartApp(page, "/profile");
   await expect(page.getByText(`New ${takenName}`)).toBeVisible();
 
-  await press(page, "Settings");
-  await press(page, "Sign out");
-  await press(page.getByRole("dialog"), "Sign out");
+  await pressLike(page, "Settings");
+  await pressLike(page, "Sign out");
+  await pressLike(page.getByRole("dialog"), "Sign out");
   await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
   expect(await page.evaluate(() => Object.keys(localStorage).sort())).toEqual([
     "campfern.preferences",
@@ -78,22 +77,22 @@ test("a guest's link to a screen that needs an account lands there after signing
 
   const newName = `${camper.displayName} II`;
   await page.getByRole("textbox", { name: "Display name" }).fill(newName);
-  await press(page, "Back");
-  await press(page, "Keep editing");
-  await press(page, "Save");
+  await pressLike(page, "Back");
+  await pressLike(page, "Keep editing");
+  await pressLike(page, "Save");
   await page.getByRole("tab", { name: "Profile" }).click();
   await expect(page.getByText(newName)).toBeVisible();
 
-  await press(page, "Settings");
-  await press(page, "Home country");
+  await pressLike(page, "Settings");
+  await pressLike(page, "Home country");
   await page.getByRole("radio", { name: "Andorra" }).click();
   await expect
     .poll(async () => (await camper.get("/me")).body)
     .toMatchObject({ displayName: newName, homeCountry: "AD" });
 
-  await press(page, "Sign out");
+  await pressLike(page, "Sign out");
   const endingToken = page.waitForResponse("**/auth/sign-out");
-  await press(page.getByRole("dialog"), "Sign out");
+  await pressLike(page.getByRole("dialog"), "Sign out");
   expect((await endingToken).status()).toBe(204);
 });
 
@@ -110,13 +109,13 @@ test("a slow call ends in a retry control, and a 401 signs the user out", async 
   await name.fill("Patient camper");
 
   await page.route("**/api/v1/me", () => {}, { times: 1 });
-  await press(page, "Save");
+  await pressLike(page, "Save");
   await expect(page.getByRole("button", { name: "Save" })).toHaveAttribute("aria-busy", "true");
   await expect(page.getByText(t("errors.timeout"))).toBeVisible({ timeout: 40_000 });
   await expect(name).toHaveValue("Patient camper");
 
   await camper.post("/auth/sign-out");
-  await press(page, "Try again");
+  await pressLike(page, "Try again");
   await expect(page.getByText(t("errors.unauthenticated"))).toBeVisible();
   await expect(page.getByRole("textbox", { name: "E-mail address" })).toBeVisible();
   await restartApp(page, "/profile");

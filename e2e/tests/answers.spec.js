@@ -3,9 +3,10 @@ import { addSite } from "@campfern/backend/testing/campsites";
 import { A_REVIEW, addPeople, ok } from "@campfern/backend/testing/community";
 
 import { choiceOf, openFact } from "../support/answering.js";
+import { press } from "../support/buttons.js";
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
-import { press, writeReview } from "../support/posts.js";
+import { writeReview } from "../support/posts.js";
 import { enterMailedCode } from "../support/signIn.js";
 
 test("two campers fill in a fact, one as a guest and one after a review with no signal", async ({

@@ -1,6 +1,7 @@
 import { setEntitlement } from "@campfern/backend/services/plus/entitlements";
 import { boxCentre, boxWidth, distanceM } from "@campfern/common/geo";
 
+import { pressLike } from "../support/buttons.js";
 import { restartApp } from "../support/device.js";
 import { addValley, listOf, pinOf } from "../support/exploring.js";
 import { expect, test } from "../support/fixtures.js";
@@ -9,7 +10,6 @@ const MIDDLE_OF_GERMANY = { lat: 51.2, lon: 10.4 };
 
 const sheetOf = (page) => page.getByRole("dialog", { name: "Filters" });
 const chip = (page, name) => sheetOf(page).getByRole("checkbox", { name });
-const press = (page, name) => page.getByRole("button", { name }).click();
 
 test("with location denied, the map centres on the home country and distances are disabled", async ({
   server,
@@ -28,15 +28,15 @@ test("with location denied, the map centres on the home country and distances ar
   const byDistance = page.getByRole("radio", { name: "Distance" });
   await expect(byDistance).toBeDisabled();
   await expect(page.getByRole("radio", { name: "Rating" })).toBeChecked();
-  await press(page, "Filters");
+  await pressLike(page, "Filters");
   await expect(chip(page, "10 km")).toBeDisabled();
   await expect(sheetOf(page).getByRole("button", { name: "Enable location" })).toBeVisible();
-  await press(page, "Done");
+  await pressLike(page, "Done");
   await expect(sheetOf(page)).toBeHidden();
 
   await page.context().grantPermissions(["geolocation"]);
   await page.context().setGeolocation({ latitude: patch.centre.lat, longitude: patch.centre.lon });
-  await press(page, "Enable location");
+  await pressLike(page, "Enable location");
   await expect(byDistance).toBeChecked();
 });
 
@@ -58,11 +58,11 @@ test("free filters narrow the map and the List, and paid ones open the Paywall",
 
   await chip(page, "Showers, locked").click();
   await expect(page.getByRole("heading", { name: "Campfern Plus" })).toBeVisible();
-  await press(page, "Back");
+  await pressLike(page, "Back");
   await expect(chip(page, "Showers")).not.toBeChecked();
 
   await sheet.getByRole("radio", { name: "4.5+" }).click();
-  await press(page, "Done");
+  await pressLike(page, "Done");
   await expect(pinOf(page, t, "High Pasture")).toBeHidden();
   await expect(pinOf(page, t, "Willow Bend")).toBeVisible();
 
@@ -73,7 +73,7 @@ test("free filters narrow the map and the List, and paid ones open the Paywall",
 
   await restartApp(page, patch.link({ ...patch.at(4.6, -2.8), zoom: 15 }));
   await expect(page.getByText("No campsites here – suggest one")).toBeVisible();
-  await press(page, "Clear filters");
+  await pressLike(page, "Clear filters");
   await expect(pinOf(page, t, "High Pasture")).toBeVisible();
 });
 

@@ -1,18 +1,12 @@
 import { addSite } from "@campfern/backend/testing/campsites";
 import { addPhoto, itemsAt, makeOwner, ok } from "@campfern/backend/testing/community";
 
+import { press } from "../support/buttons.js";
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { addModerator, cardWith, decideCard, pressAndConfirm } from "../support/moderating.js";
 import { countKeptPhotos } from "../support/posts.js";
-import {
-  answerOf,
-  EVIDENCE_NOTE,
-  fieldOf,
-  fillInClaim,
-  press,
-  refuseNext,
-} from "../support/proposing.js";
+import { answerOf, EVIDENCE_NOTE, fieldOf, fillInClaim, refuseNext } from "../support/proposing.js";
 
 /** The server takes the first claim, but its answer never arrives. */
 const loseFirstAnswer = (page) =>

@@ -2,14 +2,9 @@ import { addSite } from "@campfern/backend/testing/campsites";
 import { itemsAt, plainImage } from "@campfern/backend/testing/community";
 import sharp from "sharp";
 
+import { press } from "../support/buttons.js";
 import { expect, test } from "../support/fixtures.js";
-import {
-  addReviewedSite,
-  countKeptPhotos,
-  drawViews,
-  pickPhotos,
-  press,
-} from "../support/posts.js";
+import { addReviewedSite, countKeptPhotos, drawViews, pickPhotos } from "../support/posts.js";
 
 test("check 10: a choice of six photos stops at five, with a notice", async ({
   server,

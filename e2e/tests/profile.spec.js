@@ -11,6 +11,7 @@ import {
 } from "@campfern/backend/testing/community";
 import { pushesTo, registerPhone } from "@campfern/backend/testing/push";
 
+import { pressLike } from "../support/buttons.js";
 import { actOn, bubbleOf, openRoom, write } from "../support/chatting.js";
 import {
   addContributor,
@@ -24,7 +25,6 @@ import { pressAndConfirm } from "../support/moderating.js";
 import { enterMailedCode } from "../support/signIn.js";
 
 const button = (scope, name) => scope.getByRole("button", { name });
-const press = (scope, name) => button(scope, name).click();
 const openTab = (page, name) => page.getByRole("tab", { name }).click();
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
@@ -51,8 +51,8 @@ test("acceptance check 5: with replies off, a reply shows in the chat and sends 
     await expect
       .poll(() => pushesTo(server, phone))
       .toMatchObject([{ title: `${helper.displayName} replied to you`, body: "Since Monday" }]);
-    await press(page, "Inbox 1");
-    await press(page, "replied to you");
+    await pressLike(page, "Inbox 1");
+    await pressLike(page, "replied to you");
     await expect(page).toHaveURL(new RegExp(`/chat/${room}`));
     await expect(bubbleOf({ page, t }, "Since Monday")).toBeInViewport();
     await expect(page.getByRole("tab", { name: "Profile", exact: true })).toBeVisible();
@@ -60,8 +60,8 @@ test("acceptance check 5: with replies off, a reply shows in the chat and sends 
 
   await test.step("a toggle that cannot be saved springs back", async () => {
     await openTab(page, "Profile");
-    await press(page, "Settings");
-    await press(page, "Notifications");
+    await pressLike(page, "Settings");
+    await pressLike(page, "Notifications");
     await expect(page.getByText(t("notifications.inboxOnly"))).toBeVisible();
     await page.route("**/me/notification-prefs", (route) => route.abort(), { times: 1 });
     await replies.click();
@@ -69,13 +69,13 @@ test("acceptance check 5: with replies off, a reply shows in the chat and sends 
     await expect(replies).toBeChecked();
   });
 
-  await press(page, "Try again");
+  await pressLike(page, "Try again");
   await expect
     .poll(async () => (await asker.get("/me/notification-prefs")).body.replies)
     .toBe(false);
   await expect(replies).not.toBeChecked();
-  await press(page, "Back");
-  await press(page, "Back");
+  await pressLike(page, "Back");
+  await pressLike(page, "Back");
   await openTab(page, "Chat");
 
   const posting = theirs.page.waitForResponse((answer) => answer.status() === 201);
@@ -111,16 +111,16 @@ test("the inbox has words for every outcome, and each contribution shows its sta
   }
 
   const page = await openApp("/profile", { as: camper });
-  await press(page, "Inbox 14");
+  await pressLike(page, "Inbox 14");
   const headlines = t("inbox.entries", { returnObjects: true, name: moderator.displayName });
   for (const headline of [...Object.values(headlines), t("rules.suspended")]) {
     await expect(button(page, headline)).toContainText("New");
   }
 
-  await press(page, "The owner replied to your review");
+  await pressLike(page, "The owner replied to your review");
   await expect(page).toHaveURL(`/campsites/${site.id}/reviews`);
-  await press(page, "Back");
-  await press(page, "Your suggestion wasn’t accepted");
+  await pressLike(page, "Back");
+  await pressLike(page, "Your suggestion wasn’t accepted");
   await expect(page.getByRole("radio", { name: "My suggestions" })).toBeChecked();
 
   for (const [list, texts] of Object.entries({
@@ -138,7 +138,7 @@ test("the inbox has words for every outcome, and each contribution shows its sta
   await pressAndConfirm({ page, t }, page, "reviews.delete");
   await expect.poll(() => itemsAt(camper, "/me/reviews")).toHaveLength(2);
   await expect(shown(page, "Home Farm")).toBeHidden();
-  await press(page, "Alder Bank");
+  await pressLike(page, "Alder Bank");
   await expect(page).toHaveURL(`/campsites/${site.id}`);
 });
 
@@ -153,29 +153,29 @@ test("signing out warns of an unsent review, and keeps it for that account alone
   const page = await openWithUnsentReview({ openApp, t }, camper, site);
   const reviews = () => itemsAt(server.guest, `/campsites/${site.id}/reviews`);
   async function expectInMyReviews(text) {
-    await press(page, "My contributions");
+    await pressLike(page, "My contributions");
     await page.getByRole("radio", { name: "My reviews" }).click();
     await expect(shown(page, text)).toBeVisible();
-    await press(page, "Back");
+    await pressLike(page, "Back");
   }
   async function signInAs({ email }) {
-    await press(page, "Sign in");
+    await pressLike(page, "Sign in");
     await enterMailedCode({ page, t, server }, email);
   }
 
   await expect(button(page, "Not sent yet 1")).toBeVisible();
   await expectInMyReviews("Waiting to send");
-  await press(page, "Settings");
-  await press(page, "Sign out");
+  await pressLike(page, "Settings");
+  await pressLike(page, "Sign out");
   await expect(page.getByRole("dialog")).toContainText("1 item hasn’t been sent yet");
-  await press(page.getByRole("dialog"), "Sign out");
+  await pressLike(page.getByRole("dialog"), "Sign out");
   await expect(button(page, "Sign in")).toBeVisible();
 
   await goOnline(page);
   await signInAs(next);
   await expectInMyReviews("Nothing here yet");
   await expect(button(page, "Not sent yet")).toBeHidden();
-  await press(page, "Settings");
+  await pressLike(page, "Settings");
   await pressAndConfirm({ page, t }, page, "profile.signOut.action");
   expect(await reviews()).toEqual([]);
 
@@ -207,8 +207,8 @@ test("deleting an account needs a connection, and leaves nothing of it on the de
   const camper = await server.addPerson({ plus: true });
   const site = await addSite(server, { name: "Alder Bank", ...patch.centre });
   const page = await openWithUnsentReview({ openApp, t }, camper, site);
-  await press(page, "Settings");
-  await press(page, "Delete account");
+  await pressLike(page, "Settings");
+  await pressLike(page, "Delete account");
   await expect(page).toHaveURL("/delete-account");
   await page.reload();
   await pressAndConfirm({ page, t }, page, "settings.delete.title");

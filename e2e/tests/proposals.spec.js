@@ -2,11 +2,12 @@ import { addSite } from "@campfern/backend/testing/campsites";
 import { itemsAt, ok } from "@campfern/backend/testing/community";
 import { distanceM } from "@campfern/common/geo";
 
+import { press } from "../support/buttons.js";
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { drag, mapOf } from "../support/exploring.js";
 import { expect, test } from "../support/fixtures.js";
 import { addModerator, cardWith, decideCard } from "../support/moderating.js";
-import { answerOf, fieldOf, optionOf, press, suggestAt } from "../support/proposing.js";
+import { answerOf, fieldOf, optionOf, suggestAt } from "../support/proposing.js";
 
 test("acceptance check 1: a suggestion is pending under My suggestions, and in the queue", async ({
   server,

@@ -8,9 +8,10 @@ import {
   ok,
 } from "@campfern/backend/testing/community";
 
+import { press } from "../support/buttons.js";
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
-import { countKeptPhotos, drawViews, pickPhotos, press, writeReview } from "../support/posts.js";
+import { countKeptPhotos, drawViews, pickPhotos, writeReview } from "../support/posts.js";
 
 const cardWith = (page, text) => page.getByRole("article").filter({ hasText: text });
 

@@ -1,7 +1,7 @@
+import { press } from "../support/buttons.js";
 import { bubbleOf } from "../support/chatting.js";
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
-import { press } from "../support/posts.js";
 import { enterMailedCode } from "../support/signIn.js";
 import {
   addForeignReview,

@@ -1,3 +1,5 @@
+import { textsIn } from "@campfern/backend/core/texts";
+
 import { goOffline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 
@@ -9,6 +11,24 @@ test("after one visit the app starts offline, also on a new screen", async ({ op
   await expect(page.getByText(t("profile.guest.title"))).toBeVisible();
   expect(await page.evaluate(() => navigator.onLine)).toBe(false);
   await expect(page.evaluate(() => fetch("/api/v1/health"))).rejects.toThrow();
+});
+
+test("only the chosen language is loaded, and it still works offline", async ({ openApp }) => {
+  const loaded = new Set();
+  const noteLanguage = (request) =>
+    loaded.add(request.url().match(/\/([a-z]{2})-\w{32}\.js$/)?.[1]);
+  const beforeLoad = (page) => page.context().on("request", noteLanguage);
+  const page = await openApp("/profile", { language: "fi", beforeLoad });
+  const invitation = page.getByText(textsIn("fi")("profile.guest.title"));
+  await expect(invitation).toBeVisible();
+
+  const countKept = async () => (await (await caches.open("languages")).keys()).length;
+  // Its texts, country names and dates.
+  await expect.poll(() => page.evaluate(countKept)).toBe(3);
+  await goOffline(page);
+  await restartApp(page, "/profile");
+  await expect(invitation).toBeVisible();
+  expect([...loaded].filter(Boolean)).toEqual(["fi"]);
 });
 
 test("a test login takes one tap", async ({ openApp, t }) => {

@@ -1,7 +1,10 @@
+import { openingHoursText } from "./openingHours";
+
 const metres = (value, { format }) => format.measure(value, "m");
 
 const WORDINGS = {
   priceBand: (band, { t }) => t(`campsite.priceBands.${band}`),
+  openingHours: (hours, { format }) => openingHoursText(hours, format),
   stars: (count, { format }) => format.number(count),
   maxHeightM: metres,
   maxWidthM: metres,

@@ -98,13 +98,18 @@ export function createFormats({ t, language, region, dateLocale }) {
     time: (moment) => clock.format(new Date(moment)),
     monthInitial: (index) => dated(new Date(LEAP_YEAR, index), { month: "narrow" }),
     month: (index) => dated(new Date(LEAP_YEAR, index), { month: "short" }),
+    // That year began on a Monday.
+    weekday: (index) => dated(new Date(LEAP_YEAR, 0, 1 + index), { weekday: "short" }),
     dayOfYear,
     season: (start, end) =>
       isAllYear({ seasonStart: start, seasonEnd: end })
         ? t("ui.allYear")
-        : t("ui.range", { start: dayOfYear(start), end: dayOfYear(end) }),
+        : t("ui.range", { start: unbroken(dayOfYear(start)), end: unbroken(dayOfYear(end)) }),
   };
 }
+
+/** Keeps a date or a duration on one line. */
+export const unbroken = (text) => text?.replaceAll(" ", "\u00a0");
 
 /** Keeps a phone number's groups of digits in order inside right-to-left text. */
 export const leftToRight = (text) => `\u2066${text}\u2069`;

@@ -7,6 +7,7 @@ import i18n from "../../i18n";
 import { campsiteName } from "../../utils/campsiteName";
 import { compareRows } from "../../utils/compareRows";
 import { createFormats } from "../../utils/format";
+import { openingHoursText } from "../../utils/openingHours";
 import { seasonSpans } from "../../utils/seasonSpans";
 import { aSite } from "./aSite";
 
@@ -32,6 +33,16 @@ test.each([
   ],
 ])("the season %s to %s covers %j of the year", (seasonStart, seasonEnd, spans) => {
   expect(seasonSpans({ seasonStart, seasonEnd })).toEqual(spans);
+});
+
+test.each([
+  ["Mo-Su 08:00-22:00", "Mo-So 08:00-22:00"],
+  ["May-Oct Tu,Th 09:00-12:00; PH off", "Mai-Okt Di,Do 09:00-12:00; PH off"],
+  ["24/7", "24/7"],
+  ["Mar-Dom 9-14", "Mar-Dom 9-14"],
+  ["We open in May", "We open in May"],
+])("the opening hours %s read %s in German", (hours, text) => {
+  expect(openingHoursText(hours, createFormats({ t, language: "de" }))).toBe(text);
 });
 
 describe("the rows of a comparison", () => {

@@ -44,8 +44,8 @@ describe("formats", () => {
   });
 
   test.each([
-    ["04-01", "10-31", "1 Apr – 31 Oct"],
-    ["11-01", "02-29", "1 Nov – 29 Feb"],
+    ["04-01", "10-31", "1\u00a0Apr – 31\u00a0Oct"],
+    ["11-01", "02-29", "1\u00a0Nov – 29\u00a0Feb"],
     ["01-01", "12-31", "All year"],
   ])("the season %s to %s is %s", (start, end, expected) => {
     expect(formats("en", "GB").season(start, end)).toBe(expected);

@@ -6,6 +6,8 @@ import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { addPlaces, mapOf, pinOf, previewOf } from "../support/exploring.js";
 import { addSavingCamper, heartOf, openKeptFavourites } from "../support/favourites.js";
 import { expect, test } from "../support/fixtures.js";
+import { waitUntilStill } from "../support/scenes.js";
+import { SIZES } from "../support/sizes.js";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
@@ -113,6 +115,13 @@ test("with Plus, a saved route takes another distance, and keeps saved campsites
   ]);
   await goOnline(page);
   await expect(page.getByText("6 campsites within 10 km")).toBeVisible();
+
+  await test.step("the map still shows the route when the screen is turned", async () => {
+    await page.setViewportSize(SIZES.wide.viewport);
+    await expect(button(page, t("route.largerMap"))).toBeHidden();
+    await waitUntilStill(page);
+    await expect(pinOf(page, t, "Not Saved")).toBeInViewport();
+  });
 });
 
 test("a long drive is sent once as an outline, clustered, and can be skipped through", async ({

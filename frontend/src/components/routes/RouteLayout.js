@@ -129,6 +129,8 @@ function Layout({ destination, route, subtitle, summary, problem, footer, childr
       </OverMap>
       {room && (
         <RouteMap
+          // A device that is turned must not fit the route to the size that the map had before.
+          key={wide ? "beside" : "under"}
           points={route?.points}
           destination={destination}
           step={step}

@@ -13,9 +13,11 @@ import {
   previewOf,
 } from "../support/exploring.js";
 import { expect, test } from "../support/fixtures.js";
+import { SIZES } from "../support/sizes.js";
 
 const button = (within, name) => within.getByRole("button", { name });
 const radio = (page, name) => page.getByRole("radio", { name });
+const isMapCall = (call) => call.url().includes("/campsites/map");
 
 /** A trial click fails if anything lies over the credit. */
 const expectCreditInView = (page) =>
@@ -186,13 +188,25 @@ test("pins stay through slow, late and failed answers, and offline", async ({
 
   await goOffline(page);
   await expect(page.getByText("Offline – cached areas only")).toBeVisible();
+  const failure = page.waitForEvent("requestfailed", isMapCall);
   await button(page, "Zoom out").click();
-  await expect(button(page, "Try again")).toBeVisible();
+  await failure;
   await expectCreditInView(page);
+  const recovery = page.waitForResponse(isMapCall);
   await goOnline(page);
+  await recovery;
   await expect(page.getByText("Offline – cached areas only")).toBeHidden();
   await expect(button(page, "Try again")).toBeHidden();
   await expectSamePin();
+
+  await test.step("the offline notice covers no control on the smallest phone", async () => {
+    await page.setViewportSize(SIZES[320].viewport);
+    await goOffline(page);
+    await expect(page.getByText("Offline – cached areas only")).toBeVisible();
+    await button(page, "Zoom in").click();
+    await button(page, "Zoom in").click({ trial: true });
+    await expectCreditInView(page);
+  });
 });
 
 test("the map works across the date line and out to the whole world", async ({

@@ -127,6 +127,7 @@ export const shadow = {
 export const TOUCH = 44;
 export const CONTROL_HEIGHT = 54;
 const COLUMN_WIDTH = 680;
+export const NARROW_BELOW = 375;
 export const WIDE_FROM = 768;
 
 /** Keeps content to a centred column on a wide screen. */

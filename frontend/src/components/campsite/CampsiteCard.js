@@ -2,9 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import useFormat from "../../hooks/useFormat";
+import useNarrowScreen from "../../hooks/useNarrowScreen";
+import useWordWidth from "../../hooks/useWordWidth";
 import { radius, space, TOUCH } from "../../theme/tokens";
 import { campsiteName } from "../../utils/campsiteName";
-import { dotted } from "../../utils/format";
+import { dotted, unbroken } from "../../utils/format";
 import PlaceOnRoute from "../along/PlaceOnRoute";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
@@ -15,6 +17,7 @@ import Cover from "./Cover";
 import { FACT_ICONS } from "./factIcons";
 
 const PADDING = 10;
+const NARROWEST_WHEREABOUTS = 70;
 
 /**
  * A campsite in a list or on the map. `trailing` is a round button, `onCover` another on the
@@ -23,17 +26,18 @@ const PADDING = 10;
 export default function CampsiteCard({ site, onPress, onCover, trailing, extra, style }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const narrow = useNarrowScreen();
+  const widthOf = useWordWidth("small");
   const isOnRoute = site.alongM != null;
+  const distance = !isOnRoute && site.distanceM != null && format.distance(site.distanceM);
   // A site with no name has its town in its title already.
-  const whereabouts = dotted(
-    !isOnRoute && site.distanceM != null && format.distance(site.distanceM),
-    site.name && site.nearTown,
-  );
+  const whereabouts = dotted(distance, site.name && site.nearTown);
+  const flexBasis = Math.max(NARROWEST_WHEREABOUTS, distance ? widthOf(unbroken(distance)) : 0);
 
   return (
     <Card style={[styles.card, style]}>
       <Tappable onPress={onPress} style={styles.main}>
-        <Cover site={site} thumbnail style={styles.cover} />
+        <Cover site={site} thumbnail style={[styles.cover, narrow && styles.narrowCover]} />
         <View style={styles.details}>
           <View style={trailing && styles.besideButton}>
             <Text variant="heading" numberOfLines={2}>
@@ -41,7 +45,12 @@ export default function CampsiteCard({ site, onPress, onCover, trailing, extra, 
             </Text>
             <View style={styles.line}>
               {site.ratingAvg > 0 && <Score site={site} />}
-              <Text variant="small" color="textSoft" numberOfLines={1} style={styles.whereabouts}>
+              <Text
+                variant="small"
+                color="textSoft"
+                numberOfLines={1}
+                style={[styles.whereabouts, { flexBasis }]}
+              >
                 {whereabouts}
               </Text>
             </View>
@@ -108,10 +117,11 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   main: { flexDirection: "row", gap: space.sm, padding: PADDING, borderRadius: radius.lg },
   cover: { width: 88, height: 88, borderRadius: radius.sm },
+  narrowCover: { width: 68 },
   details: { flex: 1, justifyContent: "center", gap: 5 },
   besideButton: { minHeight: TOUCH, paddingEnd: TOUCH + space.xxs },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.xs },
-  whereabouts: { flexGrow: 1, flexShrink: 1, flexBasis: 70 },
+  whereabouts: { flexGrow: 1, flexShrink: 1 },
   score: { flexDirection: "row", alignItems: "center", gap: 3 },
   facilities: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", gap: space.xxs },
   onCover: { position: "absolute", top: space.xs, start: space.xs },

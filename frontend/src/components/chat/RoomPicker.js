@@ -1,21 +1,28 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
+import useWordWidth from "../../hooks/useWordWidth";
 import { countryName, countryOptions } from "../../i18n/countries";
 import { themed } from "../../theme/themed";
-import { radius, space } from "../../theme/tokens";
+import { column, radius, space } from "../../theme/tokens";
 import Icon from "../ui/Icon";
 import PickerSheet from "../ui/PickerSheet";
 import Tappable from "../ui/Tappable";
 import Text from "../ui/Text";
 
+const NARROWEST = 110;
+
+/** Takes the room that the page's title leaves. */
 export default function RoomPicker({ country, onChange }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const [picking, setPicking] = useState(false);
   const options = useMemo(() => countryOptions(i18n.language), [i18n.language]);
   const name = countryName(country, i18n.language);
+  const { width } = useWindowDimensions();
+  const titleWidth = useWordWidth("display")(t("chat.title"));
+  const maxWidth = Math.max(NARROWEST, Math.min(width, column.maxWidth) - titleWidth - space.xxxl);
 
   return (
     <>
@@ -23,10 +30,10 @@ export default function RoomPicker({ country, onChange }) {
         aria-label={t("chat.room", { country: name })}
         aria-haspopup="dialog"
         onPress={() => setPicking(true)}
-        style={styles.pill}
+        style={[styles.pill, { maxWidth }]}
       >
         <Icon name="earth-europe" size={15} color="accent" />
-        <Text variant="strong" color="onBrand" numberOfLines={1} style={styles.name}>
+        <Text variant="smallStrong" color="onBrand" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
         <Icon name="chevron-down" size={11} color="onBrandSoft" />
@@ -49,7 +56,6 @@ const useStyles = themed((colors) =>
       flexDirection: "row",
       alignItems: "center",
       gap: space.xs,
-      maxWidth: "56%",
       paddingHorizontal: space.sm,
       borderRadius: radius.pill,
       backgroundColor: colors.brandRaised,

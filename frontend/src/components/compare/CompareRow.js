@@ -8,6 +8,9 @@ import FactMark, { factWord } from "../campsite/FactMark";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 
+// Three values share one line, and would break inside their words if they grew further.
+const LARGEST_TEXT_SCALE = 1.5;
+
 /**
  * The fact's name has a line of its own, which leaves a phone's whole width to the three values.
  * A fact that is not `known` of any site says so once.
@@ -55,7 +58,12 @@ function Cell({ name, value, first }) {
       style={[styles.cell, !first && styles.divided]}
     >
       {worded ? (
-        <Text variant="small" center style={styles.words}>
+        <Text
+          variant="small"
+          center
+          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          style={styles.words}
+        >
           {value}
         </Text>
       ) : (

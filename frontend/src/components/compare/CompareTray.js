@@ -61,8 +61,11 @@ const useStyles = themed((colors) =>
       alignSelf: "center",
       gap: space.xs,
       maxWidth: "100%",
-      padding: 6,
-      borderRadius: radius.xl,
+      padding: 5,
+      borderRadius: radius.xl + 1,
+      // Parts it from a button of the same colour that scrolls under it.
+      borderWidth: 2,
+      borderColor: colors.background,
       backgroundColor: colors.brand,
       ...shadow.floating,
     },

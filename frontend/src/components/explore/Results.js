@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import useNarrowScreen from "../../hooks/useNarrowScreen";
 import useWideScreen from "../../hooks/useWideScreen";
 import { space } from "../../theme/tokens";
 import { CREDIT_HEIGHT } from "../map/MapCredit";
@@ -15,6 +16,8 @@ import SitePreview from "./SitePreview";
 export default function Results({ explore, sheetHeight }) {
   const { t } = useTranslation();
   const wide = useWideScreen();
+  // On a small phone, the count beside the switch needs the room of its icons.
+  const hasIcons = !useNarrowScreen();
   const { fontScale } = useWindowDimensions();
   const [sort, setSort] = useState("distance");
   const { view, results, stop, setStop, spot } = explore;
@@ -39,8 +42,8 @@ export default function Results({ explore, sheetHeight }) {
       <Segments
         label={t("explore.showAs")}
         options={[
-          { value: "map", icon: "map", label: t("map.label") },
-          { value: "list", icon: "list-ul", label: t("explore.list") },
+          { value: "map", icon: hasIcons && "map", label: t("map.label") },
+          { value: "list", icon: hasIcons && "list-ul", label: t("explore.list") },
         ]}
         value={stop === "map" ? "map" : "list"}
         onChange={setStop}

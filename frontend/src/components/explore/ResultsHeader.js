@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFilters } from "../../context/FiltersContext";
+import useOnline from "../../hooks/useOnline";
 import { space } from "../../theme/tokens";
 import SavedOnlyNotice from "../offline/SavedOnlyNotice";
 import PromotionBanner from "../plus/PromotionBanner";
@@ -15,6 +16,8 @@ export default function ResultsHeader({ view, results, children }) {
   const { t } = useTranslation();
   const { filterCount, clearFilters } = useFilters();
   const { query, count } = results;
+  // Offline, the banner over the map says why, and the signal's return loads them.
+  const hasFailed = useOnline() && query.isError && !query.savedOnly;
   return (
     <>
       <View style={styles.line}>
@@ -22,9 +25,7 @@ export default function ResultsHeader({ view, results, children }) {
         {children}
       </View>
       {query.savedOnly && <SavedOnlyNotice query={query} />}
-      {query.isError && !query.savedOnly && (
-        <LoadFailure inline error={query.error} onRetry={query.refetch} />
-      )}
+      {hasFailed && <LoadFailure inline error={query.error} onRetry={query.refetch} />}
       {query.isSuccess && count === 0 && (
         <View style={styles.line}>
           {filterCount > 0 && (

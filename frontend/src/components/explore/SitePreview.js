@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
   place: { flex: 1, paddingStart: space.xxs },
   next: { marginEnd: space.xs },
-  action: { flexGrow: 1, maxWidth: "100%" },
+  action: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: space.sm },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import useLocation from "../../hooks/useLocation";
 import { themed } from "../../theme/themed";
@@ -7,11 +7,16 @@ import { radius, shadow, space } from "../../theme/tokens";
 import { nearbyTarget } from "../../utils/map/targets";
 import RoundButton from "../ui/RoundButton";
 
-/** Zoom and "my location" buttons for a map's `view`. Each hands a target to `onShow`. */
-export default function MapControls({ view, livePosition, nearZoom = 0, onShow }) {
+// In a window lower than this, a column of buttons would reach under the notices at the top.
+const LOW_WINDOW = 620;
+
+/** Its `children`, then zoom and "my location" for a map's `view`, which hand targets to `onShow`. */
+export default function MapControls({ view, livePosition, nearZoom = 0, onShow, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { locating, request } = useLocation();
+  const { height, fontScale } = useWindowDimensions();
+  const inRow = height < LOW_WINDOW * fontScale && styles.row;
 
   const zoomBy = (steps) => () =>
     onShow({ lat: view.lat, lon: view.lon, zoom: Math.round(view.zoom) + steps });
@@ -22,8 +27,9 @@ export default function MapControls({ view, livePosition, nearZoom = 0, onShow }
   }
 
   return (
-    <View style={styles.controls}>
-      <View style={styles.zoom}>
+    <View style={[styles.controls, inRow]}>
+      {children}
+      <View style={[styles.zoom, inRow]}>
         <RoundButton icon="plus" variant="plain" label={t("map.zoomIn")} onPress={zoomBy(1)} />
         <RoundButton icon="minus" variant="plain" label={t("map.zoomOut")} onPress={zoomBy(-1)} />
       </View>
@@ -40,6 +46,7 @@ export default function MapControls({ view, livePosition, nearZoom = 0, onShow }
 const useStyles = themed((colors) =>
   StyleSheet.create({
     controls: { gap: space.xs, marginBottom: space.xs },
+    row: { flexDirection: "row" },
     zoom: { borderRadius: radius.pill, backgroundColor: colors.surface, ...shadow.floating },
   }),
 );

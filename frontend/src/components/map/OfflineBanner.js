@@ -5,11 +5,7 @@ import useOnline from "../../hooks/useOnline";
 import { shadow } from "../../theme/tokens";
 import Notice from "../ui/Notice";
 
-const LINES = {
-  open: ["map.offline"],
-  ended: ["map.offline", "offline.ended"],
-  none: ["map.offline", "map.cacheNeedsPlus"],
-};
+const WHY_GREY = { ended: "offline.ended", none: "map.cacheNeedsPlus" };
 
 /** Says that the map is offline and, without Plus, why all of it is grey. */
 export default function OfflineBanner({ style }) {
@@ -20,7 +16,8 @@ export default function OfflineBanner({ style }) {
     <Notice
       tone="warning"
       icon="link-slash"
-      text={LINES[access].map((key) => t(key)).join("\n")}
+      title={t("map.offline")}
+      text={WHY_GREY[access] && t(WHY_GREY[access])}
       style={[shadow.raised, style]}
     />
   );

@@ -27,8 +27,15 @@ export default function OfflineStatus({ style }) {
 
   if (access !== "open") {
     if (online) return null;
-    const text = `${t("ui.offline")}\n${t("offline.plusAdds")}`;
-    return <Notice tone="warning" icon="link-slash" text={text} style={style} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="link-slash"
+        title={t("ui.offline")}
+        text={t("offline.plusAdds")}
+        style={style}
+      />
+    );
   }
   if (!cachedAt && !refreshing) {
     const retry = { label: t("ui.retry"), onPress: refreshIfDue };

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import useAnnouncement from "../../hooks/useAnnouncement";
+import useNarrowScreen from "../../hooks/useNarrowScreen";
 import { space } from "../../theme/tokens";
 import Mark from "../ui/Mark";
 import Text from "../ui/Text";
@@ -10,6 +11,7 @@ const STEPS = 2;
 
 export default function StepHeading({ step, title, text }) {
   const { t } = useTranslation();
+  const narrow = useNarrowScreen();
   useAnnouncement(step > 1 && title);
   return (
     <View style={styles.heading}>
@@ -22,7 +24,7 @@ export default function StepHeading({ step, title, text }) {
           {t("onboarding.step", { step, steps: STEPS })}
         </Text>
       </View>
-      <Text variant="display" level={1}>
+      <Text variant={narrow ? "title" : "display"} level={1}>
         {title}
       </Text>
       <Text color="textSoft">{text}</Text>

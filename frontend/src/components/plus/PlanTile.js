@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import useWordWidth from "../../hooks/useWordWidth";
 import { themed } from "../../theme/themed";
 import { radius, shadow, space } from "../../theme/tokens";
 import Icon from "../ui/Icon";
@@ -9,27 +10,32 @@ import Tappable from "../ui/Tappable";
 import Text from "../ui/Text";
 
 const NARROWEST = 130;
+const EDGES = 32;
+const TICK = 20;
 
 export default function PlanTile({ offer: { plan, price }, percentSaved, chosen, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const flexBasis = NARROWEST * useWindowDimensions().fontScale;
+  const name = t(`plus.plans.${plan}`);
+  const nameWidth = useWordWidth("strong")(name) + space.xxs + TICK;
+  const priceWidth = useWordWidth("title")(price);
+  const minWidth = Math.max(NARROWEST, nameWidth + EDGES, priceWidth + EDGES);
   return (
     <Tappable
       role="radio"
       aria-checked={chosen}
-      style={[styles.card, chosen && styles.chosen, { flexBasis }]}
+      style={[styles.card, chosen && styles.chosen, { minWidth }]}
       {...props}
     >
       <View style={styles.line}>
         <Text variant="strong" style={styles.name}>
-          {t(`plus.plans.${plan}`)}
+          {name}
         </Text>
         <Icon
           name={chosen ? "circle-check" : "circle"}
           color={chosen ? "primary" : "outline"}
           outline={!chosen}
-          size={20}
+          size={TICK}
         />
       </View>
       <Text variant="title">{price}</Text>
@@ -43,7 +49,7 @@ export default function PlanTile({ offer: { plan, price }, percentSaved, chosen,
 const useStyles = themed((colors) =>
   StyleSheet.create({
     card: {
-      flexGrow: 1,
+      flex: 1,
       gap: space.xxs,
       padding: space.sm,
       paddingStart: space.md,

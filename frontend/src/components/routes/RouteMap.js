@@ -6,7 +6,6 @@ import { StyleSheet } from "react-native";
 
 import useLivePosition from "../../hooks/useLivePosition";
 import useRouteCamera from "../../hooks/useRouteCamera";
-import { space } from "../../theme/tokens";
 import { destinationName, stepText } from "../../utils/routeText";
 import KnownSiteMarkers from "../map/KnownSiteMarkers";
 import MapControls from "../map/MapControls";
@@ -43,17 +42,15 @@ export default function RouteMap({ points, destination, step, along, insets, cov
   const sites = useMemo(() => along.sites?.filter(({ id }) => id !== endId), [along.sites, endId]);
 
   const controls = camera.view && !bare && (
-    <>
+    <MapControls view={camera.view} livePosition={position} onShow={show}>
       {points && (
         <RoundButton
           icon="route"
           label={t("route.wholeRoute")}
           onPress={() => show(camera.whole)}
-          style={styles.control}
         />
       )}
-      <MapControls view={camera.view} livePosition={position} onShow={show} />
-    </>
+    </MapControls>
   );
 
   return (
@@ -84,7 +81,3 @@ export default function RouteMap({ points, destination, step, along, insets, cov
     </TileMap>
   );
 }
-
-const styles = StyleSheet.create({
-  control: { marginBottom: space.xxs },
-});

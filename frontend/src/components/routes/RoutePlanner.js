@@ -9,7 +9,7 @@ import NavigateButton from "./NavigateButton";
 import RouteLayout from "./RouteLayout";
 import RouteNotes from "./RouteNotes";
 import RouteProblem from "./RouteProblem";
-import RouteSummary from "./RouteSummary";
+import RouteSummary, { summaryButton } from "./RouteSummary";
 import SaveRouteButton from "./SaveRouteButton";
 import TravelModes from "./TravelModes";
 import StartAndVehicle from "./StartAndVehicle";
@@ -30,8 +30,13 @@ export default function RoutePlanner({ destination }) {
 
   const summary = route ? (
     <RouteSummary route={route}>
-      <SaveRouteButton route={route} start={start} destination={destination} />
-      <NavigateButton destination={destination} mode={mode} />
+      <SaveRouteButton
+        route={route}
+        start={start}
+        destination={destination}
+        style={summaryButton}
+      />
+      <NavigateButton destination={destination} mode={mode} style={summaryButton} />
     </RouteSummary>
   ) : (
     <RouteSummary
@@ -45,7 +50,12 @@ export default function RoutePlanner({ destination }) {
       <RouteLayout destination={destination} route={route} summary={summary} problem={problem}>
         {problem && (
           <RouteProblem problem={problem} onChooseStart={askForStart} onRetry={plan.retry}>
-            <NavigateButton variant="secondary" destination={destination} mode={mode} />
+            <NavigateButton
+              variant="secondary"
+              destination={destination}
+              mode={mode}
+              style={summaryButton}
+            />
           </RouteProblem>
         )}
         <TravelModes />

@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import useAnnouncement from "../../hooks/useAnnouncement";
 import useFormat from "../../hooks/useFormat";
+import useWordWidth from "../../hooks/useWordWidth";
 import { space, TOUCH } from "../../theme/tokens";
-import { dotted } from "../../utils/format";
+import { dotted, unbroken } from "../../utils/format";
 import { durationText } from "../../utils/routeText";
 import Spinner from "../ui/Spinner";
 import Text from "../ui/Text";
@@ -16,13 +17,19 @@ export default function RouteSummary({ route, status, busy, children }) {
   const [headline, detail] = route
     ? [durationText(t, route.durationS), format.distance(route.distanceM)].filter(Boolean)
     : [status];
+  const widthOf = useWordWidth("title");
   useAnnouncement(dotted(headline, detail));
 
   return (
     <View style={styles.summary}>
       {busy && <Spinner aria-hidden />}
-      <View role="status" style={styles.figures}>
-        <Text variant="title">{headline}</Text>
+      <View
+        role="status"
+        style={[styles.figures, { flexBasis: route ? widthOf(unbroken(headline)) : 0 }]}
+      >
+        <Text variant="title" style={styles.headline}>
+          {headline}
+        </Text>
         {detail && (
           <Text variant="small" color="textSoft">
             {detail}
@@ -34,6 +41,9 @@ export default function RouteSummary({ route, status, busy, children }) {
   );
 }
 
+/** For each of the buttons, so that together they fill a line of their own. */
+export const summaryButton = { flexGrow: 1, maxWidth: "100%" };
+
 const styles = StyleSheet.create({
   summary: {
     flexDirection: "row",
@@ -43,6 +53,16 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: TOUCH,
   },
-  figures: { flexGrow: 1, flexShrink: 1, paddingStart: space.xxs },
-  buttons: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, gap: space.xs },
+  // They take the spare room beside the buttons, which grow only on a line of their own.
+  figures: {
+    flexGrow: 1000,
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: space.xs,
+    paddingStart: space.xxs,
+  },
+  headline: { flexShrink: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", flexGrow: 1, flexShrink: 1, gap: space.xs },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import useFormat from "../../hooks/useFormat";
 import useRouteActions from "../../hooks/useRouteActions";
 import { space } from "../../theme/tokens";
-import { dotted } from "../../utils/format";
+import { dotted, unbroken } from "../../utils/format";
 import { durationText, routeTitle } from "../../utils/routeText";
 import PendingMark from "../outbox/PendingMark";
 import Card from "../ui/Card";
@@ -40,7 +40,7 @@ export default function SavedRouteCard({ route }) {
               {dotted(
                 t(`route.modes.${route.mode}`),
                 format.distance(route.distanceM),
-                durationText(t, route.durationS)?.replaceAll(" ", "\u00a0"),
+                unbroken(durationText(t, route.durationS)),
               )}
             </Text>
           </View>

@@ -53,5 +53,10 @@ export default function NewcomerStep({ onSubmit, onBack }) {
 
 const styles = StyleSheet.create({
   // Lines its icon up with the box above, and its words with the box's label.
-  reading: { alignSelf: "flex-start", gap: space.md, paddingHorizontal: space.xs },
+  reading: {
+    alignSelf: "flex-start",
+    gap: space.md,
+    maxWidth: "100%",
+    paddingHorizontal: space.xs,
+  },
 });

@@ -15,7 +15,17 @@ const ICONS = {
   danger: "circle-exclamation",
 };
 
-export default function Notice({ tone = "accent", icon = ICONS[tone], text, action, style }) {
+// From this many characters on, a text needs more of the line than an action beside it may leave.
+const LONG_TEXT = 60;
+
+export default function Notice({
+  tone = "accent",
+  icon = ICONS[tone],
+  title,
+  text,
+  action,
+  style,
+}) {
   const { ground, ink } = tones[tone];
   const backgroundColor = useColors()[ground];
   const urgent = tone === "danger";
@@ -23,11 +33,12 @@ export default function Notice({ tone = "accent", icon = ICONS[tone], text, acti
 
   return (
     <View role={urgent ? "alert" : "status"} style={[styles.notice, { backgroundColor }, style]}>
-      <View style={styles.message}>
+      <View style={[styles.message, text?.length >= LONG_TEXT && styles.long]}>
         <Icon name={icon} color={ink} />
-        <Text variant="small" style={styles.text}>
-          {text}
-        </Text>
+        <View style={styles.words}>
+          {title ? <Text variant="smallStrong">{title}</Text> : null}
+          {text ? <Text variant="small">{text}</Text> : null}
+        </View>
       </View>
       {action && <Button variant="quiet" compact style={styles.action} {...action} />}
     </View>
@@ -40,18 +51,14 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "flex-end",
-    columnGap: space.xs,
+    gap: space.xs,
     paddingHorizontal: 14,
+    paddingVertical: space.sm,
     borderRadius: radius.sm,
   },
-  message: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 180,
-    flexDirection: "row",
-    gap: 10,
-    paddingVertical: space.sm,
-  },
-  text: { flexShrink: 1 },
-  action: { flexShrink: 1, paddingHorizontal: space.xxs },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 165, flexDirection: "row", gap: 10 },
+  long: { flexBasis: 220 },
+  words: { flexShrink: 1 },
+  // The target is taller than its words, and borrows the space around them.
+  action: { flexShrink: 1, marginVertical: -space.sm, paddingHorizontal: space.xxs },
 });

@@ -7,7 +7,7 @@ import PendingMark from "../../components/outbox/PendingMark";
 import NavigateButton from "../../components/routes/NavigateButton";
 import RouteLayout from "../../components/routes/RouteLayout";
 import RouteNotes from "../../components/routes/RouteNotes";
-import RouteSummary from "../../components/routes/RouteSummary";
+import RouteSummary, { summaryButton } from "../../components/routes/RouteSummary";
 import StartAndVehicle from "../../components/routes/StartAndVehicle";
 import BlankState from "../../components/ui/BlankState";
 import Button from "../../components/ui/Button";
@@ -66,8 +66,9 @@ export default function SavedRouteScreen({ navigation, route: { params } }) {
             variant="secondary"
             label={t("route.saved.planAgain")}
             onPress={planAgain}
+            style={summaryButton}
           />
-          <NavigateButton destination={destination} mode={route.mode} />
+          <NavigateButton destination={destination} mode={route.mode} style={summaryButton} />
         </RouteSummary>
       }
     >

@@ -1,7 +1,8 @@
 import { statedFact } from "@campfern/common/campsite";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import useWordWidth from "../../../hooks/useWordWidth";
 import { themed } from "../../../theme/themed";
 import { radius, shadow, space } from "../../../theme/tokens";
 import Icon from "../../ui/Icon";
@@ -11,23 +12,33 @@ import { FACT_ICONS } from "../factIcons";
 import FactMark from "../FactMark";
 
 const NARROWEST_TILE = 100;
+const TILE_EDGES = 2 * (space.xxs + 1);
 
 /** A tile for each of `facts`: raised for yes, sunken for no, and only an outline for not known. */
 export default function FactGrid({ site, facts, onOpen }) {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const widthOf = useWordWidth("smallStrong");
+  const names = facts.map((fact) => t(`campsite.facts.${fact}`)).join(" ");
+  const minWidth = Math.max(NARROWEST_TILE, widthOf(names) + TILE_EDGES);
   return (
     <View role="list" style={styles.grid}>
       {facts.map((fact) => (
-        <Tile key={fact} fact={fact} value={statedFact(site, fact)} onPress={() => onOpen(fact)} />
+        <Tile
+          key={fact}
+          fact={fact}
+          value={statedFact(site, fact)}
+          minWidth={minWidth}
+          onPress={() => onOpen(fact)}
+        />
       ))}
     </View>
   );
 }
 
-function Tile({ fact, value, onPress }) {
+function Tile({ fact, value, minWidth, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const minWidth = NARROWEST_TILE * Math.min(2, useWindowDimensions().fontScale);
   const ground = { true: styles.yes, false: styles.no, null: styles.notKnown }[value];
   return (
     <View role="listitem" style={[styles.place, { minWidth }]}>

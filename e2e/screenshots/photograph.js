@@ -11,10 +11,7 @@ for (const [name, setUp] of await findScenes()) {
     for (const { viewport, folder, misfitsFile } of metadata.looks) {
       await page.setViewportSize(viewport);
       await waitUntilStill(page);
-      if (metadata.largeText) {
-        await doubleText(page);
-        await waitUntilStill(page);
-      }
+      while (metadata.largeText && (await doubleText(page))) await waitUntilStill(page);
       await page.screenshot({ path: path.join(folder, `${name}.png`), animations: "disabled" });
       for (const misfit of await findMisfits(page)) {
         await appendFile(misfitsFile, `  ${name}: ${misfit}\n`);

@@ -1,6 +1,6 @@
 /**
- * Stands in for a phone's text size of 200%. As there, icons, initials and the map keep their size,
- * and the tab bar's labels shrink to fit.
+ * Stands in for a phone's text size of 200%, and resolves to how many more texts it found. As there,
+ * titles grow less, and icons, tabs and the map keep their size. The app's `fontScale` stays 1.
  */
 export const doubleText = (page) =>
   page.evaluate(() => {
@@ -12,9 +12,11 @@ export const doubleText = (page) =>
       .map((text) => [text, getComputedStyle(text).fontSize, getComputedStyle(text).lineHeight]);
     for (const [text, fontSize, lineHeight] of sizes) {
       text.dataset.doubled = "";
-      text.style.fontSize = `calc(2 * ${fontSize})`;
-      text.style.lineHeight = `calc(2 * ${lineHeight})`;
+      const scale = { "30px": 1.3, "22px": 1.6 }[fontSize] ?? 2;
+      text.style.fontSize = `calc(${scale} * ${fontSize})`;
+      text.style.lineHeight = `calc(${scale} * ${lineHeight})`;
     }
+    return sizes.length;
 
     function hasOwnText({ childNodes }) {
       return [...childNodes].some((node) => node.nodeType === Node.TEXT_NODE);

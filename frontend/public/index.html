@@ -36,6 +36,7 @@
       /* An empty field has no letter to take its direction from. */
       :placeholder-shown {
         direction: inherit;
+        text-overflow: ellipsis;
       }
       /* The browser's own ring would lie under the tiles, or outside the window. */
       .leaflet-container:focus-visible::after {

@@ -1,8 +1,14 @@
-import { useColorScheme } from "react-native";
+import { Appearance } from "react-native";
+import { createStore, useStore } from "zustand";
 
 import { palettes } from "./tokens";
 
-export const useScheme = () => (useColorScheme() === "dark" ? "dark" : "light");
+// Not useColorScheme, which asks the browser at every render: Chromium drops the news of a change
+// that someone has already asked about, and most of the app then keeps its old colours.
+const systemScheme = createStore(() => Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => systemScheme.setState(colorScheme));
+
+export const useScheme = () => (useStore(systemScheme) === "dark" ? "dark" : "light");
 
 export const useColors = () => palettes[useScheme()];
 

@@ -6,7 +6,13 @@ import { SECOND } from "../core/time.js";
 /** Room for the longest message, even with every character written as an escape. */
 export const MAX_FRAME_BYTES = 16 * 1024;
 
-const CLOSE_CODES = { stopping: 1001, too_fast: 1008, out_of_touch: 1013, unauthenticated: 4401 };
+const CLOSE_CODES = {
+  stopping: 1001,
+  too_fast: 1008,
+  too_many: 1008,
+  out_of_touch: 1013,
+  unauthenticated: 4401,
+};
 
 export const closeSocket = (socket, reason) => socket.close(CLOSE_CODES[reason], reason);
 

@@ -10,6 +10,7 @@ import { MAX_FRAMES_PER_BEAT } from "../../app/api/chat/line.js";
 import { MAX_FRAME_BYTES } from "../../app/api/sockets.js";
 import { announce } from "../../app/db/announcements.js";
 import { openSession } from "../../app/services/accounts/sessions.js";
+import { MAX_SOCKETS_PER_USER } from "../../app/services/chat/hub.js";
 import { MAX_REVISED } from "../../app/services/chat/revisions.js";
 import {
   connect,
@@ -85,7 +86,7 @@ test("delivery takes one query, however many read", async (t) => {
   const { id } = await say(writer, room, "Hello");
   await nextMessage(writer);
   const readers = await Promise.all(
-    Array.from({ length: 30 }, () => joinRoom(server, writer, room)),
+    (await addPeople(server, 30)).map((person) => joinRoom(server, person, room)),
   );
   const query = t.mock.method(ctx.db.$client, "query");
   await announce(ctx, { type: "posted", country: room, id });
@@ -196,6 +197,19 @@ test("a socket is closed for too large a frame, and for too many", async () => {
   wordy.socket.send("x".repeat(MAX_FRAME_BYTES + 1));
   for (let sent = 0; sent <= 2 * MAX_FRAMES_PER_BEAT; sent += 1) hasty.send({ type: "leave" });
   assert.deepEqual([await wordy.closed, await hasty.closed], [1009, 1008]);
+});
+
+test("too many sockets close their user's oldest, and no other", async () => {
+  const [room, bystander, person] = await gather(2);
+  const secondOldest = await joinRoom(server, person, room);
+  const kept = [bystander];
+  for (let opened = 0; opened < MAX_SOCKETS_PER_USER; opened += 1) {
+    kept.push(await joinRoom(server, person, room));
+  }
+  assert.deepEqual([await person.closed, await secondOldest.closed], [1008, 1008]);
+
+  await say(bystander, room, "Still there?");
+  for (const one of kept) assert.equal((await nextMessage(one)).text, "Still there?");
 });
 
 test("heartbeats can be seen, and a socket that does not answer is dropped", async (t) => {

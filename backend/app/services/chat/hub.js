@@ -3,6 +3,8 @@ import { blockedIdsOf } from "../blocks/blocks.js";
 import { createAudience } from "./audience.js";
 import { createDeliveries } from "./delivery.js";
 
+export const MAX_SOCKETS_PER_USER = 20;
+
 /** Passes what any instance announces on to the readers of this one. A reader is one socket. */
 export async function openHub(ctx) {
   const audience = createAudience();
@@ -49,6 +51,9 @@ export async function openHub(ctx) {
         unblocks: 0,
       };
       users.add(id, reader);
+      // The oldest go, since they are the likeliest to have lost their signal.
+      const surplus = [...users.of(id)].slice(0, -MAX_SOCKETS_PER_USER);
+      for (const older of surplus) older.close("too_many");
       if (!listening) close("out_of_touch");
       return reader;
     },

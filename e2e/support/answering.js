@@ -1,3 +1,5 @@
+import { pressLike } from "./buttons.js";
+
 /** The choice called `label` in the question about `fact`. */
 export const choiceOf = (scope, t, fact, label) =>
   scope
@@ -7,7 +9,7 @@ export const choiceOf = (scope, t, fact, label) =>
 /** Taps a fact on Campsite Detail, and resolves to its sheet. */
 export async function openFact(page, t, fact) {
   const name = t(`campsite.facts.${fact}`);
-  await page.getByRole("button", { name }).click();
+  await pressLike(page, name);
   const sheet = page.getByRole("dialog", { name });
   await sheet.waitFor();
   return sheet;

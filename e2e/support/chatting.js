@@ -1,3 +1,5 @@
+import { press } from "./buttons.js";
+
 export const composerOf = ({ page, t }) => page.getByRole("textbox", { name: t("chat.message") });
 
 /** The bubble of a message, as opposed to a quote of it. */
@@ -27,15 +29,12 @@ export async function openRoom({ openApp }, person, country, query = "") {
 
 export async function write({ page, t }, text) {
   await composerOf({ page, t }).fill(text);
-  await page.getByRole("button", { name: t("chat.send"), exact: true }).click();
+  await press(page, t("chat.send"));
   await bubbleOf({ page, t }, text).waitFor();
 }
 
 /** Opens a message's menu, and takes the entry with the text `key`. */
 export async function actOn({ page, t }, text, key) {
   await bubbleOf({ page, t }, text).click();
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: t(key), exact: true })
-    .click();
+  await press(page.getByRole("dialog"), t(key));
 }

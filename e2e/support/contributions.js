@@ -12,6 +12,7 @@ import {
   reportThrice,
 } from "@campfern/backend/testing/community";
 
+import { press } from "./buttons.js";
 import { goOffline, restartApp } from "./device.js";
 import { drawView, writeReview } from "./posts.js";
 
@@ -53,7 +54,7 @@ export async function openWithUnsentReview({ openApp, t }, camper, site) {
   const page = await openApp(`/campsites/${site.id}/review`, { as: camper });
   await writeReview(page, t, { rating: 5, text: UNSENT_REVIEW });
   await goOffline(page);
-  await page.getByRole("button", { name: t("reviews.post"), exact: true }).click();
+  await press(page, t("reviews.post"));
   await page.waitForURL((url) => !url.pathname.endsWith("/review"));
   await restartApp(page, "/profile");
   return page;

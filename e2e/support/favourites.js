@@ -1,5 +1,6 @@
 import { addCollection, addRouteTo } from "@campfern/backend/testing/collections";
 
+import { pressLike } from "./buttons.js";
 import { addValley } from "./exploring.js";
 
 export const SUMMER = "Summer 26/27";
@@ -22,6 +23,6 @@ export const heartOf = ({ page, t }, { name }) =>
   page.getByRole("checkbox", { name: t("favourites.save", { name }) });
 
 export async function chooseFromMenu({ page, t }, name, choice) {
-  await page.getByRole("button", { name: t("favourites.options", { name }) }).click();
-  await page.getByRole("dialog").getByRole("button", { name: choice }).click();
+  await pressLike(page, t("favourites.options", { name }));
+  await pressLike(page.getByRole("dialog"), choice);
 }

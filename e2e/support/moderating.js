@@ -1,6 +1,8 @@
 import { decide, ok } from "@campfern/backend/testing/community";
 import { QUEUES } from "@campfern/common/community";
 
+import { press, pressLike } from "./buttons.js";
+
 /** A new moderator, who has cleared the queues of whatever this worker's earlier tests left there. */
 export async function addModerator(server) {
   const moderator = await server.addPerson({ role: "moderator" });
@@ -13,9 +15,7 @@ export async function addModerator(server) {
 
 /** Opens the menu on a post by `author`, and gives the sheet. */
 export async function openPostMenu({ page, t }, author) {
-  await page
-    .getByRole("button", { name: t("reviews.options", { name: author.displayName }) })
-    .click();
+  await pressLike(page, t("reviews.options", { name: author.displayName }));
   return page.getByRole("dialog");
 }
 
@@ -24,11 +24,10 @@ export const cardWith = (page, text) => page.getByRole("article").filter({ hasTe
 
 /** Presses the button with the text `key` in `place`, and the same one in the sheet that it opens. */
 export async function pressAndConfirm({ page, t }, place, key, note) {
-  const button = { name: t(key), exact: true };
-  await place.getByRole("button", button).click();
+  await press(place, t(key));
   const sheet = page.getByRole("dialog");
   if (note) await sheet.getByRole("textbox").fill(note);
-  await sheet.getByRole("button", button).click();
+  await press(sheet, t(key));
   await sheet.waitFor({ state: "detached" });
 }
 

@@ -2,6 +2,8 @@ import { addSite } from "@campfern/backend/testing/campsites";
 import { addPhoto, addReply, addReview, makeOwner } from "@campfern/backend/testing/community";
 import sharp from "sharp";
 
+import { pressLike } from "./buttons.js";
+
 const SKIES = [0xa9d3ee, 0xf6c99a, 0xd9c7ee, 0xbfe3dc, 0xf3b3a4];
 
 function colourAt(x, y, number) {
@@ -38,7 +40,7 @@ export const countKeptPhotos = (page) =>
 /** Picks `images` from the library, in the form that is open. */
 export async function pickPhotos(page, t, images) {
   const opened = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: t("photos.sources.library") }).click();
+  await pressLike(page, t("photos.sources.library"));
   const asFile = (buffer, index) => ({ name: `${index}.jpg`, mimeType: "image/jpeg", buffer });
   await (await opened).setFiles(images.map(asFile));
 }

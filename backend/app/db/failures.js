@@ -5,7 +5,7 @@ import { OperatorError } from "../core/errors.js";
 
 const driverError = (error) => (error instanceof DrizzleQueryError ? error.cause : error);
 
-export const sqlState = (error) => driverError(error).code;
+const sqlState = (error) => driverError(error).code;
 
 export const breaksUnique = (error, constraint) =>
   sqlState(error) === "23505" && driverError(error).constraint === constraint;

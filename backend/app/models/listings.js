@@ -32,7 +32,7 @@ export const RANK_PER_TENTH = 2 ** 24;
 // A query must repeat a partial index's condition to use it.
 export const hasAnyTrait = (mask) => sql.raw(`traits & ${mask} <> 0`);
 export const IS_PRICED = hasAnyTrait(maskOf(COSTS, PRICE_BANDS));
-export const IS_RATED = sql.raw(`rank >= ${RANK_PER_TENTH}`);
+const IS_RATED = sql.raw(`rank >= ${RANK_PER_TENTH}`);
 
 /** What the map and the list need of each campsite that is not hidden. */
 export const listings = pgTable(

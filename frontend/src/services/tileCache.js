@@ -3,7 +3,7 @@ import { isWholePng } from "@campfern/common/png";
 import { settings } from "../database/settings";
 import { readTile, removeTile, tileGroups } from "../database/tileFiles";
 
-export const MAX_TILE_BYTES = 500_000_000;
+const MAX_TILE_BYTES = 500_000_000;
 
 const SWEPT_AT = "tilesSweptAt";
 const SWEEP_EVERY_MS = 10 * 60_000;

@@ -24,7 +24,7 @@ export function toPixel({ lat, lon }, zoom) {
   };
 }
 
-export function toPosition({ x, y }, zoom) {
+function toPosition({ x, y }, zoom) {
   const northing = (0.5 - y / worldSize(zoom)) * 2 * Math.PI;
   return { lat: toDegrees(Math.atan(Math.sinh(northing))), lon: (x / worldSize(zoom) - 0.5) * 360 };
 }

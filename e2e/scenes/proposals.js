@@ -29,7 +29,8 @@ const openOwnSite = (scene, screen) =>
 async function openSuggestion({ server, patch, openApp, t }) {
   await addSampleSites(server, patch);
   const page = await openApp(suggestAt(patch.at(3.1, 4.15)), { as: await server.addPerson() });
-  return showing(page, t("explore.preview.open"));
+  await page.getByRole("button", { name: t("suggest.pin.confirm"), disabled: false }).waitFor();
+  return page;
 }
 
 const correcting = (key) => async (scene) => {

@@ -131,6 +131,7 @@ test("the inbox has words for every outcome, and each contribution shows its sta
     "My reviews": ["Under review", "Home Farm"],
   })) {
     await page.getByRole("radio", { name: list }).click();
+    await expect(page.getByRole("radio", { name: list })).toBeInViewport({ ratio: 0.99 });
     for (const text of texts) await expect(shown(page, text)).toBeVisible();
   }
 

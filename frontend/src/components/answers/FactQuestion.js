@@ -1,6 +1,6 @@
 import { choicesFor, NOT_SURE } from "@campfern/common/answers";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import useFormat from "../../hooks/useFormat";
 import { space } from "../../theme/tokens";
@@ -10,16 +10,10 @@ import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 
-// Widths do not follow the labels, or the tick would shift the choices under the thumb.
-function widthOf(value) {
-  if (value === NOT_SURE) return 104;
-  return typeof value === "boolean" ? 64 : 120;
-}
-
 export default function FactQuestion({ fact, answers, style }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const choices = choicesFor(fact);
   const question = t(`answers.questions.${fact}`);
   const labelOf = (value) =>
     value === NOT_SURE ? t("answers.notSure") : valueText(fact, value, { t, format });
@@ -33,14 +27,15 @@ export default function FactQuestion({ fact, answers, style }) {
         </Text>
       </View>
       <View role="radiogroup" aria-label={question} style={styles.choices}>
-        {choicesFor(fact).map((value) => (
+        {choices.map((value) => (
           <Chip
             key={String(value)}
+            steady
             role="radio"
             label={labelOf(value)}
             selected={answers.mine[fact] === value}
             onPress={() => answers.answer(fact, value)}
-            style={[styles.choice, { flexBasis: widthOf(value) * fontScale }]}
+            style={[styles.choice, choices.length > 3 && styles.paired]}
           />
         ))}
       </View>
@@ -54,4 +49,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   choices: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   choice: { flexGrow: 1 },
+  paired: { minWidth: "45%" },
 });

@@ -45,7 +45,7 @@ export default function ContributionCard({ item, trailing, children }) {
 const styles = StyleSheet.create({
   card: { gap: space.xs },
   head: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
-  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 195 },
   line: { flexDirection: "row", alignItems: "center", gap: space.xxs },
   name: { flexShrink: 1 },
 });

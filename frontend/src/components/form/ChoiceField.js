@@ -21,6 +21,8 @@ export default function ChoiceField({ form, name, label, hint, options, multiple
             role={multiple ? "checkbox" : "radio"}
             selected={chosen.includes(value)}
             onPress={() => field.onChange(multiple ? toggled(value) : value)}
+            steady={!chip.icon}
+            style={styles.chip}
             {...chip}
           />
         ))}
@@ -31,4 +33,5 @@ export default function ChoiceField({ form, name, label, hint, options, multiple
 
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  chip: { flexGrow: 1 },
 });

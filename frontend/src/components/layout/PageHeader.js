@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { use } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import useScreenTitle from "../../hooks/useScreenTitle";
@@ -11,11 +11,17 @@ import { column, radius, space, TOUCH } from "../../theme/tokens";
 import Text from "../ui/Text";
 import BackButton from "./BackButton";
 
+// On a narrow phone, a word this long would break in the usual type.
+const LONG_WORD = /\p{L}{15}/u;
+const NARROW_BELOW = 380;
+
 export default function PageHeader({ title, subtitle, onBack, actions, children }) {
   const styles = useStyles();
   const focused = useIsFocused();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const hasBack = onBack === undefined ? !isTab : onBack !== null;
+  const isTight = useWindowDimensions().width < NARROW_BELOW && LONG_WORD.test(title);
+  const [usual, smaller] = hasBack ? ["title", "heading"] : ["display", "title"];
   useScreenTitle(title);
 
   return (
@@ -25,7 +31,7 @@ export default function PageHeader({ title, subtitle, onBack, actions, children 
         <View style={styles.line}>
           {hasBack && <BackButton variant="onBrand" onPress={onBack} />}
           <View style={[styles.words, !hasBack && styles.inset]}>
-            <Text variant={hasBack ? "title" : "display"} color="onBrand" level={1}>
+            <Text variant={isTight ? smaller : usual} color="onBrand" level={1}>
               {title}
             </Text>
             {subtitle ? (

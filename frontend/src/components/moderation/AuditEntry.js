@@ -91,7 +91,13 @@ export default function AuditEntry({ entry }) {
 }
 
 const styles = StyleSheet.create({
-  foot: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
-  byline: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  foot: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: space.xs,
+  },
+  byline: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   undone: { alignSelf: "center" },
 });

@@ -6,6 +6,7 @@ import useSchemaForm from "../../hooks/useSchemaForm";
 import { campsiteName } from "../../utils/campsiteName";
 import ProseField from "../form/ProseField";
 import SubmitButton from "../form/SubmitButton";
+import FactChanges from "../proposals/FactChanges";
 import PersonLine from "../safety/PersonLine";
 import ModalSheet from "../ui/ModalSheet";
 import Text from "../ui/Text";
@@ -34,6 +35,7 @@ export default function DecisionSheet({ visible, item, decision, onDecide, onClo
       ) : (
         <PersonLine person={item.author} detail={about} />
       )}
+      {item.changes?.length > 0 && <FactChanges changes={item.changes} />}
       {effect && <Text color="textSoft">{t(effect)}</Text>}
       {takesNote && (
         <ProseField form={form} name="note" label={t("moderation.note")} max={MAX_NOTE_LENGTH} />

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import useFormat from "../../hooks/useFormat";
 import useModeratorTools from "../../hooks/useModeratorTools";
+import { space } from "../../theme/tokens";
 import { dotted } from "../../utils/format";
 import PostMenu from "../posts/PostMenu";
 import PersonLine from "../safety/PersonLine";
@@ -26,9 +28,13 @@ export default function FromAuthor({ item, detail, sentAt = item.createdAt, chil
           author.suspendedAt && <Tag tone="danger" icon="ban" label={t("moderation.suspended")} />
         }
       >
-        <PostMenu post={item} actions={actions} busy={suspension.busy} />
+        <PostMenu post={item} actions={actions} busy={suspension.busy} style={styles.menu} />
       </PersonLine>
       {children}
     </Inset>
   );
 }
+
+const styles = StyleSheet.create({
+  menu: { marginHorizontal: -space.xs },
+});

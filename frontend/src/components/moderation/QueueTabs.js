@@ -2,6 +2,7 @@ import { QUEUES } from "@campfern/common/community";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
+import useChosenInView from "../../hooks/useChosenInView";
 import useFormat from "../../hooks/useFormat";
 import useQueueCounts from "../../hooks/useQueueCounts";
 import { themed } from "../../theme/themed";
@@ -17,6 +18,7 @@ export default function QueueTabs({ value, onChange }) {
   const styles = useStyles();
   const format = useFormat();
   const counts = useQueueCounts();
+  const { strip, option } = useChosenInView(value);
 
   return (
     <ScrollView
@@ -26,6 +28,7 @@ export default function QueueTabs({ value, onChange }) {
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.tabs}
+      {...strip}
     >
       {QUEUES.map((queue) => (
         <Tappable
@@ -34,6 +37,7 @@ export default function QueueTabs({ value, onChange }) {
           aria-selected={queue === value}
           onPress={() => onChange(queue)}
           style={[styles.tab, queue === value && styles.chosen]}
+          {...option(queue)}
         >
           <Text variant="title" color={queue === value ? "onAccent" : "onBrand"} center>
             {counts ? format.number(counts[queue]) : NOT_COUNTED}

@@ -4,7 +4,7 @@ import { useDialogs } from "../../context/DialogContext";
 import { discardRow } from "../../services/outbox/outbox";
 import Button from "../ui/Button";
 
-export default function DiscardButton({ row }) {
+export default function DiscardButton({ row, ...button }) {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const label = t("outbox.discard");
@@ -14,5 +14,5 @@ export default function DiscardButton({ row }) {
     if (await confirm(question)) await discardRow(row);
   }
 
-  return <Button compact variant="quiet" label={label} onPress={askFirst} />;
+  return <Button compact variant="quiet" label={label} onPress={askFirst} {...button} />;
 }

@@ -18,20 +18,16 @@ export default function RefusedNotice({ row, onEdit }) {
   const openEditor = () => navigation.navigate(screen, { ...params, refusedId: row.id });
   // There is no form here to put a field's objection beside.
   const [reason] = Object.values(row.refusal.fields ?? {});
+  const look = { compact: true, variant: "secondary", style: styles.action };
 
   return (
     <View style={styles.refusal}>
       <Notice tone="danger" text={errorText(t, { ...row.refusal, fields: { reason } })} />
       <View style={styles.actions}>
-        <DiscardButton row={row} />
-        <Button compact variant="quiet" label={t("ui.retry")} onPress={() => retryRow(row)} />
+        <DiscardButton {...look} row={row} />
+        <Button {...look} label={t("ui.retry")} onPress={() => retryRow(row)} />
         {(onEdit || screen) && (
-          <Button
-            compact
-            variant="secondary"
-            label={t("outbox.edit")}
-            onPress={onEdit ?? openEditor}
-          />
+          <Button {...look} label={t("outbox.edit")} onPress={onEdit ?? openEditor} />
         )}
       </View>
     </View>
@@ -40,5 +36,6 @@ export default function RefusedNotice({ row, onEdit }) {
 
 const styles = StyleSheet.create({
   refusal: { alignSelf: "stretch", gap: space.xs },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: space.xxs },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  action: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: space.sm },
 });

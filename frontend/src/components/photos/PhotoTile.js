@@ -24,15 +24,26 @@ export default function PhotoTile({ photo, style }) {
         label={t("photos.by", { name: author.displayName })}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.status}>
-        <PostStatus brief post={photo} />
-        {row?.state === "sending" && <UploadMeter row={row} />}
-      </View>
+      {row?.state === "sending" && (
+        <View style={styles.meter}>
+          <UploadMeter row={row} />
+        </View>
+      )}
+      <PostStatus brief post={photo} style={styles.ribbon} />
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { justifyContent: "flex-end", overflow: "hidden", borderRadius: radius.sm },
-  status: { gap: space.xxs, padding: 6 },
+  meter: { padding: 6 },
+  // From edge to edge, since one long word can need all of a small tile.
+  ribbon: {
+    alignSelf: "stretch",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    rowGap: 0,
+    paddingHorizontal: space.xxs,
+    borderRadius: 0,
+  },
 });

@@ -7,6 +7,7 @@ import { apiAddress } from "../../services/api/client";
 import { space } from "../../theme/tokens";
 import { changesByFact } from "../../utils/editableFacts";
 import { dotted } from "../../utils/format";
+import { textDirection } from "../../utils/textDirection";
 import Picture from "../photos/Picture";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
@@ -64,6 +65,7 @@ function Value({ fact, value, old }) {
   return (
     <Text
       variant={old || fact === "description" ? "body" : "strong"}
+      dir={fact === "description" && value ? textDirection(value) : undefined}
       color={old ? "textSoft" : "text"}
       style={[styles.value, old && styles.old]}
     >

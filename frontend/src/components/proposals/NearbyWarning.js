@@ -10,8 +10,8 @@ import Notice from "../ui/Notice";
 /** A large campsite's gate can be this far from its pin. */
 const CLOSE_BY_M = 400;
 
-/** Points to a campsite that a pin at `position` may be doubling. */
-export default function NearbyWarning({ position, style }) {
+/** Points to a campsite that a pin at `position` may be doubling. A `brief` one has no link. */
+export default function NearbyWarning({ position, brief, style }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -24,5 +24,5 @@ export default function NearbyWarning({ position, style }) {
 
   const open = () => navigation.navigate("Campsite", { id: site.id });
   const action = { label: t("explore.preview.open"), onPress: open };
-  return <Notice tone="warning" text={text} action={action} style={style} />;
+  return <Notice tone="warning" text={text} action={!brief && action} style={style} />;
 }

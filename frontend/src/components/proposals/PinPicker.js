@@ -1,7 +1,7 @@
 import { distanceM } from "@campfern/common/geo";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import useFormat from "../../hooks/useFormat";
 import useLocation from "../../hooks/useLocation";
@@ -20,12 +20,16 @@ import Button from "../ui/Button";
 import CentrePin from "./CentrePin";
 import NearbyWarning from "./NearbyWarning";
 
+// The heights of window from which the warning stays clear of the pin. The form always shows it.
+const ROOM_FOR = { warning: 640, link: 760 };
+
 /** A whole screen that places the `pin` of usePinField. A new campsite's is checked for doubles. */
 export default function PinPicker({ pin, start, isNew }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const { position: here } = useLocation();
+  const { height } = useWindowDimensions();
   const map = useRef(null);
   const { view, spot, show, showPlace, closeIn, mapProps } = usePinCamera(map, {
     current: pin.position,
@@ -70,10 +74,16 @@ export default function PinPicker({ pin, start, isNew }) {
             onPick={showPlace}
           />
           {!searching && <OfflineBanner style={styles.notice} />}
-          {!searching && isNew && <NearbyWarning position={spot} style={styles.notice} />}
+          {!searching && isNew && height >= ROOM_FOR.warning && (
+            <NearbyWarning brief={height < ROOM_FOR.link} position={spot} style={styles.notice} />
+          )}
         </View>
       </View>
-      <View aria-hidden={searching} inert={searching} style={styles.map}>
+      <View
+        aria-hidden={searching}
+        inert={searching}
+        style={[styles.map, searching && styles.unseen]}
+      >
         <TileMap
           ref={map}
           still={searching}
@@ -98,6 +108,7 @@ const useStyles = themed((colors) =>
     covering: { pointerEvents: "auto", backgroundColor: colors.background },
     column: { ...column, flex: 1, gap: space.xs, pointerEvents: "box-none" },
     notice: { marginHorizontal: space.md, ...shadow.raised },
+    unseen: { opacity: 0 },
     // It reaches behind the header's rounded corners.
     map: { position: "absolute", top: -radius.xl, bottom: 0, start: 0, end: 0 },
   }),

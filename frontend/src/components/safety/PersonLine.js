@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   person: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
+    flexBasis: 145,
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,

@@ -7,9 +7,14 @@ import Icon from "./Icon";
 import Tappable from "./Tappable";
 import Text from "./Text";
 
+const ICON_SIZE = 14;
+const GAP = 6;
+const TICK_ROOM = ICON_SIZE * 1.25 + GAP;
+
 /**
  * A checkbox in the shape of a pill, unless `role` makes it a radio or a button.
  * A `locked` chip can still be pressed, so that its screen can say how to unlock it.
+ * A `steady` one is as wide without its tick as with it.
  */
 export default function Chip({
   label,
@@ -17,6 +22,7 @@ export default function Chip({
   selected = false,
   locked,
   floating,
+  steady,
   role = "checkbox",
   style,
   ...props
@@ -30,10 +36,18 @@ export default function Chip({
       role={role}
       aria-checked={role === "button" ? undefined : selected}
       aria-label={locked ? t("ui.locked", { label }) : undefined}
-      style={[styles.chip, floating && styles.floating, selected && styles.selected, style]}
+      style={[
+        styles.chip,
+        steady && (ticked ? styles.snug : styles.roomForTick),
+        floating && styles.floating,
+        selected && styles.selected,
+        style,
+      ]}
       {...props}
     >
-      {shownIcon && <Icon name={shownIcon} size={14} color={selected ? "onPrimary" : "primary"} />}
+      {shownIcon && (
+        <Icon name={shownIcon} size={ICON_SIZE} color={selected ? "onPrimary" : "primary"} />
+      )}
       <Text variant="smallStrong" color={selected ? "onPrimary" : "text"} style={styles.label}>
         {label}
       </Text>
@@ -48,7 +62,7 @@ const useStyles = themed((colors) =>
       flexDirection: "row",
       alignItems: "center",
       justifyContent: "center",
-      gap: 6,
+      gap: GAP,
       maxWidth: "100%",
       paddingHorizontal: space.sm,
       paddingVertical: space.xxs,
@@ -57,6 +71,8 @@ const useStyles = themed((colors) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    snug: { paddingHorizontal: GAP },
+    roomForTick: { paddingHorizontal: GAP + TICK_ROOM / 2 },
     floating: shadow.raised,
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
     label: { flexShrink: 1 },

@@ -1,9 +1,6 @@
-import { StyleSheet } from "react-native";
-
 import Icon from "./Icon";
 import Row from "./Row";
 import Tappable from "./Tappable";
-import Text from "./Text";
 
 /** A row for `<Card rows>`. With `onPress` it ends in a chevron, or in `trailing` if given. */
 export default function MenuRow({
@@ -19,12 +16,7 @@ export default function MenuRow({
   ...props
 }) {
   const row = (
-    <Row {...{ icon, overline, title, subtitle, danger, style }}>
-      {value != null && (
-        <Text variant="small" color="textSoft" style={styles.value}>
-          {value}
-        </Text>
-      )}
+    <Row {...{ icon, overline, title, subtitle, value, danger, style }}>
       {trailing ?? (onPress && !danger && <Icon name="chevron-right" size={13} color="textSoft" />)}
     </Row>
   );
@@ -35,7 +27,3 @@ export default function MenuRow({
     </Tappable>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { maxWidth: "40%", textAlign: "end" },
-});

@@ -6,7 +6,7 @@ import Text from "./Text";
 
 /**
  * The layout that every row shares: an icon, a title with its small print, and `children` at the end.
- * A `level` makes the title a heading.
+ * A `level` makes the title a heading. A `value` goes beside the title, or beneath one that needs the room.
  */
 export default function Row({
   icon,
@@ -15,32 +15,41 @@ export default function Row({
   title,
   level,
   subtitle,
+  value,
   danger,
   style,
   children,
 }) {
+  const words = (
+    <View style={value == null ? styles.words : styles.beforeValue}>
+      {overline && (
+        <Text variant="small" color="textSoft">
+          {overline}
+        </Text>
+      )}
+      <Text variant={level ? "heading" : "strong"} level={level} color={danger ? "danger" : "text"}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="small" color="textSoft">
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
   return (
     <View style={[styles.row, style]}>
       {icon && <IconWell icon={icon} tone={danger ? "danger" : tone} />}
-      <View style={styles.words}>
-        {overline && (
-          <Text variant="small" color="textSoft">
-            {overline}
+      {value == null ? (
+        words
+      ) : (
+        <View style={styles.line}>
+          {words}
+          <Text variant="small" color="textSoft" style={styles.value}>
+            {value}
           </Text>
-        )}
-        <Text
-          variant={level ? "heading" : "strong"}
-          level={level}
-          color={danger ? "danger" : "text"}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="textSoft">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+        </View>
+      )}
       {children}
     </View>
   );
@@ -56,4 +65,13 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
+  line: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+  },
+  beforeValue: { flexGrow: 1, maxWidth: "100%" },
+  value: { maxWidth: "100%" },
 });

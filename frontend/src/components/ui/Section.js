@@ -20,9 +20,16 @@ export default function Section({ title, action, style, children }) {
 
 const styles = StyleSheet.create({
   section: { gap: 10 },
-  head: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingHorizontal: space.xxs },
+  head: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.xs,
+    rowGap: space.md,
+    paddingHorizontal: space.xxs,
+  },
+  headWithAction: { paddingBottom: space.xxs },
+  title: { flexGrow: 1, maxWidth: "100%" },
   // The button's target is taller than the label, and borrows the space around the line.
-  headWithAction: { marginTop: -14, marginBottom: -10 },
-  title: { flex: 1 },
-  action: { flexShrink: 1, paddingHorizontal: space.xxs },
+  action: { maxWidth: "100%", marginVertical: -14, paddingHorizontal: space.xxs },
 });

@@ -32,7 +32,7 @@ function Segment({ label, icon, chosen, disabled, onPress }) {
       aria-checked={chosen}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.segment, chosen && styles.chosen]}
+      style={[styles.segment, icon && styles.withIcon, chosen && styles.chosen]}
     >
       {icon && <Icon name={icon} size={13} color={ink} />}
       <Text variant="smallStrong" color={ink} center style={styles.label}>
@@ -59,9 +59,10 @@ const useStyles = themed((colors) =>
       justifyContent: "center",
       gap: 6,
       maxWidth: "100%",
-      paddingHorizontal: space.sm,
+      paddingHorizontal: space.xs,
       borderRadius: radius.lg - 2,
     },
+    withIcon: { paddingHorizontal: space.sm },
     chosen: { backgroundColor: colors.primary },
     label: { flexShrink: 1 },
   }),

@@ -3,13 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import PostCard from "../../components/contributions/PostCard";
 import ProposalCard from "../../components/contributions/ProposalCard";
+import ChipStrip from "../../components/filters/ChipStrip";
 import Page from "../../components/layout/Page";
 import BlankState from "../../components/ui/BlankState";
 import Chip from "../../components/ui/Chip";
 import PagedList from "../../components/ui/PagedList";
+import useChosenInView from "../../hooks/useChosenInView";
 import useContributions from "../../hooks/useContributions";
 import useMapAction from "../../hooks/useMapAction";
-import { space } from "../../theme/tokens";
+import { column, space } from "../../theme/tokens";
 import { CONTRIBUTION_LISTS } from "../../utils/contributions";
 
 const LISTS = Object.keys(CONTRIBUTION_LISTS);
@@ -21,6 +23,7 @@ export default function ContributionsScreen({ navigation, route }) {
   const { query, items } = useContributions(list);
   const { icon, postType } = CONTRIBUTION_LISTS[list];
   const ItemCard = postType ? PostCard : ProposalCard;
+  const { strip, option } = useChosenInView(list);
 
   const firstStep =
     list === "suggestions"
@@ -28,7 +31,7 @@ export default function ContributionsScreen({ navigation, route }) {
       : toMap;
 
   const chips = (
-    <View role="radiogroup" aria-label={t("contributions.title")} style={styles.chips}>
+    <ChipStrip role="radiogroup" aria-label={t("contributions.title")} {...strip}>
       {LISTS.map((name) => (
         <Chip
           key={name}
@@ -37,18 +40,18 @@ export default function ContributionsScreen({ navigation, route }) {
           label={t(`contributions.lists.${name}`)}
           selected={name === list}
           onPress={() => navigation.setParams({ list: name })}
-          style={styles.chip}
+          {...option(name)}
         />
       ))}
-    </View>
+    </ChipStrip>
   );
 
   return (
     <Page title={t("contributions.title")} scroll={false}>
+      <View style={styles.chips}>{chips}</View>
       <PagedList
         query={query}
         data={items}
-        ListHeaderComponent={chips}
         renderItem={({ item }) => <ItemCard list={list} item={item} />}
         empty={
           <BlankState
@@ -64,6 +67,5 @@ export default function ContributionsScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: 6, paddingBottom: space.md },
-  chip: { flexGrow: 1, paddingHorizontal: space.xs },
+  chips: { ...column, paddingTop: space.xs },
 });

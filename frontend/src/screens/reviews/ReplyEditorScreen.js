@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import ProseField from "../../components/form/ProseField";
 import SubmitButton from "../../components/form/SubmitButton";
 import Page from "../../components/layout/Page";
+import TranslatableText from "../../components/translation/TranslatableText";
 import Card from "../../components/ui/Card";
 import Spinner from "../../components/ui/Spinner";
 import Stars from "../../components/ui/Stars";
@@ -42,9 +43,7 @@ export default function ReplyEditorScreen({ route }) {
         <Card style={styles.quote}>
           <Text variant="strong">{review.author.displayName}</Text>
           <Stars value={review.rating} size={12} />
-          <Text selectable color="textSoft">
-            {review.text}
-          </Text>
+          <TranslatableText selectable post={review} color="textSoft" />
         </Card>
       )}
       <ProseField form={form} name="text" label={t("reviews.reply.yours")} max={REPLY_LENGTH.max} />

@@ -28,13 +28,15 @@ export default function DayPicker({ label, value, onChange }) {
   return (
     <>
       <Tappable aria-haspopup="dialog" onPress={() => setOpen(true)} style={styles.box}>
-        <View style={styles.words}>
-          <Text variant="small" color="textSoft">
-            {label}
+        <Text variant="small" color="textSoft">
+          {label}
+        </Text>
+        <View style={styles.line}>
+          <Text variant="strong" style={styles.date}>
+            {format.dayOfYear(value)}
           </Text>
-          <Text variant="strong">{format.dayOfYear(value)}</Text>
+          <Icon name="calendar-days" color="primary" />
         </View>
-        <Icon name="calendar-days" color="primary" />
       </Tappable>
       <ModalSheet
         visible={open}
@@ -57,6 +59,7 @@ export default function DayPicker({ label, value, onChange }) {
           wordFor={(index) => format.number(index + 1)}
           value={value}
           onPick={pickDay}
+          style={styles.days}
           cellStyle={styles.day}
         />
       </ModalSheet>
@@ -90,18 +93,19 @@ const useStyles = themed((colors) =>
     box: {
       flexGrow: 1,
       flexBasis: 120,
-      flexDirection: "row",
-      alignItems: "center",
-      gap: space.xxs,
+      justifyContent: "space-between",
       paddingHorizontal: space.sm,
       paddingVertical: space.xs,
       borderRadius: radius.sm,
       borderWidth: 1,
       borderColor: colors.outline,
     },
-    words: { flex: 1 },
+    line: { flexDirection: "row", alignItems: "center", gap: space.xxs },
+    date: { flex: 1 },
     grid: { flexDirection: "row", flexWrap: "wrap" },
     months: { padding: space.xxs, borderRadius: radius.lg, backgroundColor: colors.surfaceSunken },
+    // On the narrowest phones, seven thumb-sized days need the sheet's margins.
+    days: { marginHorizontal: -space.md },
     cell: { justifyContent: "center", borderRadius: radius.pill },
     month: { width: "25%" },
     day: { width: "14.28%" },

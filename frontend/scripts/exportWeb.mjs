@@ -24,7 +24,10 @@ async function precompress(file, quick) {
  */
 export async function exportWeb(folder, { quick = false, env, ...options }) {
   const words = ["export", "--platform", "web", "--output-dir", folder];
-  await runExpo(quick ? [...words, "--no-minify"] : words, { ...options, env: { ...TREE_SHAKING, ...env } });
+  await runExpo(quick ? [...words, "--no-minify"] : words, {
+    ...options,
+    env: { ...TREE_SHAKING, ...env },
+  });
   await addServiceWorker(folder);
   const files = await glob("**/*.{css,html,ico,js,json,svg,ttf}", { cwd: folder, absolute: true });
   await Promise.all(files.map((file) => precompress(file, quick)));

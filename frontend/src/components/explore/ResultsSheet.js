@@ -15,7 +15,15 @@ export const SHEET_PEEK = 76;
  * Rests at one of three stops: "map" shows only the `header`, "list" takes all the room there is,
  * and "split" lies between. It keeps the shared value `height` up to date as it moves.
  */
-export default function ResultsSheet({ stop, onStopChange, height, header, gapAbove, splitShare = 0.62, children }) {
+export default function ResultsSheet({
+  stop,
+  onStopChange,
+  height,
+  header,
+  gapAbove,
+  splitShare = 0.62,
+  children,
+}) {
   const styles = useStyles();
   const clearance = useBottomClearance();
   const [room, setRoom] = useState(0);

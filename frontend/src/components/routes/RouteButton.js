@@ -7,6 +7,11 @@ export default function RouteButton({ site, ...button }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Button icon="diamond-turn-right" label={t("route.title")} onPress={() => navigation.navigate("Route", { campsiteId: site.id })} {...button} />
+    <Button
+      icon="diamond-turn-right"
+      label={t("route.title")}
+      onPress={() => navigation.navigate("Route", { campsiteId: site.id })}
+      {...button}
+    />
   );
 }

@@ -16,13 +16,22 @@ export default function RouteNotes({ route, destination }) {
   const shortM = shortfallM(route, destination);
   return (
     <>
-      {exceedsSiteLimit(route.vehicle, destination.campsite) && <Notice tone="warning" text={t("route.overSiteLimit")} />}
-      {shortM && <Notice tone="warning" text={t("route.endsShort", { distance: format.distance(shortM) })} />}
+      {exceedsSiteLimit(route.vehicle, destination.campsite) && (
+        <Notice tone="warning" text={t("route.overSiteLimit")} />
+      )}
+      {shortM && (
+        <Notice tone="warning" text={t("route.endsShort", { distance: format.distance(shortM) })} />
+      )}
       <Notice tone="neutral" icon="signs-post" text={t("route.followSigns")} />
       {features.length > 0 && (
         <View style={styles.tags}>
           {features.map((feature) => (
-            <Tag key={feature} tone="warning" icon={FEATURE_ICONS[feature]} label={t(`route.has.${feature}`)} />
+            <Tag
+              key={feature}
+              tone="warning"
+              icon={FEATURE_ICONS[feature]}
+              label={t(`route.has.${feature}`)}
+            />
           ))}
         </View>
       )}

@@ -12,11 +12,19 @@ const MARGIN = 13;
 export default function RouteSketch({ points }) {
   const colors = useColors();
   const pixels = sketchPixels(points, SIZE - 2 * MARGIN);
-  const dot = ([cx, cy], r, fill) => <Circle {...{ cx, cy, r, fill }} stroke={colors.primary} strokeWidth={2} />;
+  const dot = ([cx, cy], r, fill) => (
+    <Circle {...{ cx, cy, r, fill }} stroke={colors.primary} strokeWidth={2} />
+  );
   return (
     <View aria-hidden style={[styles.ground, { backgroundColor: colors.successSoft }]}>
       <Svg width={SIZE} height={SIZE} viewBox={`${-MARGIN} ${-MARGIN} ${SIZE} ${SIZE}`}>
-        <Polyline points={pixels.join(" ")} fill="none" stroke={colors.primary} strokeWidth={2.5} strokeLinejoin="round" />
+        <Polyline
+          points={pixels.join(" ")}
+          fill="none"
+          stroke={colors.primary}
+          strokeWidth={2.5}
+          strokeLinejoin="round"
+        />
         {dot(pixels[0], 3, colors.surface)}
         {dot(pixels.at(-1), 4.5, colors.accent)}
       </Svg>

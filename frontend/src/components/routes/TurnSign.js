@@ -55,6 +55,12 @@ export default function TurnSign({ type, exit }) {
 }
 
 const styles = StyleSheet.create({
-  sign: { width: 40, height: 40, alignItems: "center", justifyContent: "center", borderRadius: radius.sm },
+  sign: {
+    width: 40,
+    height: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.sm,
+  },
   exit: { position: "absolute", top: 10, fontSize: 11 },
 });

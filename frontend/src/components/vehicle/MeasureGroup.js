@@ -18,7 +18,10 @@ export default function MeasureGroup({ form, group, label }) {
   function changeUnit(to) {
     if (to === unit) return;
     for (const measure of measures) {
-      form.setValue(measure, inOtherUnit(measure, form.getValues(measure), { from: unit, to }, format));
+      form.setValue(
+        measure,
+        inOtherUnit(measure, form.getValues(measure), { from: unit, to }, format),
+      );
     }
     form.clearErrors(measures);
     form.setValue(`units.${group}`, to);
@@ -26,7 +29,12 @@ export default function MeasureGroup({ form, group, label }) {
 
   return (
     <Card>
-      <Segments label={label} options={units.map((value) => ({ value, label: t(`vehicle.units.${value}`) }))} value={unit} onChange={changeUnit} />
+      <Segments
+        label={label}
+        options={units.map((value) => ({ value, label: t(`vehicle.units.${value}`) }))}
+        value={unit}
+        onChange={changeUnit}
+      />
       {measures.map((measure) => (
         <MeasureField key={measure} form={form} measure={measure} unit={unit} />
       ))}

@@ -10,7 +10,9 @@ import { unitOf, UNITS } from "./vehicleUnits";
 const amount = typedNumber({ min: 0, max: Infinity });
 
 function readPart(typed = "", part) {
-  const figure = asciiDigits(typed).trim().replace(new RegExp(`(\\d)\\s*${part}s?$`, "i"), "$1");
+  const figure = asciiDigits(typed)
+    .trim()
+    .replace(new RegExp(`(\\d)\\s*${part}s?$`, "i"), "$1");
   // Only pounds run to thousands, so only there is 7,700 not 7.7.
   const plain = part === "lb" ? figure.replace(/[\s,.'’٬](?=\d{3}$)/, "") : figure;
   return plain ? (amount.safeParse(plain).data ?? NaN) : null;
@@ -31,7 +33,8 @@ function writeMeasure(value, unit, format) {
   return Object.fromEntries(parts.map((part, index) => [part, texts[index] ?? ""]));
 }
 
-const eachMeasure = (make) => Object.fromEntries(VEHICLE_MEASURES.map((measure) => [measure, make(measure)]));
+const eachMeasure = (make) =>
+  Object.fromEntries(VEHICLE_MEASURES.map((measure) => [measure, make(measure)]));
 
 export const vehicleFormValues = (vehicle, units, format) => ({
   units,

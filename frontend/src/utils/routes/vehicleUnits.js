@@ -45,7 +45,9 @@ export function vehicleText(vehicle, units, { t, format }) {
   function describe(measure) {
     const { parts, split } = UNITS[unitOf(measure, units)];
     const size = split(vehicle[measure])
-      .flatMap((value, index) => (value ? [format.number(value), t(`vehicle.symbols.${parts[index]}`)] : []))
+      .flatMap((value, index) =>
+        value ? [format.number(value), t(`vehicle.symbols.${parts[index]}`)] : [],
+      )
       .join("\u00a0");
     return measure === "weightT" ? size : t(`vehicle.described.${measure}`, { size });
   }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import useNarrowScreen from "../../hooks/useNarrowScreen";
 import TravelModes from "../routes/TravelModes";
 import PlaceSheet from "../search/PlaceSheet";
 import Chip from "../ui/Chip";
@@ -11,6 +12,8 @@ import Notice from "../ui/Notice";
 export default function PlanTripButton({ near, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Beside the map's controls on a small phone, a long word needs the icon's room.
+  const hasIcon = !useNarrowScreen();
   const [asking, setAsking] = useState(false);
 
   function planTo({ campsiteId, lat, lon, name }) {
@@ -23,7 +26,7 @@ export default function PlanTripButton({ near, style }) {
     <>
       <Chip
         role="button"
-        icon="route"
+        icon={hasIcon && "route"}
         label={t("along.plan")}
         floating
         onPress={() => setAsking(true)}

@@ -2,12 +2,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import useLocation from "../../hooks/useLocation";
+import useWideScreen from "../../hooks/useWideScreen";
 import { themed } from "../../theme/themed";
 import { radius, shadow, space } from "../../theme/tokens";
 import { nearbyTarget } from "../../utils/map/targets";
 import RoundButton from "../ui/RoundButton";
 
-// In a window lower than this, a column of buttons would reach under the notices at the top.
+// On a phone lower than this, a column of buttons would reach under the notices at the top.
 const LOW_WINDOW = 620;
 
 /** Its `children`, then zoom and "my location" for a map's `view`, which hand targets to `onShow`. */
@@ -16,7 +17,7 @@ export default function MapControls({ view, livePosition, nearZoom = 0, onShow, 
   const styles = useStyles();
   const { locating, request } = useLocation();
   const { height, fontScale } = useWindowDimensions();
-  const inRow = height < LOW_WINDOW * fontScale && styles.row;
+  const inRow = !useWideScreen() && height < LOW_WINDOW * fontScale && styles.row;
 
   const zoomBy = (steps) => () =>
     onShow({ lat: view.lat, lon: view.lon, zoom: Math.round(view.zoom) + steps });

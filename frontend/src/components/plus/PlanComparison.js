@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import useWordWidth from "../../hooks/useWordWidth";
 import { themed } from "../../theme/themed";
 import { space } from "../../theme/tokens";
 import Card from "../ui/Card";
@@ -25,14 +26,17 @@ const ROWS = [
 export default function PlanComparison({ marked }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const tiers = [t("plus.free"), t("plus.paid")];
+  const widthOf = useWordWidth("caption");
+  const columnOf = (tier) => [styles.tier, { minWidth: widthOf(tier) + space.xxs }];
   return (
     <Card rows>
       <View style={styles.row}>
         <Text variant="label" color="textSoft" level={2} style={styles.feature}>
           {t("plus.whatYouGet")}
         </Text>
-        {[t("plus.free"), t("plus.paid")].map((tier) => (
-          <Text key={tier} aria-hidden variant="caption" center style={styles.tier}>
+        {tiers.map((tier) => (
+          <Text key={tier} aria-hidden variant="caption" center style={columnOf(tier)}>
             {tier}
           </Text>
         ))}
@@ -43,21 +47,21 @@ export default function PlanComparison({ marked }) {
           <Text variant={name === marked ? "smallStrong" : "small"} style={styles.feature}>
             {t(`plus.features.${name}`)}
           </Text>
-          <Included tier={t("plus.free")} included={free} />
-          <Included tier={t("plus.paid")} included />
+          {tiers.map((tier, index) => (
+            <Included key={tier} tier={tier} included={free || index > 0} style={columnOf(tier)} />
+          ))}
         </View>
       ))}
     </Card>
   );
 }
 
-function Included({ tier, included }) {
+function Included({ tier, included, style }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const answer = included ? t("ui.yes") : t("ui.no");
   const label = [tier, answer].join(": ");
   return (
-    <View accessible role="img" aria-label={label} style={styles.tier}>
+    <View accessible role="img" aria-label={label} style={style}>
       <Icon name={included ? "check" : "minus"} color={included ? "success" : "outline"} />
     </View>
   );
@@ -75,6 +79,6 @@ const useStyles = themed((colors) =>
     marked: { backgroundColor: colors.accentSoft },
     icon: { marginEnd: 10 },
     feature: { flex: 1 },
-    tier: { width: "19%", alignItems: "center" },
+    tier: { width: "16%", alignItems: "center" },
   }),
 );

@@ -40,6 +40,7 @@ export default function ContributionsScreen({ navigation, route }) {
           label={t(`contributions.lists.${name}`)}
           selected={name === list}
           onPress={() => navigation.setParams({ list: name })}
+          style={styles.chip}
           {...option(name)}
         />
       ))}
@@ -68,4 +69,5 @@ export default function ContributionsScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   chips: { ...column, paddingTop: space.xs },
+  chip: { flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -2,9 +2,10 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { use } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import useNarrowScreen from "../../hooks/useNarrowScreen";
 import useScreenTitle from "../../hooks/useScreenTitle";
 import { themed } from "../../theme/themed";
 import { column, radius, space, TOUCH } from "../../theme/tokens";
@@ -13,14 +14,13 @@ import BackButton from "./BackButton";
 
 // On a narrow phone, a word this long would break in the usual type.
 const LONG_WORD = /\p{L}{15}/u;
-const NARROW_BELOW = 380;
 
 export default function PageHeader({ title, subtitle, onBack, actions, children }) {
   const styles = useStyles();
   const focused = useIsFocused();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const hasBack = onBack === undefined ? !isTab : onBack !== null;
-  const isTight = useWindowDimensions().width < NARROW_BELOW && LONG_WORD.test(title);
+  const isTight = useNarrowScreen() && LONG_WORD.test(title);
   const [usual, smaller] = hasBack ? ["title", "heading"] : ["display", "title"];
   useScreenTitle(title);
 

@@ -147,6 +147,18 @@ test("the cover is the owner's choice, else the first photo that the reader may 
   assert.equal((await fileOf(other, second)).headers.get("cache-control"), "no-store");
 });
 
+test("a hidden campsite's photos are gone from their addresses too", async () => {
+  const garden = await addSite(server);
+  const photo = await addPhoto(camper, garden);
+  const moderator = await server.addPerson({ role: "moderator" });
+  await ok(moderator.patch(`/campsites/${garden.id}`, { status: "hidden" }));
+  const answers = await Promise.all([guest, camper, moderator].map((one) => fileOf(one, photo)));
+  assert.deepEqual(
+    answers.map(({ status }) => status),
+    [404, 200, 200],
+  );
+});
+
 test("evidence cannot be made public, and is swept if no claim ever uses it", async () => {
   const [claimant, owner] = await addPeople(server, 2);
   const unused = await addEvidence(claimant);

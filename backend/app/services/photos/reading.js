@@ -1,16 +1,17 @@
 import { readFile } from "node:fs/promises";
-import { and, eq, or } from "drizzle-orm";
+import { and, eq, or, sql } from "drizzle-orm";
 
 import { notFound } from "../../core/errors.js";
 import { readPage } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
+import { campsites } from "../../models/campsites.js";
 import { photos } from "../../models/posts.js";
 import { isModerator } from "../accounts/roles.js";
 import { getCampsite } from "../campsites/read.js";
 import { visibleTo } from "../posts/visibility.js";
 import { withPeople } from "../records/names.js";
 import { photoPath } from "./files.js";
-import { isCampsitePhoto, presentPhoto } from "./present.js";
+import { presentPhoto } from "./present.js";
 
 export const presentPhotos = (ctx, rows) =>
   withPeople(ctx, rows.map(presentPhoto), { author: "userId" });
@@ -24,13 +25,18 @@ export async function listPhotos(ctx, reader, campsiteId, query) {
   return { ...page, total: await ctx.db.$count(photos, where) };
 }
 
+// Evidence has no campsite, so it fails this too.
+const isOfShownCampsite = sql`exists (
+  select from ${campsites} where ${and(eq(campsites.id, photos.campsiteId), eq(campsites.status, "active"))}
+)`;
+
 function openTo(reader) {
   if (isModerator(reader)) return undefined;
-  const published = and(isCampsitePhoto, visibleTo(reader, photos));
+  const published = and(isOfShownCampsite, visibleTo(reader, photos));
   return reader ? or(published, eq(photos.userId, reader.id)) : published;
 }
 
-/** `{ jpeg, isPublic }`. Evidence and hidden photos are for their authors and moderators only. */
+/** `{ jpeg, isPublic }`. Evidence and whatever is hidden are for the author and moderators only. */
 export async function readPhotoFile(ctx, reader, { id, size }) {
   const photo = await findRow(ctx, photos, and(eq(photos.id, id), openTo(reader)));
   if (!photo) throw notFound("photo");

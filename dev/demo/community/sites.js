@@ -1,7 +1,6 @@
 import { campsites } from "@campfern/backend/models/campsites";
 import { savedCampsites } from "@campfern/backend/models/collections";
 import { deriveFacts } from "@campfern/backend/services/campsites/facts";
-import { addCampsite } from "@campfern/backend/services/campsites/store";
 import { groupBy, orderBy, uniqBy } from "es-toolkit";
 
 const MAIN_COUNTRIES = "FR DE GB IT ES NL BE AT CH PT IE SE NO DK PL HR".split(" ");
@@ -19,7 +18,7 @@ const ELSEWHERE = [{ ratings: [4] }, { ratings: [4] }, { ratings: [3] }];
 const IN_A_COLLECTION = { ratings: [4, 5] };
 
 const STORY_COUNTRY = "FR";
-const STORY_NAMES = ["Fernside Meadow", "Heron Bank", "Larch Hollow"];
+const STORY_SITE_COUNT = 3;
 
 function sharesOf(country, sites) {
   if (MAIN_COUNTRIES.includes(country)) return IN_A_MAIN_COUNTRY;
@@ -41,7 +40,7 @@ export async function chooseSites(ctx) {
     (site) => site.country,
   );
   for (const site of all) byCountry[site.country] ??= [site];
-  const stage = byCountry[STORY_COUNTRY].splice(0, STORY_NAMES.length);
+  const stage = byCountry[STORY_COUNTRY].splice(0, STORY_SITE_COUNT);
 
   const best = Object.entries(byCountry).flatMap(([country, sites]) => {
     const shares = sharesOf(country, sites);
@@ -51,23 +50,4 @@ export async function chooseSites(ctx) {
     .filter((site) => savedIds.includes(site.id) && !stage.includes(site))
     .map((site) => ({ ...site, ...IN_A_COLLECTION }));
   return { stage, lively: uniqBy([...best, ...saved], ({ id }) => id) };
-}
-
-/** A real campsite must not get made-up reviews, so in a real region the story has campsites of its own. */
-export async function buildStage(ctx) {
-  const [neighbour] = await ctx.db.select().from(campsites).orderBy(campsites.osmId).limit(1);
-  if (!neighbour) return null;
-  const stage = [];
-  for (const [index, name] of STORY_NAMES.entries()) {
-    const facts = {
-      name: `${name} (made up)`,
-      lat: neighbour.lat + 0.004 * (index + 1),
-      lon: neighbour.lon,
-      tents: true,
-      caravans: true,
-      website: `https://${name.split(" ")[0].toLowerCase()}.example.org/`,
-    };
-    stage.push({ ...facts, id: await addCampsite(ctx, facts) });
-  }
-  return stage;
 }

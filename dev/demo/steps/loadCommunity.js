@@ -14,7 +14,7 @@ import { spreadAnswers } from "../community/answers.js";
 import { ensureCampers, ensurePerson } from "../community/people.js";
 import { spreadPhotos } from "../community/photos.js";
 import { spreadReviews } from "../community/reviews.js";
-import { buildStage, chooseSites } from "../community/sites.js";
+import { chooseSites } from "../community/sites.js";
 import { CHAPTERS } from "../community/story.js";
 import { createDice } from "../world/dice.js";
 
@@ -51,21 +51,22 @@ async function tellStory(ctx, dice, campers, stage) {
   await stretchOverWeek(ctx, start);
 }
 
-/** Made-up campers with their reviews and pictures, and a past for each test login. */
+/**
+ * Made-up campers with their reviews and pictures, and a past for each test login. A real region gets
+ * none of it, so that its map shows only what is really there.
+ */
 export async function loadCommunity(ctx, { world }) {
   const isEmpty = async (table) => (await ctx.db.$count(table)) === 0;
-  if (!(await isEmpty(claims))) return;
+  if (!world || !(await isEmpty(claims))) return;
 
   const dice = createDice("community");
   const campers = await inTransaction(ctx, ensureCampers);
-  const { stage, lively = [] } = world ? await chooseSites(ctx) : { stage: await buildStage(ctx) };
-  const fill = async (table, spread) =>
-    world && (await isEmpty(table)) && inTransaction(ctx, spread);
+  const { stage, lively } = await chooseSites(ctx);
+  const fill = async (table, spread) => (await isEmpty(table)) && inTransaction(ctx, spread);
   await Promise.all([
     fill(reviews, (tx) => spreadReviews(tx, dice, campers, lively)),
     fill(photos, (tx) => spreadPhotos(tx, dice, lively)),
   ]);
-  if (!stage) return;
   if (await isEmpty(answers)) {
     const sites = [...stage, ...lively.filter(({ hasOwner }) => hasOwner)];
     const choice = { sites, disputed: stage[1] };

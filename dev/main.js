@@ -1,7 +1,7 @@
 import { statSync } from "node:fs";
 import { rm } from "node:fs/promises";
 import path from "node:path";
-import { API_PREFIX } from "@campfern/backend/api/index";
+import { API_PREFIX } from "@campfern/backend/core/apiPrefix";
 import { runProgram } from "@campfern/backend/core/program";
 import { InvalidArgumentError, program } from "commander";
 

@@ -1,4 +1,4 @@
-import { API_PREFIX } from "@campfern/backend/api/index";
+import { API_PREFIX } from "@campfern/backend/core/apiPrefix";
 import swagger from "@fastify/swagger";
 import swaggerUi from "@fastify/swagger-ui";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";

@@ -1,4 +1,4 @@
-import { API_PREFIX } from "@campfern/backend/api/index";
+import { API_PREFIX } from "@campfern/backend/core/apiPrefix";
 import { buildServer } from "@campfern/backend/server";
 import { createSmtpMailer } from "@campfern/backend/services/mail/smtpMailer";
 import { createRouter } from "@campfern/backend/services/routing/router";

@@ -1,4 +1,4 @@
-import { API_PREFIX } from "@campfern/backend/api/index";
+import { API_PREFIX } from "@campfern/backend/core/apiPrefix";
 import { openSession } from "@campfern/backend/services/accounts/sessions";
 import { presentAccount } from "@campfern/backend/services/accounts/users";
 import * as z from "zod";

@@ -1,4 +1,4 @@
-import { API_PREFIX } from "@campfern/backend/api/index";
+import { API_PREFIX } from "@campfern/backend/core/apiPrefix";
 import { idParams } from "@campfern/common/schemas/fields";
 import * as z from "zod";
 

@@ -5,8 +5,6 @@ import { guardRoutes } from "./access.js";
 import { acceptEmptyBodies, boundLargeBodies } from "./bodies.js";
 import { limitCostlyRoutes } from "./networks.js";
 
-export { API_PREFIX } from "../core/apiPrefix.js";
-
 /** Serves every file in routes/. Each is a Fastify plugin that is given `{ ctx }`. */
 export async function serveApi(api, { ctx }) {
   guardRoutes(api, ctx);

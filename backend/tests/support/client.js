@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import http from "node:http";
 
-import { API_PREFIX } from "../../app/api/index.js";
+import { API_PREFIX } from "../../app/core/apiPrefix.js";
 
 async function readBody(response) {
   const isJson = response.headers.get("content-type")?.includes("json");

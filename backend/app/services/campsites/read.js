@@ -9,8 +9,7 @@ import { coverIdFor } from "../photos/cover.js";
 import { WITH_LAYERS } from "./layers.js";
 import { presentCampsite } from "./present.js";
 import { selectWithRatings } from "./rating.js";
-
-const isActive = (row) => row.status === "active";
+import { isShown } from "./shown.js";
 
 const OWNER_IDS = sql`array(
   select ${campsiteOwners.userId} from ${campsiteOwners}
@@ -38,7 +37,7 @@ const rowsWithIds = rowsWhere(
 /** The Campsites with these ids, in the same order, without the hidden ones. */
 export async function readCampsites(ctx, user, ids, near) {
   if (ids.length === 0) return [];
-  const rows = byId((await rowsWithIds(ctx, { ids, readerId: user?.id })).filter(isActive));
+  const rows = byId((await rowsWithIds(ctx, { ids, readerId: user?.id })).filter(isShown));
   return ids.filter((id) => rows.has(id)).map((id) => presentCampsite(rows.get(id), near));
 }
 
@@ -50,7 +49,7 @@ export const listByIds = async (ctx, user, { ids }) => ({
 /** Only moderators see a hidden campsite. */
 export async function getCampsiteRow(ctx, user, id) {
   const [row] = await rowsWithId(ctx, { id, readerId: user?.id });
-  if (!row || !(isActive(row) || isModerator(user))) throw notFound("campsite");
+  if (!row || !(isShown(row) || isModerator(user))) throw notFound("campsite");
   return row;
 }
 

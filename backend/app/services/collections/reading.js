@@ -1,23 +1,21 @@
 import { PREVIEW_SIZE } from "@campfern/common/collections";
 import { withoutKnown } from "@campfern/common/versions";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import { notFound } from "../../core/errors.js";
 import { isAnyOf } from "../../db/bulk.js";
 import { readPage } from "../../db/paging.js";
 import { byId, distinctValues, findRow } from "../../db/rows.js";
-import { campsites } from "../../models/campsites.js";
 import { collections, savedCampsites } from "../../models/collections.js";
 import { readCampsites } from "../campsites/read.js";
+import { isOfShownCampsite } from "../campsites/shown.js";
 import { versioned } from "../records/versions.js";
 
 export const collectionsOf = (user) => eq(collections.userId, user.id);
 export const ownCollection = (user, id) => and(collectionsOf(user), eq(collections.id, id));
 
 /** A hidden campsite stays saved, unseen, and is back in its place if it is restored. */
-const IS_LISTED = sql`(
-  select ${campsites.status} from ${campsites} where ${campsites.id} = ${savedCampsites.campsiteId}
-) = 'active'`;
+const IS_LISTED = isOfShownCampsite(savedCampsites.campsiteId);
 
 async function campsiteIdsByCollection(ctx, collectionIds) {
   const { collectionId, campsiteId, createdAt } = savedCampsites;

@@ -5,6 +5,7 @@ import { listings } from "../../models/listings.js";
 import { deriveFacts } from "../campsites/facts.js";
 import { WITH_LAYERS } from "../campsites/layers.js";
 import { selectWithRatings } from "../campsites/rating.js";
+import { isShown } from "../campsites/shown.js";
 import { forgetNames, indexNames } from "../places/nameIndex.js";
 import { recount } from "./counts.js";
 import { toListing } from "./listing.js";
@@ -29,8 +30,8 @@ async function readSites(tx, ids) {
 /** Makes the listings, the counts and the name index say what these campsites say now. */
 export async function refreshListings(tx, ids) {
   const sites = await readSites(tx, ids);
-  const shown = sites.filter(({ status }) => status === "active");
-  const hiddenIds = sites.filter(({ status }) => status !== "active").map(({ id }) => id);
+  const shown = sites.filter(isShown);
+  const hiddenIds = sites.filter((site) => !isShown(site)).map(({ id }) => id);
 
   const stored = await tx.db.select().from(listings).where(isListingOf(sites));
   const wanted = shown.map(toListing);

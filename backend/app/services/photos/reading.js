@@ -1,13 +1,13 @@
 import { readFile } from "node:fs/promises";
-import { and, eq, or, sql } from "drizzle-orm";
+import { and, eq, or } from "drizzle-orm";
 
 import { notFound } from "../../core/errors.js";
 import { readPage } from "../../db/paging.js";
 import { findRow } from "../../db/rows.js";
-import { campsites } from "../../models/campsites.js";
 import { photos } from "../../models/posts.js";
 import { isModerator } from "../accounts/roles.js";
 import { getCampsite } from "../campsites/read.js";
+import { isOfShownCampsite } from "../campsites/shown.js";
 import { visibleTo } from "../posts/visibility.js";
 import { withPeople } from "../records/names.js";
 import { photoPath } from "./files.js";
@@ -25,14 +25,10 @@ export async function listPhotos(ctx, reader, campsiteId, query) {
   return { ...page, total: await ctx.db.$count(photos, where) };
 }
 
-// Evidence has no campsite, so it fails this too.
-const isOfShownCampsite = sql`exists (
-  select from ${campsites} where ${and(eq(campsites.id, photos.campsiteId), eq(campsites.status, "active"))}
-)`;
-
 function openTo(reader) {
   if (isModerator(reader)) return undefined;
-  const published = and(isOfShownCampsite, visibleTo(reader, photos));
+  // Evidence has no campsite, so it is never published.
+  const published = and(isOfShownCampsite(photos.campsiteId), visibleTo(reader, photos));
   return reader ? or(published, eq(photos.userId, reader.id)) : published;
 }
 

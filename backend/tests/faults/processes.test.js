@@ -54,7 +54,8 @@ async function startWithLittleRoom(t) {
 
 test("a full disk refuses the upload, leaves nothing behind, and harms nothing else", async (t) => {
   const [instance, site] = await Promise.all([startWithLittleRoom(t), addSite(server)]);
-  const person = instance.as(await server.addPerson());
+  const elsewhere = await server.addPerson();
+  const person = instance.as(elsewhere);
   const filesBefore = await photoFilesIn(instance.dataDir);
   const raw = { width: 800, height: 800, channels: 3 };
   const images = [plainImage(), sharp(randomBytes(800 * 800 * 3), { raw })];
@@ -67,6 +68,11 @@ test("a full disk refuses the upload, leaves nothing behind, and harms nothing e
   assert.equal(await server.ctx.db.$count(looseFiles), 0);
 
   await ok(person.delete(`/photos/${(await addPhoto(person, site)).id}`));
+
+  const sentTwice = photoForm({ id: randomUUID(), campsiteId: site.id }, files.slice(1));
+  const stored = await ok(elsewhere.post("/photos", sentTwice));
+  assert.deepEqual(await ok(person.post("/photos", sentTwice)), stored, "a resend needs no room");
+  await ok(elsewhere.delete(`/photos/${stored.items[0].id}`));
 });
 
 test("a server killed amid writes loses none that it confirmed, and doubles none", async (t) => {

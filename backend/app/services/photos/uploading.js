@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { and, eq } from "drizzle-orm";
 
 import { invalid } from "../../core/errors.js";
-import { insertRow } from "../../db/rows.js";
+import { isAnyOf } from "../../db/bulk.js";
+import { byId, insertRow } from "../../db/rows.js";
 import { inTransaction } from "../../db/transaction.js";
 import { photos } from "../../models/posts.js";
 import { getCampsite } from "../campsites/read.js";
@@ -19,16 +21,9 @@ function recordPhoto(ctx, user, { id, campsiteId, createdAt }, { storageKey, wid
   });
 }
 
-/** Makes a photo of each of `files`: of all of them, or of none. */
-export async function uploadPhotos(ctx, user, { id: givenIds = [], purpose, ...input }, files) {
-  if (files.length === 0) throw invalid({ file: "rules.photoCount" });
-  const ids = givenIds.length > 0 ? [...new Set(givenIds)] : files.map(() => randomUUID());
-  if (ids.length !== files.length) {
-    throw invalid({ id: "validation.invalid" }, "Send one id for each file, or none.");
-  }
-  const campsiteId = purpose === "evidence" ? null : input.campsiteId;
+async function storePhotos(ctx, user, { ids, campsiteId }, files) {
   const images = await Promise.all(files.map(prepareImage));
-  const rows = await withStoredFiles(ctx, images, (stored) =>
+  return withStoredFiles(ctx, images, (stored) =>
     inTransaction(ctx, async (tx) => {
       const recorded = [];
       for (const [index, id] of ids.entries()) {
@@ -39,5 +34,25 @@ export async function uploadPhotos(ctx, user, { id: givenIds = [], purpose, ...i
       return recorded;
     }),
   );
+}
+
+/** A resend needs no room on the disk and no work on its images, so it is looked for first. */
+async function sentBefore(ctx, user, ids) {
+  const isOwn = and(eq(photos.userId, user.id), isAnyOf(photos.id, ids));
+  const found = byId(await ctx.db.select().from(photos).where(isOwn));
+  return found.size === ids.length ? ids.map((id) => found.get(id)) : null;
+}
+
+/** Makes a photo of each of `files`: of all of them, or of none. */
+export async function uploadPhotos(ctx, user, { id: givenIds = [], purpose, ...input }, files) {
+  if (files.length === 0) throw invalid({ file: "rules.photoCount" });
+  const ids = givenIds.length > 0 ? [...new Set(givenIds)] : files.map(() => randomUUID());
+  if (ids.length !== files.length) {
+    throw invalid({ id: "validation.invalid" }, "Send one id for each file, or none.");
+  }
+  const campsiteId = purpose === "evidence" ? null : input.campsiteId;
+  const rows =
+    (await sentBefore(ctx, user, ids)) ??
+    (await storePhotos(ctx, user, { ids, campsiteId }, files));
   return { items: await presentPhotos(ctx, rows), nextCursor: null };
 }

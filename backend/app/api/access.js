@@ -2,7 +2,7 @@ import { BEARER_PROTOCOL } from "@campfern/common/chat";
 
 import { forbidden, Refusal, unauthenticated } from "../core/errors.js";
 import { isDatabaseOutage } from "../db/failures.js";
-import { createTokenReader } from "../services/accounts/sessions.js";
+import { readToken } from "../services/accounts/sessions.js";
 import { isModerator, requirePoster } from "../services/accounts/roles.js";
 import { spendAllowance } from "../services/limits/allowances.js";
 
@@ -36,7 +36,6 @@ export const tokenOf = (headers) =>
 
 /** Sets `request.user`, and holds every route to the `config.access` that it must declare. */
 export function guardRoutes(api, ctx) {
-  const readToken = createTokenReader(ctx);
   api.decorateRequest("user", null);
 
   api.addHook("onRoute", ({ method, url, config }) => {
@@ -47,7 +46,7 @@ export function guardRoutes(api, ctx) {
     const { access, creates } = request.routeOptions.config;
     const token = tokenOf(request.headers);
     if (token && access !== "public") {
-      request.user = await readToken(token);
+      request.user = await readToken(ctx, token);
       // Also on an open route: the app must learn that it was signed out.
       requireUser(request.user);
     }
@@ -63,7 +62,7 @@ export function guardRoutes(api, ctx) {
   // An account may be deleted after its request has passed the guard, and then any query may fail.
   api.setErrorHandler(async (error, { user, headers }) => {
     const isUnforeseen = !(error instanceof Refusal || isDatabaseOutage(error));
-    if (user && isUnforeseen) requireUser(await readToken(tokenOf(headers)));
+    if (user && isUnforeseen) requireUser(await readToken(ctx, tokenOf(headers)));
     throw error;
   });
 }

@@ -1,21 +1,22 @@
 import { on } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
-import { sql } from "drizzle-orm";
 import pg from "pg";
 
 import { SECOND } from "../core/time.js";
+import { preparedText } from "./prepared.js";
 
 const CHANNEL = "campfern";
 const ANSWER_WITHIN_MS = 5 * SECOND;
 const PROBE_EVERY_MS = 10 * SECOND;
 const RETRY_AFTER_MS = SECOND;
 
+const notify = preparedText("announce", "select pg_notify($1, $2)");
+
 /**
  * Tells every instance of `event`, in the order of commits, if and when the transaction commits.
  * An event holds ids and no text: PostgreSQL takes 8,000 bytes at most.
  */
-export const announce = (ctx, event) =>
-  ctx.db.execute(sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`);
+export const announce = (ctx, event) => notify(ctx, [CHANNEL, JSON.stringify(event)]);
 
 async function listenUntilLost(url, { onListening, onEvent, onLost }, signal) {
   const client = new pg.Client({

@@ -1,5 +1,6 @@
 import os from "node:os";
 import { drizzle } from "drizzle-orm/node-postgres";
+import { memoize } from "es-toolkit";
 import pg from "pg";
 
 import { isDatabaseOutage } from "./failures.js";
@@ -18,6 +19,11 @@ const PLANNER_SETTINGS = [
   "random_page_cost=1.1",
 ];
 
+/** One for each pool and each connection, so that the statements built on it are kept. */
+const drizzleOn = memoize((client) => drizzle(client, { casing: "snake_case" }), {
+  cache: new WeakMap(),
+});
+
 export function openDatabase(url, { statementTimeoutMs = STATEMENT_TIMEOUT_MS } = {}) {
   const pool = new pg.Pool({
     connectionString: url,
@@ -34,7 +40,7 @@ export function openDatabase(url, { statementTimeoutMs = STATEMENT_TIMEOUT_MS } 
   // it would also end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
-  return drizzle(pool, { casing: "snake_case" });
+  return drizzleOn(pool);
 }
 
 export const closeDatabase = (db) => db.$client.end();
@@ -44,7 +50,7 @@ export async function withConnection(db, work) {
   const client = await db.$client.connect();
   let isBroken = false;
   try {
-    return await work(drizzle(client, { casing: "snake_case" }));
+    return await work(drizzleOn(client));
   } catch (error) {
     // Its rollback may never have arrived, so nobody else may have it.
     isBroken = isDatabaseOutage(error);

@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { DrizzleQueryError } from "drizzle-orm";
+import { DrizzleQueryError, sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import { memoize } from "es-toolkit";
 
@@ -7,13 +7,17 @@ import { memoize } from "es-toolkit";
 
 const dialect = new PgDialect({ casing: "snake_case" });
 
-/** Makes a function `(ctx, values)` of the select that `build(ctx)` makes with placeholders. */
-export function preparedSelect(name, build) {
+/** Makes a function `(ctx, values)` of the query that `build(ctx)` makes with placeholders. */
+export function preparedQuery(name, build) {
   const statementOn = memoize((db) => build({ db }).prepare(name), { cache: new WeakMap() });
   return (ctx, values) => statementOn(ctx.db).execute(values);
 }
 
-/** Makes a function `(ctx, values)` that resolves to a statement's rows, outside any transaction. */
+/** Values for a prepared insert, each given later under its column's name. */
+export const placeholders = (...names) =>
+  Object.fromEntries(names.map((name) => [name, sql.placeholder(name)]));
+
+/** Makes a function `(ctx, values)` that resolves to a statement's rows. */
 export const preparedText = (name, text) => (ctx, values) =>
   ctx.db.$client.query({ name, text, values }).then(
     ({ rows }) => rows,

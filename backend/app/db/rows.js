@@ -1,7 +1,21 @@
-import { eq } from "drizzle-orm";
+import { eq, getTableName, sql } from "drizzle-orm";
+import { memoize } from "es-toolkit";
+
+import { preparedQuery } from "./prepared.js";
 
 export const findRow = async (ctx, table, where) =>
   (await ctx.db.select().from(table).where(where))[0];
+
+const rowsWithIdIn = memoize((table) =>
+  preparedQuery(`${getTableName(table)}_with_id`, ({ db }) =>
+    db
+      .select()
+      .from(table)
+      .where(eq(table.id, sql.placeholder("id"))),
+  ),
+);
+
+export const findById = async (ctx, table, id) => (await rowsWithIdIn(table)(ctx, { id }))[0];
 
 /** Reads a row in order to change it. Rows that only refer to it do not wait for this lock. */
 export const lockRow = async (tx, table, where) =>

@@ -1,6 +1,5 @@
-import { sql } from "drizzle-orm";
-
 import { withConnection } from "./pool.js";
+import { preparedText } from "./prepared.js";
 
 /**
  * Runs `work` with a copy of `ctx` whose `db` is a transaction. Services take either kind of
@@ -10,8 +9,8 @@ export async function inTransaction(ctx, work) {
   if (ctx.followUps) return work(ctx);
   const followUps = [];
   // Drizzle never returns a connection to the pool if BEGIN fails on it, so we lend it one.
-  const result = await withConnection(ctx.db, (connection) =>
-    connection.transaction((db) => work({ ...ctx, db, followUps })),
+  const result = await withConnection(ctx.db, (db) =>
+    db.transaction(() => work({ ...ctx, db, followUps })),
   );
   for (const followUp of followUps) await afterCommit(ctx, followUp);
   return result;
@@ -30,6 +29,10 @@ export async function afterCommit(ctx, followUp) {
   }
 }
 
-/** Waits for a named lock, which the transaction holds to its end on every instance. */
-export const takeLock = (ctx, name) =>
-  ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+const lockEach = preparedText(
+  "take_locks",
+  "select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest($1::text[]) as name",
+);
+
+/** Waits for each named lock in turn. The transaction holds them to its end, on every instance. */
+export const takeLock = (ctx, ...names) => lockEach(ctx, [names]);

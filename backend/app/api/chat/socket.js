@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 
-import { createTokenReader } from "../../services/accounts/sessions.js";
+import { readToken } from "../../services/accounts/sessions.js";
 import { openHub } from "../../services/chat/hub.js";
 import { tokenOf } from "../access.js";
 import { answerFrame } from "./frames.js";
@@ -8,7 +8,6 @@ import { openLine } from "./line.js";
 
 /** Opens this instance's rooms for as long as `api` runs, and resolves to the handler of a socket. */
 export async function serveRooms(api, ctx) {
-  const readToken = createTokenReader(ctx);
   const hub = await openHub(ctx);
   api.addHook("onClose", hub.close);
 
@@ -21,7 +20,10 @@ export async function serveRooms(api, ctx) {
     socket.on("close", () => inTurn(hub.dismiss, reader));
 
     async function answer(data) {
-      const frame = await answerFrame({ ctx, hub, reader, readUser: () => readToken(token) }, data);
+      const frame = await answerFrame(
+        { ctx, hub, reader, readUser: () => readToken(ctx, token) },
+        data,
+      );
       if (frame) line.send(JSON.stringify(frame));
       if (frame?.code === "unauthenticated") line.close(frame.code);
     }

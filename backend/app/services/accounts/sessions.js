@@ -4,6 +4,7 @@ import { eq, lt, sql } from "drizzle-orm";
 import { digest } from "../../core/digest.js";
 import { ago, DAY } from "../../core/time.js";
 import { announce } from "../../db/announcements.js";
+import { preparedQuery } from "../../db/prepared.js";
 import { inTransaction } from "../../db/transaction.js";
 import { sessions, users } from "../../models/accounts.js";
 import { selectUsers } from "./users.js";
@@ -18,25 +19,21 @@ export async function openSession(ctx, userId) {
   return token;
 }
 
-/**
- * Makes the function that gives a token's user, with `sessionId`, or null. Nearly every request
- * calls it, so its query is prepared once.
- */
-export function createTokenReader(ctx) {
-  const byTokenHash = selectUsers(ctx, { sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt })
+const usersWithToken = preparedQuery("user_by_token", (ctx) =>
+  selectUsers(ctx, { sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt })
     .innerJoin(sessions, eq(sessions.userId, users.id))
-    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
-    .prepare("user_by_token");
+    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash"))),
+);
 
-  return async (token) => {
-    const [user] = await byTokenHash.execute({ tokenHash: digest(token) });
-    if (!user || user.lastUsedAt < ago(UNUSED_LIFETIME)) return null;
-    if (user.lastUsedAt < ago(DAY)) {
-      const used = { lastUsedAt: new Date() };
-      await ctx.db.update(sessions).set(used).where(eq(sessions.id, user.sessionId));
-    }
-    return user;
-  };
+/** Resolves to a token's user, with `sessionId`, or to null. */
+export async function readToken(ctx, token) {
+  const [user] = await usersWithToken(ctx, { tokenHash: digest(token) });
+  if (!user || user.lastUsedAt < ago(UNUSED_LIFETIME)) return null;
+  if (user.lastUsedAt < ago(DAY)) {
+    const used = { lastUsedAt: new Date() };
+    await ctx.db.update(sessions).set(used).where(eq(sessions.id, user.sessionId));
+  }
+  return user;
 }
 
 export function signOut(ctx, { id: userId, sessionId }) {

@@ -1,7 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 
 import { notFound } from "../../core/errors.js";
-import { preparedSelect } from "../../db/prepared.js";
+import { preparedQuery } from "../../db/prepared.js";
 import { byId } from "../../db/rows.js";
 import { campsiteOwners, campsites } from "../../models/campsites.js";
 import { isModerator } from "../accounts/roles.js";
@@ -25,7 +25,7 @@ export const selectCampsites = (ctx, user) =>
   });
 
 const rowsWhere = (name, condition) =>
-  preparedSelect(name, (ctx) =>
+  preparedQuery(name, (ctx) =>
     selectCampsites(ctx, { id: sql.placeholder("readerId") }).where(condition),
   );
 const rowsWithId = rowsWhere("campsite_by_id", eq(campsites.id, sql.placeholder("id")));

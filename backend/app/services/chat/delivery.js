@@ -1,9 +1,14 @@
 import { sql } from "drizzle-orm";
 
 import { byId } from "../../db/rows.js";
+import { preparedQuery } from "../../db/prepared.js";
 import { messages } from "../../models/chat.js";
 import { isVisibleTo } from "../posts/visibility.js";
 import { presentMessage, revisionFrame, seesQuote, selectMessages } from "./present.js";
+
+const messagesWithIds = preparedQuery("messages_by_id", (ctx) =>
+  selectMessages(ctx).where(sql`${messages.id} = any(${sql.placeholder("ids")})`),
+);
 
 function viewOf(reader, row) {
   if (!row || !isVisibleTo(reader, row)) return "nothing";
@@ -25,13 +30,9 @@ function fanOut(readers, row, frameFor) {
 
 /** What each type of announcement does to an instance's readers. None costs more than one query. */
 export function createDeliveries(ctx, { users, rooms }) {
-  const withIds = selectMessages(ctx)
-    .where(sql`${messages.id} = any(${sql.placeholder("ids")})`)
-    .prepare("messages_by_id");
-
   return {
     async posted({ country, id }) {
-      const [row] = rooms.has(country) ? await withIds.execute({ ids: [id] }) : [];
+      const [row] = rooms.has(country) ? await messagesWithIds(ctx, { ids: [id] }) : [];
       if (!row) return;
       const frameFor = (reader) =>
         isVisibleTo(reader, row) && { type: "message", message: presentMessage(reader, row) };
@@ -40,7 +41,7 @@ export function createDeliveries(ctx, { users, rooms }) {
 
     async revised({ country, ids, revision }) {
       if (!rooms.has(country)) return;
-      const rows = byId(await withIds.execute({ ids }));
+      const rows = byId(await messagesWithIds(ctx, { ids }));
       for (const id of ids) {
         const row = rows.get(id);
         fanOut(rooms.of(country), row, (reader) => ({

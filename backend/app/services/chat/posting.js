@@ -5,7 +5,8 @@ import { and, desc, eq, sql } from "drizzle-orm";
 import { conflict, invalid, rateLimited } from "../../core/errors.js";
 import { announce } from "../../db/announcements.js";
 import { insertAll, isAnyOf } from "../../db/bulk.js";
-import { distinctValues, findRow, insertRow } from "../../db/rows.js";
+import { placeholders, preparedQuery } from "../../db/prepared.js";
+import { distinctValues, findById } from "../../db/rows.js";
 import { users } from "../../models/accounts.js";
 import { mentions, messages, revisedMessages } from "../../models/chat.js";
 import { reachableBy } from "../inbox/notify.js";
@@ -19,21 +20,36 @@ import { noteWriter } from "./writers.js";
 // One clock for all instances. Unlike now(), it does not stand still while a transaction waits.
 const CLOCK = sql`clock_timestamp()`;
 
-async function refuseIfTooFast(tx, user) {
-  const [oldestCounted] = await tx.db
+const oldestCountedOf = preparedQuery("oldest_counted_message", ({ db }) =>
+  db
     .select({ ageMs: sql`1000 * extract(epoch from ${CLOCK} - ${messages.createdAt})` })
     .from(messages)
-    .where(eq(messages.userId, user.id))
+    .where(eq(messages.userId, sql.placeholder("userId")))
     .orderBy(desc(messages.createdAt))
     .offset(MESSAGE_RATE.count - 1)
-    .limit(1);
+    .limit(1),
+);
+
+const insertMessage = preparedQuery("insert_message", ({ db }) =>
+  db
+    .insert(messages)
+    .values({
+      ...placeholders("id", "userId", "country", "position"),
+      ...placeholders("text", "replyToId", "language", "colour"),
+      createdAt: CLOCK,
+    })
+    .returning(),
+);
+
+async function refuseIfTooFast(tx, user) {
+  const [oldestCounted] = await oldestCountedOf(tx, { userId: user.id });
   const waitMs = oldestCounted ? Math.ceil(MESSAGE_RATE.perMs - oldestCounted.ageMs) : 0;
   if (waitMs > 0) throw rateLimited(waitMs);
 }
 
 /** Replies and catch-ups still name a deleted message, so no other may take its id. */
 async function refuseRetiredId(tx, id) {
-  if (await findRow(tx, revisedMessages, eq(revisedMessages.id, id))) {
+  if (await findById(tx, revisedMessages, id)) {
     throw conflict("id_taken", "That id belonged to a deleted message.");
   }
 }
@@ -70,9 +86,9 @@ export function saveMessage(ctx, user, country, input) {
     await refuseIfTooFast(tx, user);
     if (input.id) await refuseRetiredId(tx, id);
     const parentAuthorId = replyToId ? await authorOfParent(tx, country, replyToId) : null;
-    await noteWriter(tx, user, country);
+    await noteWriter(tx, { userId: user.id, country });
     await announce(tx, { type: "posted", country, id });
-    const row = await insertRow(tx, messages, {
+    const [row] = await insertMessage(tx, {
       id,
       country,
       text,
@@ -81,7 +97,6 @@ export function saveMessage(ctx, user, country, input) {
       language: languageOf(text, user),
       colour: isEntitled(user.entitlement) ? user.chatColour : null,
       position: await nextRevision(tx, country),
-      createdAt: CLOCK,
     });
     const mentionIds = input.mentions?.length ? await saveMentions(tx, row, input.mentions) : [];
     await notifyOfMessage(tx, { ...row, mentions: mentionIds }, { parentAuthorId });

@@ -2,21 +2,24 @@ import { and, eq, sql } from "drizzle-orm";
 
 import { announce } from "../../db/announcements.js";
 import { insertAll, isAnyOf } from "../../db/bulk.js";
+import { preparedQuery } from "../../db/prepared.js";
 import { distinctValues, findRow } from "../../db/rows.js";
 import { messages, revisedMessages, rooms } from "../../models/chat.js";
 
 /** Past this many revised messages, loading a room again is cheaper than hearing of each. */
 export const MAX_REVISED = 100;
 
-/** The room stays locked until the commit, so no revision can be read ahead of an earlier one. */
-export async function nextRevision(tx, country) {
-  const [{ revision }] = await tx.db
+const raiseRevision = preparedQuery("raise_revision", ({ db }) =>
+  db
     .insert(rooms)
-    .values({ country, revision: 1 })
+    .values({ country: sql.placeholder("country"), revision: 1 })
     .onConflictDoUpdate({ target: rooms.country, set: { revision: sql`${rooms.revision} + 1` } })
-    .returning();
-  return revision;
-}
+    .returning(),
+);
+
+/** The room stays locked until the commit, so no revision can be read ahead of an earlier one. */
+export const nextRevision = async (tx, country) =>
+  (await raiseRevision(tx, { country }))[0].revision;
 
 export const currentRevision = async (ctx, country) =>
   (await findRow(ctx, rooms, eq(rooms.country, country)))?.revision ?? 0;

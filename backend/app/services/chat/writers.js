@@ -2,19 +2,21 @@ import { MAX_SUGGESTED } from "@campfern/common/chat";
 import { foldText } from "@campfern/common/fold";
 import { and, desc, eq, like, sql } from "drizzle-orm";
 
+import { placeholders, preparedQuery } from "../../db/prepared.js";
 import { users } from "../../models/accounts.js";
 import { roomWriters } from "../../models/chat.js";
 import { reachableBy } from "../inbox/notify.js";
 import { PERSON } from "../records/names.js";
 
-export const noteWriter = (tx, user, country) =>
-  tx.db
+export const noteWriter = preparedQuery("note_writer", ({ db }) =>
+  db
     .insert(roomWriters)
-    .values({ userId: user.id, country })
+    .values(placeholders("userId", "country"))
     .onConflictDoUpdate({
       target: [roomWriters.userId, roomWriters.country],
       set: { wroteAt: sql`now()` },
-    });
+    }),
+);
 
 /** Whom `@` suggests: those whose name holds `q` and who have written in the room, latest first. */
 export async function listWriters(ctx, user, country, { q }) {

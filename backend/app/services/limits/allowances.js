@@ -3,6 +3,7 @@ import { eq, lt, sql } from "drizzle-orm";
 import { digest } from "../../core/digest.js";
 import { rateLimited } from "../../core/errors.js";
 import { HOUR, SECOND } from "../../core/time.js";
+import { preparedQuery } from "../../db/prepared.js";
 import { allowances } from "../../models/allowances.js";
 
 /** Each allows `count` uses at once, and earns them back evenly over `perMs`. */
@@ -21,22 +22,26 @@ export const ALLOWANCES = {
 };
 
 const keyOf = (name, who) => `${name}:${digest(who)}`;
-const interval = (milliseconds) => sql`make_interval(secs => ${milliseconds / SECOND})`;
+const interval = (name) => sql`${sql.placeholder(name)} * interval '1 millisecond'`;
+
+const spendIfLeft = preparedQuery("spend_allowance", ({ db }) => {
+  const refilledAt = sql`greatest(${allowances.refilledAt}, now()) + ${interval("costMs")}`;
+  return db
+    .insert(allowances)
+    .values({ key: sql.placeholder("key"), refilledAt: sql`now() + ${interval("costMs")}` })
+    .onConflictDoUpdate({
+      target: allowances.key,
+      set: { refilledAt },
+      setWhere: sql`${refilledAt} <= clock_timestamp() + ${interval("perMs")}`,
+    });
+});
 
 /** Takes one use from `who`'s allowance, or refuses with the time until there is one. */
 export async function spendAllowance(ctx, name, who) {
   const { count, perMs } = ALLOWANCES[name];
   const key = keyOf(name, who);
   const costMs = perMs / count;
-  const refilledAt = sql`greatest(${allowances.refilledAt}, now()) + ${interval(costMs)}`;
-  const { rowCount } = await ctx.db
-    .insert(allowances)
-    .values({ key, refilledAt: sql`now() + ${interval(costMs)}` })
-    .onConflictDoUpdate({
-      target: allowances.key,
-      set: { refilledAt },
-      setWhere: sql`${refilledAt} <= clock_timestamp() + ${interval(perMs)}`,
-    });
+  const { rowCount } = await spendIfLeft(ctx, { key, costMs, perMs });
   if (rowCount) return;
   const [spent] = await ctx.db.select().from(allowances).where(eq(allowances.key, key));
   throw rateLimited(Math.max(SECOND, (spent?.refilledAt ?? 0) - Date.now() - perMs + costMs));

@@ -1,7 +1,7 @@
 import { and, eq } from "drizzle-orm";
 
 import { notFound } from "../../core/errors.js";
-import { findRow } from "../../db/rows.js";
+import { findById } from "../../db/rows.js";
 import { reports } from "../../models/moderation.js";
 import { setHidden } from "../posts/hiding.js";
 import { alreadyDecided, audit, auditAndTell, changedSince } from "./audit.js";
@@ -39,7 +39,7 @@ function dismiss(tx, moderator, { targetType, targetId }, { userId, campsiteId, 
 
 /** Decides all open reports of one target. Hiding a reported user suspends them. */
 export async function decideReport(tx, moderator, id, { action, note }) {
-  const report = await findRow(tx, reports, eq(reports.id, id));
+  const report = await findById(tx, reports, id);
   if (!report) throw notFound("report");
   const target = await lockTarget(tx, report);
   const closed = await moveReports(

@@ -76,11 +76,20 @@ test("the app works by keyboard alone, and holds still when asked to", async ({
     await expect.poll(placeOfPin).toBeGreaterThan(before);
   });
 
-  await test.step("going back returns to the same row of the List", async () => {
+  const row = listOf(page, t).getByRole("button", { name: /^Fern Hollow/ });
+
+  await test.step("a row of the List keeps the focus when the map's view changes", async () => {
     await tabTo(page.getByRole("radio", { name: t("explore.list") }), "Shift+Tab");
     await keyboard.press("Space");
-    const row = listOf(page, t).getByRole("button", { name: /^Fern Hollow/ });
     await tabTo(row);
+    const listedAgain = page.waitForResponse("**/api/v1/campsites?*");
+    const { width, height } = page.viewportSize();
+    await page.setViewportSize({ width: width + 20, height });
+    await listedAgain;
+    await expect(row).toBeFocused();
+  });
+
+  await test.step("going back returns to the same row", async () => {
     await keyboard.press("Enter");
     await page.getByRole("button", { name: t("campsite.share") }).waitFor();
     await tabTo(page.getByRole("button", { name: t("ui.back") }));

@@ -1,4 +1,5 @@
 import { boxContains, distanceM } from "@campfern/common/geo";
+import { hashKey } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { useFilters } from "../context/FiltersContext";
@@ -21,21 +22,32 @@ function listOf(sites, box, sort, near) {
   return { pages: [{ items: items.sort(ORDERS[sort]) }] };
 }
 
-/** The filtered campsites in a box. Without a position they are sorted by rating. */
+/**
+ * The filtered campsites in a box, and a `listKey` that differs for each list. Without a position
+ * they are sorted by rating. When the map or the user moves, the rows stay until the next have come.
+ */
 export default function useCampsiteList(box, wantedSort) {
   const { filterQuery } = useFilters();
   const { position } = useLocation();
   const sort = position ? wantedSort : "rating";
-  const asked = { ...filterQuery, box, sort, near: position };
+  const [what, where] = [
+    { ...filterQuery, sort },
+    { box, near: position },
+  ];
   const query = usePagedQuery({
-    queryKey: ["campsites", "list", asked],
+    queryKey: ["campsites", "list", what, where],
     fetchPage: ({ cursor, signal }) =>
-      fetchCampsitePage({ ...asked, cursor, limit: PAGE_SIZE }, signal),
+      fetchCampsitePage({ ...what, ...where, cursor, limit: PAGE_SIZE }, signal),
+    placeholderData(last, lastQuery) {
+      const isSameSearch = hashKey([lastQuery?.queryKey[2]]) === hashKey([what]);
+      return isSameSearch && last?.pages[0].items.length > 0 ? last : undefined;
+    },
   });
   const saved = useSavedInstead(query);
   const data = useMemo(
     () => saved && listOf(saved, box, sort, position),
     [saved, box, sort, position],
   );
-  return { query: data ? { ...query, data, isError: false } : query, sort };
+  const listKey = hashKey([what, where]);
+  return { query: data ? { ...query, data, isError: false } : query, sort, listKey };
 }

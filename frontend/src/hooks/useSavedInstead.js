@@ -28,7 +28,7 @@ export default function useSavedInstead(query, { enabled = true } = {}) {
   const { filterQuery } = useFilters();
   const findSite = useKnownSites();
   const online = useOnline();
-  const waiting = enabled && isPlus && query.data === undefined;
+  const waiting = enabled && isPlus && (query.data === undefined || query.isPlaceholderData);
   const overdue = useIsOverdue(waiting);
   const standsIn = waiting && (!online || overdue || query.isError);
 

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from "react";
+import { memo, useDeferredValue, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -14,15 +14,22 @@ const renderItem = ({ item }) => <ResultCard site={item} />;
 
 function ResultsList({ view, sort: wantedSort, onSortChange }) {
   const { t } = useTranslation();
-  const { query, sort } = useCampsiteList(view.box, wantedSort);
+  const { query, sort, listKey } = useCampsiteList(view.box, wantedSort);
   // Deferred, so that the first screenful is built in slices that a gesture can interrupt.
   const hasRows = useDeferredValue(query.data !== undefined);
   const isEmpty = query.data?.pages[0].items.length === 0;
+  const hasLastPage = query.isSuccess && !query.isPlaceholderData && !query.hasNextPage;
   // When there are none, the header above offers it.
-  const isAllListed = hasRows && query.isSuccess && !query.hasNextPage && !isEmpty;
+  const isAllListed = hasRows && hasLastPage && !isEmpty;
+
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [listKey]);
 
   return (
     <PagedList
+      ref={list}
       role="region"
       aria-label={t("explore.list")}
       query={hasRows ? query : { ...query, data: undefined }}

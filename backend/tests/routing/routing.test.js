@@ -7,6 +7,7 @@ import path from "node:path";
 import { json } from "node:stream/consumers";
 import { after, describe, test } from "node:test";
 import { distanceM } from "@campfern/common/geo";
+import { toPolyline } from "@campfern/common/line/polyline";
 import { positionAt } from "@campfern/common/route";
 
 import { createRouter } from "../../app/services/routing/router.js";
@@ -48,6 +49,14 @@ describe("planning", () => {
       ],
     );
     assert.equal(body.steps.at(-1).pointIndex, body.points.length - 1);
+  });
+
+  test("asked for as a polyline, it is the same route", async () => {
+    const [{ body: plain }, { body: compact }] = await Promise.all(
+      [undefined, "polyline"].map((line) => plan(valley.lake, { line })),
+    );
+    const { points, ...rest } = plain;
+    assert.deepEqual(compact, { ...rest, polyline: toPolyline(points) });
   });
 
   test("a roundabout is one step, and whatever is planned can be saved", async () => {

@@ -15,7 +15,14 @@ const vehicle = z
 const mode = z.enum(TRAVEL_MODES).default("car");
 
 export const routeRequest = z
-  .object({ from: position, campsiteId: id.nullish(), to: position.nullish(), mode, vehicle })
+  .object({
+    from: position,
+    campsiteId: id.nullish(),
+    to: position.nullish(),
+    mode,
+    vehicle,
+    line: z.enum(["points", "polyline"]).default("points"),
+  })
   .refine(({ campsiteId, to }) => Boolean(campsiteId) !== Boolean(to), { path: ["to"] });
 
 const isWithin = (limit, degrees) => typeof degrees === "number" && Math.abs(degrees) <= limit;

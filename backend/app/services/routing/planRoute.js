@@ -13,11 +13,12 @@ export async function positionOfCampsite(ctx, id) {
   return position;
 }
 
-export async function planRoute(ctx, { from, to, campsiteId, mode, vehicle }) {
+export async function planRoute(ctx, { from, to, campsiteId, mode, vehicle, line }) {
   return ctx.router.route({
     from,
     to: to ?? (await positionOfCampsite(ctx, campsiteId)),
     mode,
     vehicle: mode === "car" ? vehicle : null,
+    line,
   });
 }

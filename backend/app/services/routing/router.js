@@ -1,3 +1,5 @@
+import { fromPolyline, withPoints } from "@campfern/common/line/polyline";
+
 import { impossible, Refusal, unavailable } from "../../core/errors.js";
 import { SECOND } from "../../core/time.js";
 import { barsVehicle, readRoute } from "./valhalla/answers.js";
@@ -35,8 +37,8 @@ async function findRoute(ask, trip) {
 }
 
 /** Valhalla heeds a limit on every road but the first and the last, such as a campsite's own lane. */
-async function checkEndRoads(ask, { points }, vehicle) {
-  const ends = await ask("locate", endRoadsRequest(points));
+async function checkEndRoads(ask, { polyline }, vehicle) {
+  const ends = await ask("locate", endRoadsRequest(fromPolyline(polyline)));
   if (ends.some((located) => barsVehicle(located, vehicle))) throw noRoute();
 }
 
@@ -44,13 +46,16 @@ async function checkEndRoads(ask, { points }, vehicle) {
 export function createRouter({ valhallaUrl, dataDir }, { timeLimitMs = TIME_LIMIT_MS } = {}) {
   const connect = valhallaUrl ? createRemoteValhalla(valhallaUrl) : createLocalValhalla(dataDir);
   return {
-    /** Resolves `{ from, to, mode, vehicle? }` to `{ points, distanceM, durationS, steps }`. */
+    /**
+     * Resolves `{ from, to, mode, vehicle?, line? }` to `{ distanceM, durationS, steps }`, with the
+     * `points` or the `polyline` that `line` asks for.
+     */
     async route(trip) {
       const ask = connect(AbortSignal.timeout(timeLimitMs));
       try {
         const route = await findRoute(ask, trip);
         if (trip.vehicle) await checkEndRoads(ask, route, trip.vehicle);
-        return route;
+        return trip.line === "polyline" ? route : withPoints(route);
       } catch (error) {
         if (error instanceof Refusal) throw error;
         throw unavailable(

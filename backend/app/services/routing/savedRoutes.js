@@ -1,3 +1,4 @@
+import { toPolyline, withPoints } from "@campfern/common/line/polyline";
 import { MAX_ROUTE_POINTS, MAX_SAVED_ROUTES, positionAt, sketchOf } from "@campfern/common/route";
 import { and, eq } from "drizzle-orm";
 
@@ -10,7 +11,6 @@ import { nearestTowns } from "../places/towns.js";
 import { createOnce } from "../records/createOnce.js";
 import { withCampsites } from "../records/names.js";
 import { positionOfCampsite } from "./planRoute.js";
-import { fromPolyline, toPolyline } from "./polyline.js";
 
 const allOf = (user) => ({ table: routes, where: eq(routes.userId, user.id) });
 const oneOf = (user, id) => and(allOf(user).where, eq(routes.id, id));
@@ -23,7 +23,7 @@ async function presentWhole(ctx, rows) {
   );
   return (await withCampsites(ctx, rows)).flatMap((row) => {
     const course = courses.get(row.id);
-    return course ? { ...row, points: fromPolyline(course.polyline), steps: course.steps } : [];
+    return course ? { ...row, ...withPoints(course) } : [];
   });
 }
 

@@ -1,3 +1,5 @@
+import { withPoints } from "@campfern/common/line/polyline";
+
 import { api } from "./client";
 
 /** A long route is a few hundred kilobytes, which one bar of signal takes a while to carry. */
@@ -5,7 +7,8 @@ const WHOLE_ROUTE = { timeout: 120_000 };
 
 const pathOf = (id) => `/me/routes/${encodeURIComponent(id)}`;
 
-export const fetchPlannedRoute = (trip, signal) => api.post("/routes", trip, { signal });
+export const fetchPlannedRoute = (trip, signal) =>
+  api.post("/routes", { ...trip, line: "polyline" }, { signal }).then(withPoints);
 
 export const fetchRouteSummaries = (signal) => api.get("/me/routes/summaries", { signal });
 

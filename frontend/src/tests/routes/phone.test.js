@@ -1,3 +1,4 @@
+import { toPolyline } from "@campfern/common/line/polyline";
 import { act, fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
@@ -12,11 +13,11 @@ jest.mock("expo-linking", () => ({ createURL: () => "campfern://" }));
 jest.mock("../../screens/explore/ExploreScreen", () => () => null);
 
 const ROUTE = {
-  points: [
+  polyline: toPolyline([
     [42.5, 1.5],
     [42.5, 1.6],
     [42.6, 1.6],
-  ],
+  ]),
   distanceM: 19_000,
   durationS: 1500,
   steps: [{ type: "left", street: "Lake Lane", pointIndex: 1, distanceM: 11_000, durationS: 900 }],

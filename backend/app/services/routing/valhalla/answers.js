@@ -1,4 +1,3 @@
-import { fromPolyline } from "../polyline.js";
 import { MEASURES } from "./requests.js";
 
 // Valhalla's numbers for each of our manoeuvres. Any other goes straight on.
@@ -70,7 +69,7 @@ function joinRoundabouts(manoeuvres) {
 export function readRoute({ trip: { summary, legs } }) {
   const [{ shape, maneuvers }] = legs;
   return {
-    points: fromPolyline(shape),
+    polyline: shape,
     ...lengthOf(summary),
     steps: joinRoundabouts(maneuvers).map(readStep),
   };

@@ -1,4 +1,4 @@
-import { splitMentions } from "../../utils/chat/mentions";
+import { namingAll, splitMentions } from "../../utils/chat/mentions";
 import { textDirection } from "../../utils/textDirection";
 import Text from "../ui/Text";
 
@@ -7,7 +7,7 @@ const isolated = (text) => `\u2068${text}\u2069`;
 
 /** What someone wrote, in its own direction, with the people `mentioned` picked out. */
 export default function MessageText({ text, mentioned = [], tone, ...props }) {
-  const parts = splitMentions(text, mentioned);
+  const parts = splitMentions(namingAll(text, mentioned), mentioned);
   const words = parts.filter(({ person }) => !person).map((part) => part.text);
   const direction = textDirection(words.join(""));
 

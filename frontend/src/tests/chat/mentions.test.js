@@ -1,6 +1,8 @@
 import { tidyLine } from "@campfern/common/text";
+import { render, screen } from "@testing-library/react-native";
 import fc from "fast-check";
 
+import MessageText from "../../components/chat/MessageText";
 import {
   completeMention,
   matchingPeople,
@@ -36,6 +38,16 @@ test.each([
 ])("typing %j suggests %j", (text, expected) => {
   const mention = mentionAt(text, text.length);
   expect(names(mention ? matchingPeople(PEOPLE, mention.typed) : [])).toEqual(expected);
+});
+
+test.each([
+  ["Look, @zoë", ["Zoë"], "Look, @zoë"],
+  ["Buy now", ["Zoë", "山田"], "Buy now @Zoë @山田"],
+  ["@Zoë Ann, look", ["Zoë", "Zoë Ann"], "@Zoë Ann, look @Zoë"],
+  ["Ask @Zoë", [], "Ask @Zoë"],
+])("%j, which notified %j, shows as %j", async (text, notified, shown) => {
+  await render(<MessageText testID="it" text={text} mentioned={notified.map(person)} tone={{}} />);
+  expect(screen.getByTestId("it")).toHaveTextContent(shown);
 });
 
 test("a name is completed at the caret", () => {

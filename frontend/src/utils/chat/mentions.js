@@ -55,3 +55,14 @@ export const distinctPeople = (people) => [...new Map(people.map((one) => [one.i
 
 export const mentionedIn = (text, people) =>
   distinctPeople(splitMentions(text, people).flatMap(({ person }) => person ?? []));
+
+/**
+ * `text`, followed by those of `people` whom it does not name. A mention is stored by id, so its
+ * person may have changed their name since, and another client need not have written it at all.
+ */
+export function namingAll(text, people) {
+  if (people.length === 0) return text;
+  const named = mentionedIn(text, people);
+  const unnamed = people.filter((person) => !named.includes(person));
+  return [text, ...unnamed.map(({ displayName }) => `@${displayName}`)].join(" ");
+}

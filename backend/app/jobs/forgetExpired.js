@@ -1,6 +1,7 @@
 import { HOUR } from "../core/time.js";
 import { forgetUnusedSessions } from "../services/accounts/sessions.js";
 import { forgetExpiredCodes } from "../services/accounts/signIn.js";
+import { forgetReadEntries } from "../services/inbox/expiry.js";
 import { forgetRefilledAllowances } from "../services/limits/allowances.js";
 
 export default {
@@ -9,5 +10,6 @@ export default {
     await forgetExpiredCodes(ctx);
     await forgetUnusedSessions(ctx);
     await forgetRefilledAllowances(ctx);
+    await forgetReadEntries(ctx);
   },
 };

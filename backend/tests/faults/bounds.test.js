@@ -1,18 +1,21 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MAX_ROUTE_BYTES } from "@campfern/common/route";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import { BYTES_UNDER_WAY } from "../../app/api/bodies.js";
 import { COSTLY_CALLS } from "../../app/api/networks.js";
 import { MAX_UPLOAD_BYTES } from "../../app/api/upload.js";
 import { API_PREFIX } from "../../app/core/apiPrefix.js";
+import { ago, DAY } from "../../app/core/time.js";
 import forgetExpired from "../../app/jobs/forgetExpired.js";
 import { sessions, signInCodes } from "../../app/models/accounts.js";
 import { allowances } from "../../app/models/allowances.js";
+import { notifications } from "../../app/models/inbox.js";
+import { ENTRIES_PER_DELETE } from "../../app/services/inbox/expiry.js";
 import { until } from "../support/chat.js";
 import { beginPost } from "../support/client.js";
-import { addEvidence, addPeople, ok } from "../support/community.js";
+import { addEvidence, addPeople, itemsAt, ok } from "../support/community.js";
 import { startServer } from "../support/server.js";
 
 // Using up the real limit would take seconds.
@@ -83,4 +86,21 @@ test("expired codes, tokens and rate counts are deleted, and live ones are kept"
   assert.equal(await db.$count(allowances, eq(allowances.refilledAt, longAgo)), 0);
   assert.equal(await db.$count(sessions, ofAway), 0);
   await ok(active.get("/me"));
+});
+
+test("inbox entries go 90 days after they were read, however many, and unread ones stay", async () => {
+  const { db } = server.ctx;
+  const reader = await server.addPerson();
+  await db.insert(notifications).values([
+    { userId: reader.id, type: "unread", createdAt: ago(400 * DAY) },
+    { userId: reader.id, type: "read lately", createdAt: ago(401 * DAY), readAt: ago(89 * DAY) },
+  ]);
+  await db.execute(sql`
+    insert into ${notifications} (user_id, type, read_at)
+    select ${reader.id}, 'read long ago', ${ago(91 * DAY)}
+    from generate_series(0, ${ENTRIES_PER_DELETE})`);
+
+  await forgetExpired.run(server.ctx);
+  const types = (await itemsAt(reader, "/me/notifications")).map(({ type }) => type);
+  assert.deepEqual(types, ["unread", "read lately"]);
 });

@@ -153,3 +153,21 @@ test("a long drive is sent once as an outline, clustered, and can be skipped thr
   expect(sent).toHaveLength(1);
   expect(sent[0].length).toBeLessThan(15_000);
 });
+
+test("the distance is measured from the road, also at a bend that its outline leaves out", async ({
+  server,
+  patch,
+  openApp,
+  t,
+}) => {
+  await addSites(server, [
+    { name: "Outside the Bend", ...patch.at(5.05, 0) },
+    { name: "Inside the Bend", ...patch.at(-4.97, 0) },
+  ]);
+  const road = [patch.at(0, -3), patch.at(0.08, 0), patch.at(0, 3)];
+  const points = road.map(({ lat, lon }) => [lat, lon]);
+  const camper = await server.addPerson();
+  const { body: route } = await camper.post("/me/routes", { points, distanceM: 6000 });
+  const page = await openApp(`/routes/${route.id}?show=campsites`, { as: camper });
+  await expect(cardsOf(page, t)).toHaveText([/Outside the Bend/]);
+});

@@ -130,6 +130,19 @@ test("a route that doubles back lists a site once, where it first passes nearest
   ]);
 });
 
+test("a thinned line's tolerance widens the search by that much, without Plus", async () => {
+  const at = around(-52, 70);
+  await addSites(
+    server,
+    [4990, 5090, 5110].map((offM) => ({ name: `${offM} m`, ...at(1000, offM) })),
+  );
+  const points = pointsOf(at(0, 0), at(2000, 0));
+  const namesWith = async (toleranceM) =>
+    (await along({ points, toleranceM })).body.items.map(({ name }) => name).sort();
+  assert.deepEqual(await namesWith(undefined), ["4990 m"]);
+  assert.deepEqual(await namesWith(100), ["4990 m", "5090 m"]);
+});
+
 test("a route takes the short way across the date line, and over a pole", async () => {
   await addSites(server, [
     { name: "East", lat: 0.01, lon: -179.95 },
@@ -175,6 +188,7 @@ test("bad input, and more work than the limits allow, are refused", async () => 
     [{ points: toAndFro(2, [91, 0], [0, 0]) }, 400, "invalid"],
     [{ points: toAndFro(MAX_ROUTE_POINTS + 1, ...points) }, 400, "invalid"],
     [{ points, radiusKm: 51 }, 400, "invalid"],
+    [{ points, toleranceM: 101 }, 400, "invalid"],
     [{ points, cursor: "nonsense" }, 400, "invalid"],
     [{ points: toAndFro(2, [10, 20], [-10, -160]) }, 422, "too_far"],
     [{ points: toAndFro(MAX_ROUTE_POINTS, [0, 0], [0, 90]) }, 422, "too_far"],

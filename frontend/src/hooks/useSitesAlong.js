@@ -1,5 +1,4 @@
 import { FREE_ALONG_KM, sitesAlong } from "@campfern/common/line/along";
-import { outlineOf } from "@campfern/common/line/outline";
 import { traceLine } from "@campfern/common/line/trace";
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import { millisecondsInMinute } from "date-fns/constants";
@@ -20,7 +19,7 @@ export default function useSitesAlong(route) {
   const line = useMemo(() => points && traceLine(points), [points]);
 
   const asked = { ...filterQuery, radiusKm };
-  const search = ({ signal }) => fetchPinsAlong({ ...asked, points: outlineOf(line) }, signal);
+  const search = ({ signal }) => fetchPinsAlong(line, asked, signal);
   const query = useQuery({
     queryKey: ["campsites", "along", route?.id, asked],
     queryFn: line ? search : skipToken,

@@ -23,18 +23,19 @@ const MAX_MEASUREMENTS = 5_000_000;
 const tooMuch = (code, message) => impossible(code, message, { reason: "along.tooMuch" });
 
 /** Every match in the order they come, with its listing's `number`, `alongM` and `offM`. */
-async function findAlong(ctx, user, { points, radiusKm, ...filters }) {
+async function findAlong(ctx, user, { points, radiusKm, toleranceM = 0, ...filters }) {
   if (usesPaidFilter(filters) || radiusKm !== FREE_ALONG_KM) requirePlus(user);
   const line = traceLine(points);
   if (line.isCut) throw tooMuch("too_far", `A route may be up to ${MAX_LINE_KM} km long.`);
 
-  const inCorridor = matchingListings(filters, corridorOf(line, radiusKm * 1000));
+  const reachKm = radiusKm + toleranceM / 1000;
+  const inCorridor = matchingListings(filters, corridorOf(line, reachKm * 1000));
   const { rows } = await ctx.db.execute(sql`
     select number, lat, lon from (${inCorridor} limit ${MAX_CANDIDATES + 1}) as candidate
     order by number`);
   const found =
     rows.length <= MAX_CANDIDATES &&
-    sitesAlong(line, rows, { radiusKm, maxMeasurements: MAX_MEASUREMENTS });
+    sitesAlong(line, rows, { radiusKm: reachKm, maxMeasurements: MAX_MEASUREMENTS });
   if (!found) throw tooMuch("too_much_to_search", "Use a shorter route or a smaller radius.");
   return found;
 }

@@ -56,6 +56,13 @@ test("an address may be typed in full-width letters", async () => {
   assert.equal((await verify("ｗｉｄｅ＠ｅｘａｍｐｌｅ．ｏｒｇ", code)).status, 200);
 });
 
+test("a domain outside ASCII gets its mail, and is one account with its punycode", async () => {
+  const first = await verify("anna@müller.de", await codeFor("anna@Müller.de"));
+  const second = await verify("anna@xn--mller-kva.de", await codeFor("anna@müller.de"));
+  assert.equal(first.body.user.email, "anna@xn--mller-kva.de");
+  assert.equal(second.body.user.id, first.body.user.id);
+});
+
 test("a code works once, even when sent many times at once", async () => {
   const code = await codeFor("once@example.org");
   const answers = await times(4, () => verify("once@example.org", code));

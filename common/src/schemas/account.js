@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { CHAT_COLOURS } from "../chat.js";
+import { asciiAddress } from "../mailAddress.js";
 import { asciiDigits, withoutInvisibles } from "../text.js";
 import { country, language, line } from "./fields.js";
 
@@ -16,6 +17,7 @@ export const email = z
   .normalize("NFKC")
   .trim()
   .toLowerCase()
+  .overwrite(asciiAddress)
   .max(254, "validation.email")
   .pipe(z.email({ pattern: z.regexes.html5Email, error: "validation.email" }))
   .refine((address) => /@.+\./.test(address), "validation.email");

@@ -1,3 +1,4 @@
+import { readableAddress } from "@campfern/common/mailAddress";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -21,7 +22,7 @@ export default function AccountSummary({ user, isPlus }) {
           {user.displayName}
         </Text>
         <Text variant="small" color="onBrandSoft" numberOfLines={1}>
-          {user.email}
+          {readableAddress(user.email)}
         </Text>
         {isPlus && (
           <View style={styles.tags}>

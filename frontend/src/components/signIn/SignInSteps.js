@@ -1,3 +1,4 @@
+import { readableAddress } from "@campfern/common/mailAddress";
 import { useState } from "react";
 
 import usePreferences from "../../hooks/usePreferences";
@@ -16,7 +17,7 @@ export default function SignInSteps() {
 
   async function sendCode(address) {
     await requestCode({ ...address, language });
-    setProgress({ step: "code", email: address.email });
+    setProgress({ step: "code", email: readableAddress(address.email) });
   }
 
   async function tryCode(attempt) {

@@ -1,3 +1,4 @@
+import { readableAddress } from "@campfern/common/mailAddress";
 import { useTranslation } from "react-i18next";
 
 import Page from "../../components/layout/Page";
@@ -26,7 +27,7 @@ export default function DeleteAccountScreen() {
   );
 
   return (
-    <Page title={title} subtitle={user.email} footer={footer}>
+    <Page title={title} subtitle={readableAddress(user.email)} footer={footer}>
       {isPlus && <Notice tone="warning" icon="crown" text={t("settings.delete.plus")} />}
       <Section title={t("settings.delete.whatGoes")}>
         <Card rows>

@@ -7,6 +7,7 @@ import sharp from "sharp";
 import { ago, DAY } from "../../app/core/time.js";
 import sweepPhotos from "../../app/jobs/sweepPhotos.js";
 import { looseFiles, photos } from "../../app/models/posts.js";
+import { ALLOWANCES, spendAllowance } from "../../app/services/limits/allowances.js";
 import { addSite } from "../support/campsites.js";
 import {
   addClaim,
@@ -125,6 +126,20 @@ test("an upload sent twice is stored once, in order; deleting a photo takes its 
 
   await ok(camper.delete(`/photos/${id[0]}`));
   assert.equal(await storedFiles(), before + 2);
+});
+
+test("refused files spend an allowance, and a resend is answered even once it is spent", async () => {
+  const sender = await server.addPerson();
+  const send = (files, fields) =>
+    sender.post("/photos", photoForm({ campsiteId: site.id, ...fields }, files));
+  const id = [randomUUID().toUpperCase()];
+  await spendAllowance(ctx, "uploadedFiles", sender.id, ALLOWANCES.uploadedFiles.count - 4);
+
+  const first = await ok(send([JPEG], { id }));
+  assert.equal((await send([JPEG, "not a picture"])).status, 400);
+  assert.equal((await send([JPEG], { campsiteId: randomUUID() })).status, 404);
+  assert.equal((await send(Array(3).fill("never decoded"))).status, 429);
+  assert.deepEqual(await ok(send(["never decoded"], { id })), first);
 });
 
 test("the cover is the owner's choice, else the first photo that the reader may see", async () => {

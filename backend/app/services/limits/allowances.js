@@ -17,6 +17,8 @@ export const ALLOWANCES = {
   writes: { count: 3000, perMs: HOUR },
   creates: { count: 1000, perMs: 12 * HOUR },
   photos: { count: 500, perMs: 24 * HOUR },
+  // Spent also by a file that is then refused, since decoding it keeps a processor busy.
+  uploadedFiles: { count: 1500, perMs: 24 * HOUR },
   // Each one keeps the translator's processor busy.
   translations: { count: 200, perMs: HOUR },
 };
@@ -36,11 +38,11 @@ const spendIfLeft = preparedQuery("spend_allowance", ({ db }) => {
     });
 });
 
-/** Takes one use from `who`'s allowance, or refuses with the time until there is one. */
-export async function spendAllowance(ctx, name, who) {
+/** Takes `uses` from `who`'s allowance, or refuses with the time until there are that many. */
+export async function spendAllowance(ctx, name, who, uses = 1) {
   const { count, perMs } = ALLOWANCES[name];
   const key = keyOf(name, who);
-  const costMs = perMs / count;
+  const costMs = (uses * perMs) / count;
   const { rowCount } = await spendIfLeft(ctx, { key, costMs, perMs });
   if (rowCount) return;
   const [spent] = await ctx.db.select().from(allowances).where(eq(allowances.key, key));

@@ -1,2 +1,2 @@
-/** The Android channel that the app makes and that the server's pushes name. */
+/** The Android channel that the app makes first, and that a push names unless the app gave another. */
 export const CHAT_CHANNEL = "chat";

@@ -8,14 +8,23 @@ const listeningTo = (event) => (listener) => {
 /** What the phone's system knows and does. */
 const system = {
   reset: () =>
-    Object.assign(system, { permission: { granted: false, canAskAgain: true }, lastTap: null }),
+    Object.assign(system, {
+      permission: { granted: false, canAskAgain: true },
+      lastTap: null,
+      importances: {},
+    }),
   emit: (event, value) => listeners[event].forEach((listener) => listener(value)),
 };
 
 module.exports = {
   system: system.reset(),
-  AndroidImportance: { HIGH: 6 },
-  setNotificationChannelAsync: jest.fn(async () => {}),
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  // An app can lower a channel's importance, and never raise it.
+  setNotificationChannelAsync: jest.fn(async (id, { importance }) => {
+    system.importances[id] = Math.min(importance, system.importances[id] ?? importance);
+  }),
+  getNotificationChannelAsync: async (id) => (id in system.importances ? { id } : null),
+  deleteNotificationChannelAsync: async (id) => void delete system.importances[id],
   getPermissionsAsync: async () => system.permission,
   requestPermissionsAsync: jest.fn(async () => (system.permission = { granted: true })),
   getDevicePushTokenAsync: jest.fn(async () => ({ type: "ios", data: "device-token" })),

@@ -16,6 +16,8 @@ export const pushDevices = pgTable(
   {
     token: text().primaryKey(),
     platform: text().notNull(),
+    /** The notification channel that an Android app has named. */
+    channel: text(),
     userId: ownedByUser(),
     sessionId: uuid()
       .notNull()

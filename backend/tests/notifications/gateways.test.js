@@ -49,7 +49,7 @@ test("FCM is sent messages with one access token, which the service account earn
   const sender = senderFor(t);
   const push = pushTo("android");
   assert.deepEqual(await sender.send(push), { isDead: false });
-  await sender.send(push);
+  await sender.send({ ...push, channel: "chat-1" });
 
   assert.deepEqual(
     oauth.calls.map(({ iss, scope }) => [iss, scope]),
@@ -64,6 +64,7 @@ test("FCM is sent messages with one access token, which the service account earn
     data: { body: JSON.stringify(data) },
     android: { priority: "HIGH", ttl: "259200s", notification: { channel_id: "chat" } },
   });
+  assert.deepEqual(fcm.calls[1].body.message.android.notification, { channel_id: "chat-1" });
 });
 
 test("a token is dead only when its gateway says just that", async (t) => {

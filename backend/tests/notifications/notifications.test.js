@@ -61,12 +61,24 @@ test("a reply is an inbox entry and a push that both lead to the message, howeve
   assert.deepEqual(pushesTo(server, phone), [
     {
       ...phone,
+      channel: null,
       title: textsIn("de")("push.reply", { name: writer.displayName }),
       body: "Since Monday",
       thread: room,
       data: { readerId: reader.id, country: room, messageId: id },
     },
   ]);
+});
+
+test("a push names the channel that its Android phone gave last", async () => {
+  const { reader, answer } = await aConversation();
+  const phone = aPhone("android");
+  for (const channel of ["chat-1", undefined]) {
+    await registerPhone(reader, { ...phone, channel });
+    await answer();
+  }
+  const channels = pushesTo(server, phone).map(({ channel }) => channel);
+  assert.deepEqual(channels, ["chat-1", null]);
 });
 
 for (const [way, prefs, expected] of [

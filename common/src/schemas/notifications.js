@@ -10,5 +10,10 @@ const deviceOn = (platform, pattern) =>
 export const pushDevice = z.discriminatedUnion("platform", [
   // Apple's token becomes part of a request's path.
   deviceOn("ios", /^[0-9a-f]{32,400}$/i),
-  deviceOn("android", /^[!-~]{1,2000}$/),
+  deviceOn("android", /^[!-~]{1,2000}$/).extend({
+    channel: z
+      .string()
+      .regex(/^[\w-]{1,100}$/)
+      .optional(),
+  }),
 ]);

@@ -21,13 +21,13 @@ function dropOldestDevices(tx, user) {
 }
 
 /** A token is one phone's, so it moves to whoever has signed in there since. */
-export function registerDevice(ctx, user, { platform, token }) {
+export function registerDevice(ctx, user, { platform, token, channel = null }) {
   const { id: userId, sessionId } = user;
   return inTransaction(ctx, async (tx) => {
     await holdCreatesOf(tx, user);
     if (!(await lockRow(tx, sessions, eq(sessions.id, sessionId)))) throw unauthenticated();
     await tx.db.delete(pushDevices).where(eq(pushDevices.sessionId, sessionId));
-    const set = { platform, userId, sessionId, registeredAt: new Date() };
+    const set = { platform, channel, userId, sessionId, registeredAt: new Date() };
     await tx.db
       .insert(pushDevices)
       .values({ token, ...set })

@@ -11,9 +11,9 @@ const shortened = (text) =>
   characterCount(text) > LONGEST_BODY ? `${[...text].slice(0, LONGEST_BODY - 1).join("")}…` : text;
 
 async function deliver(ctx, device, push) {
-  const { platform, token } = device;
+  const { platform, token, channel } = device;
   try {
-    const { isDead } = await ctx.pushSender.send({ platform, token, ...push });
+    const { isDead } = await ctx.pushSender.send({ platform, token, channel, ...push });
     if (isDead) await dropDevice(ctx, device);
   } catch (err) {
     ctx.log.warn({ err, platform }, "A push was not sent");

@@ -25,8 +25,8 @@ function withQueue(gateway) {
 
 /**
  * Sends straight to Apple and Google, as far as the settings hold their credentials.
- * `send({ platform, token, title, body, thread, data })` resolves to `{ isDead }`, which says that
- * the token will never work again. `apns` and `fcm` are options for how each gateway is reached.
+ * `send({ platform, token, channel, title, body, thread, data })` resolves to `{ isDead }`, which says
+ * that the token will never work again. `apns` and `fcm` are options for how each gateway is reached.
  */
 export function createPushSender(settings, { apns, fcm } = {}) {
   const gateways = {

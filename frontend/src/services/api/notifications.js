@@ -11,7 +11,8 @@ export const fetchNotificationPrefs = ({ signal }) => api.get("/me/notification-
 
 export const patchNotificationPrefs = (changes) => api.patch("/me/notification-prefs", changes);
 
-export const putPushToken = ({ platform, token }) => api.put("/me/push-token", { platform, token });
+export const putPushToken = ({ platform, token, channel }) =>
+  api.put("/me/push-token", { platform, token, channel });
 
 export const withdrawPushToken = ({ platform, token }) =>
   api.post("/push-token/withdraw", { platform, token });

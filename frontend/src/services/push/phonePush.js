@@ -1,23 +1,13 @@
-import { CHAT_CHANNEL } from "@campfern/common/notifications";
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
 
-import i18next from "../../i18n";
 import { accountStore, onAccountChange } from "../account/accountStore";
 import { onConnectionChange } from "../connection";
 import { onResume } from "../foreground";
 import { refreshUnread } from "../inbox";
+import { deleteRetiredChannels, makeChannel, retireChannel } from "./channels";
 import { registerToken, withdrawLeftOverToken } from "./registration";
 
 export const readPermission = () => Notifications.getPermissionsAsync();
-
-async function makeChannel() {
-  if (Platform.OS !== "android") return;
-  await Notifications.setNotificationChannelAsync(CHAT_CHANNEL, {
-    name: i18next.t("chat.title"),
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-}
 
 async function registerIfAllowed() {
   if (!accountStore.getState().user || !(await readPermission()).granted) return;
@@ -39,11 +29,17 @@ export async function askForPermission() {
   return permission;
 }
 
+async function silence() {
+  await Promise.all([
+    retireChannel(),
+    Notifications.dismissAllNotificationsAsync(),
+    Notifications.unregisterForNotificationsAsync(),
+  ]);
+  await deleteRetiredChannels();
+}
+
 function followAccount(user, previousUser) {
-  if (previousUser) {
-    Notifications.dismissAllNotificationsAsync().catch(console.warn);
-    Notifications.unregisterForNotificationsAsync().catch(console.warn);
-  }
+  if (previousUser) silence().catch(console.warn);
   refreshRegistration();
 }
 

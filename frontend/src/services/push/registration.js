@@ -4,6 +4,7 @@ import { settings } from "../../database/settings";
 import { accountStore, isSignedIn } from "../account/accountStore";
 import { ApiError } from "../api/ApiError";
 import { putPushToken, withdrawPushToken } from "../api/notifications";
+import { makeChannel } from "./channels";
 
 /** The device token that the server may hold, and for whom. */
 const KEY = "pushRegistration";
@@ -24,7 +25,7 @@ async function register(device) {
   if (!user || (confirmed?.session === session && confirmed.token === device.token)) return;
   // Noted first, since the call may arrive and its answer be lost.
   await settings.set(KEY, { ...device, userId: user.id });
-  await putPushToken(device);
+  await putPushToken({ ...device, channel: await makeChannel() });
   confirmed = { session, token: device.token };
 }
 

@@ -169,3 +169,27 @@ test("a sign-out with no signal silences the phone, and tells the server when it
   await waitFor(() => expect(sentTo("/me/push-token")).toEqual([THIS_PHONE]));
   expect(sentTo("/push-token/withdraw")).toHaveLength(1);
 });
+
+test("Android keeps a signed-out account's channel switched off until its token is dead", async () => {
+  const { HIGH, NONE } = Notifications.AndroidImportance;
+  const android = jest.replaceProperty(Platform, "OS", "android");
+  const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+  const channelsSent = () => sentTo("/me/push-token").map(({ channel }) => channel);
+  system.permission = { granted: true };
+  await launch();
+  await waitFor(() => expect(channelsSent()).toEqual(["chat"]));
+
+  const noSignal = new Error("SERVICE_NOT_AVAILABLE");
+  Notifications.unregisterForNotificationsAsync.mockRejectedValueOnce(noSignal);
+  await act(signOut);
+  await waitFor(() => expect(system.importances).toEqual({ chat: NONE }));
+
+  await act(() => signIn({ token: "the next user's", user: { ...CAMPER, id: "next" } }));
+  await waitFor(() => expect(channelsSent()).toEqual(["chat", "chat-1"]));
+  expect(system.importances).toEqual({ chat: NONE, "chat-1": HIGH });
+
+  await act(signOut);
+  await waitFor(() => expect(system.importances).toEqual({}));
+  warn.mockRestore();
+  android.restore();
+});

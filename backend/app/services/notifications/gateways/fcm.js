@@ -26,7 +26,7 @@ export function createFcm(settings, connection) {
   });
   const url = `https://fcm.googleapis.com/v1/projects/${account.project_id}/messages:send`;
 
-  async function send({ token, title, body, data }) {
+  async function send({ token, channel, title, body, data }) {
     const message = {
       token,
       notification: { title, body },
@@ -35,7 +35,7 @@ export function createFcm(settings, connection) {
       android: {
         priority: "HIGH",
         ttl: `${KEEP_FOR_S}s`,
-        notification: { channel_id: CHAT_CHANNEL },
+        notification: { channel_id: channel ?? CHAT_CHANNEL },
       },
     };
     try {

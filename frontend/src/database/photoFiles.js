@@ -30,6 +30,13 @@ export const photoFiles = {
     if (file.exists) file.delete();
   },
 
+  /** The URIs of what was written to the picker's folder since `time`. A shot not taken is an empty file. */
+  pickedSince(time) {
+    const folder = new Directory(Paths.cache, "ImagePicker");
+    const files = folder.exists ? folder.list() : [];
+    return files.filter((file) => file.size > 0 && file.lastModified >= time).map(({ uri }) => uri);
+  },
+
   /** Frees the picker's own copy of a photo, which is full size and still has its GPS tags. */
   dropPicked(uri) {
     if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();

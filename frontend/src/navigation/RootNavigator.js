@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import usePreferences from "../hooks/usePreferences";
 import usePushes from "../hooks/usePushes";
+import useReturnToPick from "../hooks/useReturnToPick";
 import useSignedOutNotice from "../hooks/useSignedOutNotice";
 import { layoutDirection } from "../i18n/direction";
 import { useScheme } from "../theme/themed";
@@ -22,6 +23,7 @@ const Onboarding = screenFor({ load: () => import("../screens/onboarding/Onboard
 function Home() {
   const { onboarded } = usePreferences();
   usePushes();
+  useReturnToPick();
   return onboarded ? <HomeTabs /> : <Onboarding />;
 }
 

@@ -1,9 +1,12 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 
+import { photoFiles } from "../../database/photoFiles";
+import { forgetOpenPick, readOpenPick } from "./openPick";
 import { failAs, PhotoError } from "./PhotoError";
 
 const IMAGES = { mediaTypes: ["images"] };
@@ -29,3 +32,17 @@ export const PHOTO_SOURCES = {
       orderedSelection: true,
     }).catch(failAs("photos.unreadable")),
 };
+
+/** What was picked for `screen` while Android ended the app, as `{ assets, room }`. It is given once. */
+export async function recoverPick(userId, screen) {
+  const pick = await readOpenPick(userId);
+  if (JSON.stringify(pick?.screen) !== JSON.stringify(screen)) return null;
+  await forgetOpenPick(userId);
+  // The picker keeps a result only if Android closed the app's screen in good order. When it kills
+  // the whole process, all that is left is the file that the camera wrote.
+  const shots = pick.source === "camera" ? photoFiles.pickedSince(pick.openedAt) : [];
+  const pending = await getPendingResultAsync().catch(failAs("photos.unreadable"));
+  // A result is a copy of that file.
+  if (pending?.assets) shots.forEach(photoFiles.dropPicked);
+  return { assets: pending?.assets ?? shots.map((uri) => ({ uri })), room: pick.room };
+}

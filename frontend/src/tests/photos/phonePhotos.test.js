@@ -2,14 +2,16 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { onlineManager, QueryClientProvider } from "@tanstack/react-query";
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { disk } from "expo-file-system";
+import { Directory, disk, modified, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
-import { Linking, Platform, View } from "react-native";
+import { version } from "expo-image-picker/package.json";
+import { Linking, Platform } from "react-native";
 
 import PrivateImage from "../../components/photos/PrivateImage";
 import { DialogProvider } from "../../context/DialogContext";
 import { eraseAccountData } from "../../database/accountData";
+import useReturnToPick from "../../hooks/useReturnToPick";
 import PhotoUploadScreen from "../../screens/photos/PhotoUploadScreen";
 import { forgetAccount, rememberAccount } from "../../services/account/accountStore";
 import { setServerOrigin } from "../../services/api/client";
@@ -19,6 +21,7 @@ import { queryClient } from "../../services/queryClient";
 import { CAMPER, fakeServer } from "../support/fakeServer";
 
 jest.mock("expo-image-picker", () => ({
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -58,7 +61,26 @@ function manipulate(source) {
 }
 
 const Stack = createNativeStackNavigator();
-const routes = [{ name: "Campsite" }, { name: "PhotoUpload", params: { campsiteId: "alder" } }];
+const formFor = (campsiteId) => ({ name: "PhotoUpload", params: { campsiteId } });
+
+function Home() {
+  useReturnToPick();
+  return null;
+}
+
+const openApp = (...routes) =>
+  render(
+    <QueryClientProvider client={queryClient}>
+      <DialogProvider>
+        <NavigationContainer initialState={{ routes: [{ name: "Home" }, ...routes] }}>
+          <Stack.Navigator>
+            <Stack.Screen name="Home" component={Home} />
+            <Stack.Screen name="PhotoUpload" component={PhotoUploadScreen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </DialogProvider>
+    </QueryClientProvider>,
+  );
 
 beforeAll(() => {
   jest.useFakeTimers();
@@ -70,18 +92,7 @@ beforeEach(async () => {
   fakeServer();
   ImageManipulator.manipulate.mockImplementation(manipulate);
   await rememberAccount({ token: "secret", user: CAMPER });
-  await render(
-    <QueryClientProvider client={queryClient}>
-      <DialogProvider>
-        <NavigationContainer initialState={{ routes }}>
-          <Stack.Navigator>
-            <Stack.Screen name="Campsite" component={View} />
-            <Stack.Screen name="PhotoUpload" component={PhotoUploadScreen} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </DialogProvider>
-    </QueryClientProvider>,
-  );
+  await openApp(formFor("alder"));
 });
 
 afterEach(async () => {
@@ -162,6 +173,86 @@ test("a denied camera is explained, with a link to the settings", async () => {
   ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [picked("snap")] });
   await press("Take a photo");
   await screen.findByRole("button", { name: "Remove photo 1" });
+});
+
+describe("when Android ends the app behind the camera", () => {
+  const PICKER_FOLDER = new Directory(Paths.cache, "ImagePicker");
+  const photosInForm = () => screen.queryAllByRole("button", { name: /^Remove photo/ });
+  const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
+  let android;
+
+  /** The draft has one photo, and the camera writes a second of `bytes` and never answers. */
+  async function shootAndDie(bytes) {
+    await pick(picked("first", { bytes: 1 }));
+    await screen.findByRole("button", { name: "Remove photo 1" });
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+    await press("Take a photo");
+    await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
+    await screen.unmount();
+    modified.set(picked("shot", { bytes }).uri, Date.now());
+  }
+
+  async function expectKept(sizes) {
+    await waitFor(() => expect(photosInForm()).toHaveLength(sizes.length));
+    await waitFor(() => expect(files()).toEqual(sizes.map(() => expect.stringMatching(KEPT))));
+    expect([...disk.values()].map(({ length }) => length)).toEqual(sizes);
+  }
+
+  beforeEach(() => {
+    android = jest.replaceProperty(Platform, "OS", "android");
+    PICKER_FOLDER.create();
+  });
+  afterEach(() => {
+    android.restore();
+    PICKER_FOLDER.delete();
+  });
+
+  test("this is the expo-image-picker whose native source says where the camera writes", () => {
+    expect(version).toMatch(/^58\./);
+  });
+
+  test("the form comes back, and the picker's pending result joins its draft", async () => {
+    await shootAndDie(2);
+    ImagePicker.getPendingResultAsync.mockImplementationOnce(async () => ({
+      assets: [picked("copy", { bytes: 3 })],
+    }));
+    await openApp();
+    await expectKept([1, 3]);
+  });
+
+  test("with no pending result the camera's own file does, and only once", async () => {
+    await shootAndDie(2);
+    await openApp();
+    await expectKept([1, 2]);
+
+    await screen.unmount();
+    await openApp();
+    await settle();
+    expect(screen.queryByRole("button", { name: "Upload" })).toBeNull();
+  });
+
+  test("a camera that was closed adds nothing, whatever older picks left behind", async () => {
+    modified.set(picked("older").uri, Date.now() - 1);
+    await shootAndDie(0);
+    await openApp();
+    await waitFor(() => expect(ImagePicker.getPendingResultAsync).toHaveBeenCalled());
+    await settle();
+    expect(photosInForm()).toHaveLength(1);
+    expect(screen.queryByText(/couldn’t be read/)).toBeNull();
+  });
+
+  test("a day later, the photo waits until its own form is opened", async () => {
+    await shootAndDie(2);
+    jest.setSystemTime(Date.now() + 24 * 60 * 60 * 1000);
+    await openApp(formFor("birch"));
+    await settle();
+    expect(photosInForm()).toEqual([]);
+
+    await screen.unmount();
+    await openApp(formFor("alder"));
+    await expectKept([1, 2]);
+  });
 });
 
 test("an upload may crawl for any time, but one that stands still is tried again", async () => {

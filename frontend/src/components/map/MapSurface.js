@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { I18nManager, Platform, StyleSheet } from "react-native";
 import MapView from "react-native-maps";
 
+import useValueAtRest from "../../hooks/useValueAtRest";
 import { MAX_ZOOM } from "../../utils/map/camera";
 import { cameraOf, regionOf } from "../../utils/map/regions";
 
@@ -19,11 +20,12 @@ function appleMarks(covered) {
 
 /**
  * The platform's map view. It goes to each new `goal`, and says where it has come to rest. Its
- * maker's logo keeps clear of the edges that are `covered`.
+ * maker's logo keeps clear of the edges that are `covered`, and Apple's also of a moving `cover`.
  */
 export default function MapSurface({
   size,
   covered,
+  cover,
   goal,
   still,
   animated,
@@ -37,6 +39,9 @@ export default function MapSurface({
   // Only padding moves Google's logo, and a region is then that of the padded part.
   const padded = Platform.OS === "android";
   const frame = padded ? { ...size, ...covered } : size;
+  // New padding also moves the camera, which would change the results under a sheet that is raised
+  // to read them. Apple's insets move nothing but the marks.
+  const bottom = useValueAtRest(padded ? null : cover) ?? covered.bottom;
 
   const goTo = useEffectEvent((camera) =>
     map.current.animateToRegion(regionOf(camera, frame), animated ? 350 : 0),
@@ -56,7 +61,7 @@ export default function MapSurface({
       ref={map}
       style={[StyleSheet.absoluteFill, still && styles.still]}
       initialRegion={regionOf(firstGoal, frame)}
-      {...(padded ? { mapPadding: { top: 0, ...covered } } : appleMarks(covered))}
+      {...(padded ? { mapPadding: { top: 0, ...covered } } : appleMarks({ ...covered, bottom }))}
       // iOS has no "none": there, the tile layer replaces the base map.
       mapType={Platform.OS === "android" ? "none" : "standard"}
       userInterfaceStyle="light"

@@ -85,6 +85,7 @@ export default function TileMap({
         <MapSurface
           size={size}
           covered={{ right, bottom, left }}
+          cover={cover}
           goal={goal}
           still={still}
           animated={!reducedMotion}

@@ -1,9 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { createRef } from "react";
 import { Platform } from "react-native";
 import { animateToRegion } from "react-native-maps";
 import { version } from "react-native-maps/package.json";
+import { makeMutable } from "react-native-reanimated";
 
 import SitePin from "../../components/map/SitePin";
 import TileMap from "../../components/map/TileMap";
@@ -100,6 +101,18 @@ test.each([
     );
   },
 );
+
+test("Apple's marks follow a sheet that is raised, and the view stays as it was", async () => {
+  const [cover, onViewChange] = [makeMutable(200), jest.fn()];
+  await openMap({ insets: { bottom: 200 }, cover, onViewChange });
+  await fireEvent(mapView(), "mapReady");
+
+  await act(() => cover.set(450));
+  await waitFor(() => expect(mapView().props.appleLogoInsets.bottom).toBe(454));
+  expect(mapView().props.legalLabelInsets.bottom).toBe(459);
+  expect(onViewChange).toHaveBeenCalledTimes(1);
+  expect(animateToRegion).not.toHaveBeenCalled();
+});
 
 test("the first view is reported without waiting for the map, and a move waits until it is ready", async () => {
   const [ref, onViewChange] = [createRef(), jest.fn()];

@@ -146,12 +146,21 @@ test("a long drive is sent once as an outline, clustered, and can be skipped thr
       .first(),
   ).toBeVisible();
   await radio(page, "km 600").click();
-  await expect(cards.first()).toContainText(/km 60\d,/);
+  await expect(cards.first()).toContainText(/km\s60\d,/);
   await expect(cards.first().getByRole("img", { name: "Showers" })).toBeAttached();
 
   expect(await cards.count()).toBeLessThan(50);
   expect(sent).toHaveLength(1);
   expect(sent[0].length).toBeLessThan(15_000);
+
+  await test.step("turning the screen keeps the open filters and the place in the list", async () => {
+    await button(page, "Filters").click();
+    await expect(button(page, "Done")).toBeVisible();
+    await page.setViewportSize(SIZES.wide.viewport);
+    await expect(page.getByLabel(t("route.largerMap"))).toHaveCount(0);
+    await button(page.getByRole("dialog"), "Done").click();
+    await expect(radio(page, "km 600")).toBeChecked();
+  });
 });
 
 test("the distance is measured from the road, also at a bend that its outline leaves out", async ({

@@ -1,16 +1,16 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import useFormat from "../../hooks/useFormat";
 import { space } from "../../theme/tokens";
 import { milestonesOf } from "../../utils/routes/milestones";
+import FilterChips from "../filters/FilterChips";
 import OfflineQueryState from "../offline/OfflineQueryState";
 import SavedOnlyNotice from "../offline/SavedOnlyNotice";
 import PagedList from "../ui/PagedList";
 import AlongCard from "./AlongCard";
 import AlongCount from "./AlongCount";
-import AlongFilters from "./AlongFilters";
 import Milestones from "./Milestones";
 import NoneAlong from "./NoneAlong";
 
@@ -32,11 +32,10 @@ const renderItem = ({ item }) => <AlongCard pin={item.pin} batch={item.batch} />
 export default function AlongList({ along }) {
   const { t } = useTranslation();
   const { longUnitM } = useFormat();
-  const { query, sites, savedOnly } = along;
-  const [wantedM, setWantedM] = useState(0);
+  const { query, sites, savedOnly, skippedToM } = along;
   const milestones = useMemo(() => milestonesOf(sites ?? [], longUnitM), [sites, longUnitM]);
   // A filter may have taken the chosen milestone away.
-  const fromM = milestones.findLast((alongM) => alongM <= wantedM) ?? milestones[0] ?? 0;
+  const fromM = milestones.findLast((alongM) => alongM <= skippedToM) ?? milestones[0] ?? 0;
   const rows = useMemo(() => rowsFrom(fromM, sites), [fromM, sites]);
 
   return (
@@ -55,10 +54,10 @@ export default function AlongList({ along }) {
             </View>
           )}
           <View style={styles.strips}>
-            <AlongFilters along={along} />
+            <FilterChips floating={false} onOpenAll={() => along.setFiltersOpen(true)} />
             {milestones.length > 0 && (
               <View style={styles.secondStrip}>
-                <Milestones milestones={milestones} chosen={fromM} onChoose={setWantedM} />
+                <Milestones milestones={milestones} chosen={fromM} onChoose={along.skipTo} />
               </View>
             )}
           </View>

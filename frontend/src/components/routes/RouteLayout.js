@@ -9,6 +9,7 @@ import useBottomClearance from "../../hooks/useBottomClearance";
 import useWideScreen from "../../hooks/useWideScreen";
 import { space, TOUCH } from "../../theme/tokens";
 import { destinationName } from "../../utils/routeText";
+import AlongFilters from "../along/AlongFilters";
 import AlongList from "../along/AlongList";
 import AlongSwitch from "../along/AlongSwitch";
 import CompareTray from "../compare/CompareTray";
@@ -138,6 +139,7 @@ function Layout({ destination, route, subtitle, summary, problem, footer, childr
           {...framing(room)}
         />
       )}
+      {along.shown && <AlongFilters along={along} />}
     </View>
   );
 }

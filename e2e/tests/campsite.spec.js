@@ -1,8 +1,11 @@
 import { editCampsite } from "@campfern/backend/services/campsites/store";
+import { addSite } from "@campfern/backend/testing/campsites";
 
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { addSampleSites, chooseToCompare } from "../support/sampleSites.js";
+import { SIZES } from "../support/sizes.js";
+import { findMisfits } from "../support/textFit.js";
 
 /** Keeps what the page would hand to another app or tab in `window.opened`. */
 const recordOpenedLinks = (page) =>
@@ -27,7 +30,7 @@ test("a shared link shows a campsite's facts, and can be passed on", async ({
 
   await expect(page.getByRole("heading", { name: "Larch Meadow" })).toBeVisible();
   await expect(page).toHaveTitle(/Larch Meadow/);
-  await expect(page.getByText(/· 5 km$/)).toBeVisible();
+  await expect(page.getByText(/· 5\skm$/)).toBeVisible();
   await expect(page.getByRole("img", { name: "Rated 4.6 out of 5" })).toBeVisible();
   const tile = (name) => page.getByRole("listitem").filter({ hasText: name });
   await expect(tile("Showers")).toContainText("Yes");
@@ -135,4 +138,19 @@ test("up to three campsites are compared, and the rows that differ are marked", 
   await page.getByRole("button", { name: "Remove Larch Meadow" }).click();
   await expect(page.getByRole("button", { name: "Pick a campsite" })).toBeVisible();
   await expect(row("Dogs")).toBeHidden();
+});
+
+test("on a small phone a long web address is shortened, and not broken", async ({
+  server,
+  openApp,
+  patch,
+}) => {
+  const domain = "naturcampingplatzamsee.example.org";
+  const site = await addSite(server, { ...patch.centre, website: `https://www.${domain}/en` });
+  const page = await openApp(`/campsites/${site.id}`, {
+    beforeLoad: (opening) => opening.setViewportSize(SIZES[320].viewport),
+  });
+  await expect(page.getByRole("link", { name: domain })).toBeVisible();
+  const misfits = async () => (await findMisfits(page)).filter((text) => text.includes(domain));
+  await expect.poll(misfits).toEqual([`"${domain}" ends in an ellipsis`]);
 });

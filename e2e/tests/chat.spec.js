@@ -123,7 +123,7 @@ test("a bad connection loses nothing: drafts, unsent text and missed messages", 
 
   await letTimePass(server, camper, 30);
   await goOnline(page);
-  await expect(page.getByRole("timer")).toContainText(/Sending in \d+ s/);
+  await expect(page.getByRole("timer")).toContainText(/Sending in \d+\ss/);
   await letTimePass(server, camper, 30);
   await restartApp(page, "/chat");
   await expect(page.getByRole("button", { name: "Country: Zimbabwe" })).toBeVisible();

@@ -36,7 +36,7 @@ test("a camper finds a campsite on the map and in the List", async ({
   await expectCreditInView(page);
 
   await pinOf(page, t, "Willow Bend").click();
-  await expect(previewOf(page, t)).toContainText(/Willow Bend.*4\.7.*2\.4 km/);
+  await expect(previewOf(page, t)).toContainText(/Willow Bend.*4\.7.*2\.4\skm/);
   await expectCreditInView(page);
   await button(page, "See details").click();
   await expect(page.getByRole("heading", { name: "Willow Bend" })).toBeVisible();
@@ -129,8 +129,8 @@ test("search goes to a place, a campsite or coordinates, and remembers them", as
 
   await field.fill("saint fougere");
   await expect(button(search, "Saint-Fougère")).toContainText([
-    /Near Brackenford · \w+.*5 km/,
-    /Near Thistlewick · \w+.*25 km/,
+    /Near Brackenford · \w+.*5\skm/,
+    /Near Thistlewick · \w+.*25\skm/,
   ]);
   await button(search, "Near Thistlewick").click();
   await expect(pinOf(page, t, "Quillwort Farm")).toBeInViewport();

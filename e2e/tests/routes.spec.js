@@ -78,7 +78,7 @@ test("a camper routes round a low bridge, saves it offline, and deletes it", asy
 
     await restartApp(page, "/routes");
     await expect(page.getByText("Waiting to send")).toBeVisible();
-    await page.getByRole("button", { name: /^Lakeside.*7.9 km/ }).click();
+    await page.getByRole("button", { name: /^Lakeside.*7.9\skm/ }).click();
     await expect(page.getByText("At the roundabout, take exit 2")).toBeVisible();
     await goOnline(page);
     await expect

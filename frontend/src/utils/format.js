@@ -42,7 +42,7 @@ export function createFormats({ t, language, region, dateLocale }) {
   }
 
   const measure = (value, unit, decimals) =>
-    t(`ui.units.${unit}`, { value: number(value, decimals) });
+    unbroken(t(`ui.units.${unit}`, { value: number(value, decimals) }));
 
   const { short, long } = ROAD_UNITS[region] ?? METRIC;
 
@@ -108,8 +108,11 @@ export function createFormats({ t, language, region, dateLocale }) {
   };
 }
 
-/** Keeps a date or a duration on one line. */
+/** Keeps a date, a measure or a duration on one line. */
 export const unbroken = (text) => text?.replaceAll(" ", "\u00a0");
+
+/** Lets a text wrap anywhere but between a figure and the unit after it. */
+export const unitsAttached = (text) => text.replace(/(\d) /g, "$1\u00a0");
 
 /** Keeps a phone number's groups of digits in order inside right-to-left text. */
 export const leftToRight = (text) => `\u2066${text}\u2069`;

@@ -1,7 +1,7 @@
 import { positionAt } from "@campfern/common/route";
 
 import { campsiteName } from "./campsiteName";
-import { coordinates, leftToRight } from "./format";
+import { coordinates, leftToRight, unitsAttached } from "./format";
 
 /** A destination is `{ lat, lon }` with its `campsite`, or with a place's `name` if it has one. */
 export function destinationOf({ campsite, toName, sketch }) {
@@ -20,8 +20,8 @@ export function durationText(t, seconds) {
   if (seconds == null) return null;
   const total = Math.max(1, Math.round(seconds / 60));
   const parts = { hours: Math.floor(total / 60), minutes: total % 60 };
-  if (!parts.hours) return t("route.time.minutes", parts);
-  return t(parts.minutes ? "route.time.both" : "route.time.hours", parts);
+  if (!parts.hours) return unitsAttached(t("route.time.minutes", parts));
+  return unitsAttached(t(parts.minutes ? "route.time.both" : "route.time.hours", parts));
 }
 
 /** A route that ends on a roundabout takes no exit. */

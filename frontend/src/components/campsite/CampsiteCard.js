@@ -6,7 +6,7 @@ import useNarrowScreen from "../../hooks/useNarrowScreen";
 import useWordWidth from "../../hooks/useWordWidth";
 import { radius, space, TOUCH } from "../../theme/tokens";
 import { campsiteName } from "../../utils/campsiteName";
-import { dotted, unbroken } from "../../utils/format";
+import { dotted } from "../../utils/format";
 import PlaceOnRoute from "../along/PlaceOnRoute";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
@@ -32,7 +32,7 @@ export default function CampsiteCard({ site, onPress, onCover, trailing, extra, 
   const distance = !isOnRoute && site.distanceM != null && format.distance(site.distanceM);
   // A site with no name has its town in its title already.
   const whereabouts = dotted(distance, site.name && site.nearTown);
-  const flexBasis = Math.max(NARROWEST_WHEREABOUTS, distance ? widthOf(unbroken(distance)) : 0);
+  const flexBasis = Math.max(NARROWEST_WHEREABOUTS, distance ? widthOf(distance) : 0);
 
   return (
     <Card style={[styles.card, style]}>

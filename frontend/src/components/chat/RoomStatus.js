@@ -6,6 +6,7 @@ import useCountdown from "../../hooks/useCountdown";
 import useOnline from "../../hooks/useOnline";
 import useOutboxRows from "../../hooks/useOutboxRows";
 import { space } from "../../theme/tokens";
+import { unitsAttached } from "../../utils/format";
 import Notice from "../ui/Notice";
 import Tag from "../ui/Tag";
 
@@ -54,7 +55,7 @@ function Countdown({ until }) {
       <Tag
         tone="warning"
         icon="hourglass-half"
-        label={t("chat.countdown", { seconds: left })}
+        label={unitsAttached(t("chat.countdown", { seconds: left }))}
         style={styles.countdown}
       />
     </View>

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useDialogs } from "../../context/DialogContext";
 import useCountdown from "../../hooks/useCountdown";
 import { errorText } from "../../utils/errorText";
+import { unitsAttached } from "../../utils/format";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
 import Text from "../ui/Text";
@@ -31,7 +32,11 @@ export default function ResendButton({ onResend }) {
       </Text>
       <Button
         variant="quiet"
-        label={seconds > 0 ? t("signIn.code.resendIn", { seconds }) : t("signIn.code.resend")}
+        label={
+          seconds > 0
+            ? unitsAttached(t("signIn.code.resendIn", { seconds }))
+            : t("signIn.code.resend")
+        }
         disabled={seconds > 0}
         busy={resending.isPending}
         onPress={() => resending.mutate()}

@@ -7,6 +7,7 @@ export default function MenuRow({
   icon,
   overline,
   title,
+  titleLines,
   subtitle,
   value,
   danger,
@@ -16,7 +17,7 @@ export default function MenuRow({
   ...props
 }) {
   const row = (
-    <Row {...{ icon, overline, title, subtitle, value, danger, style }}>
+    <Row {...{ icon, overline, title, titleLines, subtitle, value, danger, style }}>
       {trailing ?? (onPress && !danger && <Icon name="chevron-right" size={13} color="textSoft" />)}
     </Row>
   );

@@ -13,6 +13,7 @@ export default function Row({
   tone,
   overline,
   title,
+  titleLines,
   level,
   subtitle,
   value,
@@ -27,7 +28,12 @@ export default function Row({
           {overline}
         </Text>
       )}
-      <Text variant={level ? "heading" : "strong"} level={level} color={danger ? "danger" : "text"}>
+      <Text
+        variant={level ? "heading" : "strong"}
+        level={level}
+        numberOfLines={titleLines}
+        color={danger ? "danger" : "text"}
+      >
         {title}
       </Text>
       {subtitle ? (

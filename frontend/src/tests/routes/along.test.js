@@ -11,10 +11,14 @@ const everyKm = (from, to) =>
 
 test.each([
   ["IE", everyKm(0, 20), []],
-  ["IE", everyKm(3, 24), ["km 0", "km 5", "km 10", "km 15", "km 20"]],
-  ["IE", [...everyKm(120, 150), ...everyKm(1390, 1410)], ["km 100", "km 1,300", "km 1,400"]],
-  ["IE", [...everyKm(0, 30), ...everyKm(20_000, 20_001)], ["km 0", "km 20,000"]],
-  ["GB", everyKm(0, 21), ["mile 0", "mile 5", "mile 10"]],
+  ["IE", everyKm(3, 24), ["km\u00a00", "km\u00a05", "km\u00a010", "km\u00a015", "km\u00a020"]],
+  [
+    "IE",
+    [...everyKm(120, 150), ...everyKm(1390, 1410)],
+    ["km\u00a0100", "km\u00a01,300", "km\u00a01,400"],
+  ],
+  ["IE", [...everyKm(0, 30), ...everyKm(20_000, 20_001)], ["km\u00a00", "km\u00a020,000"]],
+  ["GB", everyKm(0, 21), ["mile\u00a00", "mile\u00a05", "mile\u00a010"]],
 ])(
   "a long list can skip to the round distances that have campsites (%s, %#)",
   (region, sites, expected) => {

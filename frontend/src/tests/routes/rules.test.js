@@ -80,7 +80,7 @@ test("vehicles, times and every manoeuvre are put into words", () => {
   expect(words(IMPERIAL)).toBe("10 ft 6 in high · 23 ft long · 7,716 lb");
 
   const times = [null, 5, 3569, 3571, 5400].map((seconds) => durationText(t, seconds));
-  expect(times).toEqual([null, "1 min", "59 min", "1 h", "1 h 30 min"]);
+  expect(times).toEqual([null, "1\u00a0min", "59\u00a0min", "1\u00a0h", "1\u00a0h 30\u00a0min"]);
 
   for (const type of MANOEUVRES) expect(stepText(t, { type })).toMatch(/^[A-Z][\w -]+\w$/);
 });

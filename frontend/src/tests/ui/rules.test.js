@@ -23,23 +23,23 @@ describe("formats", () => {
   });
 
   test.each([
-    ["IE", 0, "0 m"],
-    ["IE", 444, "440 m"],
-    ["IE", 996, "1 km"],
-    ["IE", 3240, "3.2 km"],
-    ["IE", 9960, "10 km"],
-    ["IE", 1_234_000, "1,234 km"],
-    [null, 3240, "3.2 km"],
-    ["GB", 400, "440 yd"],
-    ["GB", 5150, "3.2 mi"],
-    ["US", 100, "330 ft"],
-    ["US", 500, "0.3 mi"],
+    ["IE", 0, "0\u00a0m"],
+    ["IE", 444, "440\u00a0m"],
+    ["IE", 996, "1\u00a0km"],
+    ["IE", 3240, "3.2\u00a0km"],
+    ["IE", 9960, "10\u00a0km"],
+    ["IE", 1_234_000, "1,234\u00a0km"],
+    [null, 3240, "3.2\u00a0km"],
+    ["GB", 400, "440\u00a0yd"],
+    ["GB", 5150, "3.2\u00a0mi"],
+    ["US", 100, "330\u00a0ft"],
+    ["US", 500, "0.3\u00a0mi"],
   ])("in region %s, %d m is %s", (region, metres, expected) => {
     expect(formats("en", region).distance(metres)).toBe(expected);
   });
 
   test("the language writes the figure, and the region picks the unit", () => {
-    expect(formats("de", "US").distance(5150)).toBe("3,2 mi");
+    expect(formats("de", "US").distance(5150)).toBe("3,2\u00a0mi");
     expect(formats("de", "DE").rating(4)).toBe("4,0");
   });
 

@@ -1,3 +1,5 @@
+import { unbroken } from "../format";
+
 const FEW_SITES = 20;
 const MOST_MILESTONES = 16;
 /** In kilometres or miles, whichever the user reads. */
@@ -6,7 +8,7 @@ const SPACINGS = [5, 10, 25, 50, 100, 250, 500, 2000];
 /** Such as "km 142". */
 export function milestoneText(t, { longUnitM, number }, alongM) {
   const unit = longUnitM === 1000 ? "km" : "mi";
-  return t(`along.milestone.${unit}`, { value: number(alongM / longUnitM, 0) });
+  return unbroken(t(`along.milestone.${unit}`, { value: number(alongM / longUnitM, 0) }));
 }
 
 /** Round distances to skip to in a long list of `sites`, in metres. Each has a site before the next. */

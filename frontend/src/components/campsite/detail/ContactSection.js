@@ -20,7 +20,13 @@ export default function ContactSection({ site }) {
           <FactRow fact="phone" role="link" text={leftToRight(site.phone)} onPress={call} />
         ) : null}
         {site.website ? (
-          <FactRow fact="website" role="link" text={domainOf(site.website)} onPress={openWebsite} />
+          <FactRow
+            fact="website"
+            role="link"
+            text={domainOf(site.website)}
+            titleLines={1}
+            onPress={openWebsite}
+          />
         ) : null}
         <FactRow
           fact="position"

@@ -3,6 +3,7 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import { memoize } from "es-toolkit";
 import pg from "pg";
 
+import { MINUTE } from "../core/time.js";
 import { isDatabaseOutage } from "./failures.js";
 
 // Like psql, fall back on the system's user. pg itself only looks at $USER, which services lack.
@@ -34,6 +35,8 @@ export function openDatabase(url, { statementTimeoutMs = STATEMENT_TIMEOUT_MS } 
     query_timeout: 4 * statementTimeoutMs,
     idle_in_transaction_session_timeout: 15 * statementTimeoutMs,
     keepAlive: true,
+    // A new connection loads PostGIS and plans each statement again, but firewalls drop long idlers.
+    idleTimeoutMillis: 3 * MINUTE,
     options: PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
   });
   // A cut connection fails the query that uses it, and the pool opens another. Without listeners

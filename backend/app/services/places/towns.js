@@ -1,6 +1,7 @@
 import { EARTH_RADIUS_M, toDegrees } from "@campfern/common/geo";
 import { sql } from "drizzle-orm";
 
+import { readPrepared } from "../../db/prepared.js";
 import { IS_TOWN, IS_TOWN_OR_VILLAGE, mercatorPoint, places } from "../../models/places.js";
 import { calculable } from "./positions.js";
 
@@ -20,28 +21,30 @@ const nearest = (name, condition) => sql`(
   where gap * cos(radians((lat + spot.lat) / 2)) <= ${NEAR_DEGREES}
 )`;
 
-async function readAtEach(ctx, spots, town) {
-  if (spots.length === 0) return [];
-  const { rows } = await ctx.db.execute(sql`
-    select ${town} as town
-    from rows from (
-      json_to_recordset(${JSON.stringify(spots)}) as (lat float8, lon float8, name text)
-    ) with ordinality as spot
-    order by ordinality`);
-  return rows.map((row) => row.town);
-}
+const atEach = (spots, town) => sql`
+  select ${town} as town
+  from rows from (
+    json_to_recordset(${JSON.stringify(spots)}) as (lat float8, lon float8, name text)
+  ) with ordinality as spot
+  order by ordinality`;
+
+const townsIn = (rows) => rows.map(({ town }) => town);
 
 /** For each position, the name of the nearest city, town or village within 30 km, or else null. */
-export function nearestTowns(ctx, positions) {
-  return readAtEach(ctx, positions.map(calculable), nearest(places.name, IS_TOWN_OR_VILLAGE));
+export async function nearestTowns(ctx, positions) {
+  if (positions.length === 0) return [];
+  // Not prepared: an import would keep the plan that it made while there were no places.
+  const query = atEach(positions.map(calculable), nearest(places.name, IS_TOWN_OR_VILLAGE));
+  return townsIn((await ctx.db.execute(query)).rows);
 }
 
 /** For each place, what tells it from its namesakes: another town nearby, or else a village. */
-export function neighbouringTowns(ctx, found, language) {
+export async function neighbouringTowns(ctx, found, language) {
+  if (found.length === 0) return [];
   const spots = found.map((place) => ({ ...calculable(place), name: place.name }));
   const name = nameIn(language);
   const [town, village] = [IS_TOWN, IS_TOWN_OR_VILLAGE].map((isOfKind) =>
     nearest(name, sql`${isOfKind} and ${name} <> spot.name`),
   );
-  return readAtEach(ctx, spots, sql`coalesce(${town}, ${village})`);
+  return townsIn(await readPrepared(ctx, atEach(spots, sql`coalesce(${town}, ${village})`)));
 }

@@ -1,4 +1,5 @@
 import { and, eq } from "drizzle-orm";
+import { keyBy } from "es-toolkit";
 
 import { isAnyOf } from "../../db/bulk.js";
 import { readPage } from "../../db/paging.js";
@@ -21,11 +22,11 @@ export async function presentReviews(ctx, reader, { ownerUserIds }, rows) {
     .from(replies)
     .where(and(answering, visibleTo(reader, replies)));
   const presented = await presentWritten(ctx, [...rows, ...replyRows]);
-  const answers = presented.splice(rows.length);
+  const answers = keyBy(presented.splice(rows.length), ({ reviewId }) => reviewId);
   return presented.map((review) => ({
     ...review,
     byOwner: ownerUserIds.includes(review.userId),
-    reply: answers.find(({ reviewId }) => reviewId === review.id) ?? null,
+    reply: answers[review.id] ?? null,
   }));
 }
 

@@ -47,13 +47,10 @@ export async function recount(tx, { removed, added }) {
   if (emptied.length > 0) await tx.db.delete(listingCounts).where(isAnyOf(sql`ctid`, emptied));
 }
 
-/** From a cell's sums: its count, its mean position, and its listing's number if it has just one. */
-export const CELL_TOTALS = sql`sum(count)::integer as count, min(number_sum) as number,
-  sum(lat_sum) / sum(count) as lat, sum(lon_sum) / sum(count) as lon`;
-
 /**
  * A query for the cells that touch each `{ area, zoom }` and hold listings that pass the free
- * filters. A row has the `index` of its area, `x`, `y` and the cell's totals.
+ * filters. A row has the `index` of its area, `x`, `y`, the cell's `count` and mean position, and
+ * its listing's `number` if it has just one.
  */
 export function countedCells(views, filters) {
   const ranges = views.map(({ area, zoom }, index) => ({
@@ -69,6 +66,8 @@ export function countedCells(views, filters) {
   return sql`
     select area.index, row_y as y, cell.*
     from ${eachArea(ranges)}, generate_series(area."minY", area."maxY") as row_y, lateral (
-      select x, ${CELL_TOTALS} from ${listingCounts} where ${conditions} group by x
+      select x, sum(count)::integer as count, min(number_sum) as number,
+        sum(lat_sum) / sum(count) as lat, sum(lon_sum) / sum(count) as lon
+      from ${listingCounts} where ${conditions} group by x
     ) as cell`;
 }

@@ -27,9 +27,10 @@ export const metresFrom = (position) => sql`(${POINT}::geography <-> ${onGlobe(p
 const isWithin = (radiusKm, position) =>
   sql`st_dwithin(${POINT}::geography, ${onGlobe(position)}, ${radiusKm * 1000}, false)`;
 
-// Unlike an envelope, a box with no width or height becomes a valid line or point.
+// Unlike an envelope, a box with no width or height becomes a valid line or point. The subquery
+// hides it from the planner, so that one plan serves every box.
 const shapeOfBox = ([west, south, east, north]) =>
-  sql`st_makebox2d(st_point(${west}, ${south}), st_point(${east}, ${north}))::geometry`;
+  sql`(select ${`BOX(${west} ${south},${east} ${north})`}::box2d)::geometry`;
 
 /** The grid is exact to under a metre, so PostGIS need only be asked at the very edge. */
 function isInBox(box) {
@@ -88,8 +89,11 @@ export const eachArea = (areas) => sql`json_to_recordset(${JSON.stringify(areas)
   "minX" integer, "minY" integer, "maxX" integer, "maxY" integer, zoom integer, index integer
 )`;
 
-/** A query that joins up what `read(matches)` makes of the matches in each strip of each area. */
-export function stripByStrip(query, read, areas = areasOfQuery(query)) {
+/**
+ * A query for the listings that pass the filters, with `number`, `lat`, `lon`, `x`, `y` and `rank`.
+ * It searches the query's box, or else `areas`: a listing comes once for each that holds it.
+ */
+export function matchingListings(query, areas = areasOfQuery(query)) {
   const shift = shiftAt(LAST_COUNTED_ZOOM);
   const conditions = and(
     sql`strip = area_strip`,
@@ -102,11 +106,5 @@ export function stripByStrip(query, read, areas = areasOfQuery(query)) {
     select in_strip.*
     from ${eachArea(areas)},
       generate_series(area."minY" >> ${shift}, area."maxY" >> ${shift}) as area_strip,
-      lateral (${read(matches)}) as in_strip`;
+      lateral (${matches}) as in_strip`;
 }
-
-/**
- * A query for the listings that pass the filters, with `number`, `lat`, `lon`, `x`, `y` and `rank`.
- * It searches the query's box, or else `areas`: a listing comes once for each that holds it.
- */
-export const matchingListings = (query, areas) => stripByStrip(query, (matches) => matches, areas);

@@ -5,8 +5,8 @@ import { sql } from "drizzle-orm";
 import { readPrepared } from "../../db/prepared.js";
 import { listings } from "../../models/listings.js";
 import { requirePlus } from "../plus/entitlements.js";
-import { CELL_TOTALS, countedCells } from "./counts.js";
-import { matchingListings, stripByStrip } from "./filters.js";
+import { countedCells } from "./counts.js";
+import { matchingListings } from "./filters.js";
 import {
   areaOfCell,
   areasOfBox,
@@ -45,14 +45,19 @@ function siteMarker(listing) {
   return { lat, lon, count: 1, bbox: [lon, lat, lon, lat], listing };
 }
 
+/** Paid filters combine in too many ways to keep a statement for each. */
+const readMatches = async (ctx, filters, query) =>
+  usesPaidFilter(filters) ? (await ctx.db.execute(query)).rows : readPrepared(ctx, query);
+
 /** A marker for each matching site, or nothing if there are more than a few. */
 async function readSites(ctx, query) {
-  const { rows } = await ctx.db.execute(sql`
-    with found as (${matchingListings(query)} limit ${FEW_SITES + 1})
+  const ifFew = sql`
+    with found as (${matchingListings(query)} limit ${sql.raw(String(FEW_SITES + 1))})
     select case when count(*) <= ${FEW_SITES} then
       to_json(array(select ${LISTING_FOUND} from found))
-    end as few from found`);
-  return rows[0].few?.map(siteMarker);
+    end as few from found`;
+  const [{ few }] = await readMatches(ctx, query, ifFew);
+  return few?.map(siteMarker);
 }
 
 const withLoneListings = (cells) => sql`
@@ -65,16 +70,16 @@ const cellMarkerAt = (zoom) => (cell) =>
 async function markersFromListings(ctx, query, zoom) {
   const sites = await readSites(ctx, query);
   if (sites) return sites;
-  // Summing each strip first keeps every sort small enough for memory, and one key for `x` and `y`
-  // makes it much quicker.
-  const sumByCell = (matches) => sql`
-    select (x::bigint >> ${shiftAt(zoom)} << 32) + (y >> ${shiftAt(zoom)}) as cell,
-      count(*)::integer, sum(lat) as lat_sum, sum(lon) as lon_sum, sum(number) as number_sum
-    from (${matches}) as listing group by 1`;
+  // Only when it is planned apart from the search does the grouping hash, and not sort, the sites.
   const cells = sql`
-    select (cell >> 32)::integer as x, cell::bit(32)::integer as y, ${CELL_TOTALS}
-    from (${stripByStrip(query, sumByCell)}) as sums group by cell`;
-  return (await ctx.db.execute(withLoneListings(cells))).rows.map(cellMarkerAt(zoom));
+    with placed as materialized (
+      select (x::bigint >> ${shiftAt(zoom)} << 32) + (y >> ${shiftAt(zoom)}) as cell, number, lat, lon
+      from (${matchingListings(query)}) as listing
+    )
+    select (cell >> 32)::integer as x, cell::bit(32)::integer as y, count(*)::integer,
+      min(number) as number, sum(lat) / count(*) as lat, sum(lon) / count(*) as lon
+    from placed group by cell`;
+  return (await readMatches(ctx, query, withLoneListings(cells))).map(cellMarkerAt(zoom));
 }
 
 async function markersFromCounts(ctx, query, zoom) {

@@ -36,13 +36,14 @@ test("a blocked person's message is not shown, and their mention notifies nobody
 
   // A later mention that does arrive shows that the earlier one is not merely slow.
   await say(friend, room, "Never mind them", { replyToId: id, mentions });
-  await expect(bubbleOf({ page, t }, "Never mind them")).toBeVisible();
+  const withItsMention = `Never mind them @${blocker.displayName}`;
+  await expect(bubbleOf({ page, t }, withItsMention)).toBeVisible();
   await expect(page.getByText("jeer")).toHaveCount(0);
   await expect.poll(() => JSON.stringify(pushesTo(server, phone))).toContain("Never mind them");
   expect(pushesTo(server, phone)).toHaveLength(1);
   expect(await itemsAt(blocker, "/me/notifications")).toMatchObject([{ actorId: friend.id }]);
 
-  await actOn({ page, t }, "Never mind them", "report.title.message");
+  await actOn({ page, t }, withItsMention, "report.title.message");
   await expect(
     page.getByRole("heading", { level: 1, name: t("report.title.message") }),
   ).toBeVisible();

@@ -2,6 +2,8 @@ import { MAX_COLLECTIONS } from "@campfern/common/collections";
 import { CAMPSITE_PARTS, partOfCampsite } from "@campfern/common/offline";
 import { withoutKnown } from "@campfern/common/versions";
 import { eq } from "drizzle-orm";
+import { chunk } from "es-toolkit";
+import pLimit from "p-limit";
 
 import { distinctValues } from "../../db/rows.js";
 import { collections, savedCampsites } from "../../models/collections.js";
@@ -12,6 +14,9 @@ import { requirePlus } from "../plus/entitlements.js";
 import { versioned, versionOf } from "../records/versions.js";
 import { listRouteSummaries } from "../routing/savedRoutes.js";
 import { withFirstReviews } from "./firstReviews.js";
+
+/** Small enough that other requests hardly wait while one is worked on. */
+const BATCH_SIZE = 100;
 
 const LISTS = {
   collections: async (ctx, user) =>
@@ -32,8 +37,10 @@ async function keptCampsiteIds({ db }, user) {
 
 async function readEntries(ctx, user, parts) {
   const ids = (await keptCampsiteIds(ctx, user)).filter((id) => parts.includes(partOfCampsite(id)));
-  const entries = await withFirstReviews(ctx, user, await readCampsites(ctx, user, ids));
-  return entries.map(versioned);
+  const readBatch = async (some) =>
+    (await withFirstReviews(ctx, user, await readCampsites(ctx, user, some))).map(versioned);
+  // The database reads one batch while this process works on another.
+  return (await pLimit(2).map(chunk(ids, BATCH_SIZE), readBatch)).flat();
 }
 
 const versionOfPart = (items) => versionOf(items.map(({ version }) => version));

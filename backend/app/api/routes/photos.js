@@ -2,9 +2,9 @@ import { idParams, pageQuery } from "@campfern/common/schemas/fields";
 import multipart from "@fastify/multipart";
 import * as z from "zod";
 
-import { admitUpload } from "../../services/photos/admission.js";
 import { PHOTO_SIZES } from "../../services/photos/files.js";
 import { listPhotos, readPhotoFile } from "../../services/photos/reading.js";
+import { uploadPhotos } from "../../services/photos/uploading.js";
 import { deleteOwnPost } from "../../services/posts/deletion.js";
 import { listOwnPosts } from "../../services/posts/reading.js";
 import { noContent } from "../noContent.js";
@@ -22,7 +22,7 @@ export default async function photoRoutes(api, { ctx }) {
     },
     async handler(request) {
       const { fields, files } = await readUpload(request);
-      return admitUpload(ctx, request.user, fields, files);
+      return uploadPhotos(ctx, request.user, fields, files);
     },
   });
 

@@ -7,6 +7,7 @@ import { byId, insertRow } from "../../db/rows.js";
 import { inTransaction } from "../../db/transaction.js";
 import { photos } from "../../models/posts.js";
 import { getCampsite } from "../campsites/read.js";
+import { spendAllowance } from "../limits/allowances.js";
 import { createOnce } from "../records/createOnce.js";
 import { keepFiles, withStoredFiles } from "./files.js";
 import { prepareImage } from "./images.js";
@@ -22,6 +23,8 @@ function recordPhoto(ctx, user, { id, campsiteId, createdAt }, { storageKey, wid
 }
 
 async function storePhotos(ctx, user, { ids, campsiteId }, files) {
+  // Outside the transaction, so that an upload which is decoded and then refused still pays.
+  await spendAllowance(ctx, "uploadedFiles", user.id, files.length);
   const images = await Promise.all(files.map(prepareImage));
   return withStoredFiles(ctx, images, (stored) =>
     inTransaction(ctx, async (tx) => {

@@ -6,7 +6,7 @@ import { readMigrationFiles } from "drizzle-orm/migrator";
 import { dropDatabase, ensureDatabase, withServer } from "./localServer.js";
 
 /** Changes whenever the tables do. */
-export function migrationsKey() {
+function migrationsKey() {
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER });
   return hash("sha1", JSON.stringify(migrations)).slice(0, 12);
 }

@@ -23,8 +23,7 @@ test("only the chosen language is loaded, and it still works offline", async ({ 
   await expect(invitation).toBeVisible();
 
   const countKept = async () => (await (await caches.open("languages")).keys()).length;
-  // Its texts, country names and dates.
-  await expect.poll(() => page.evaluate(countKept)).toBe(3);
+  await expect.poll(() => page.evaluate(countKept)).toBe(1);
   await goOffline(page);
   await restartApp(page, "/profile");
   await expect(invitation).toBeVisible();

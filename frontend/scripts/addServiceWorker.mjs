@@ -4,8 +4,8 @@ import { generateSW } from "workbox-build";
 
 const REGISTRATION = "registerServiceWorker.js";
 
-// Metro names a chunk after its file, so this finds de.js, de.json and pt-BR.js alike.
-const LANGUAGE_CHUNK = /\/[a-z]{2}(-[A-Z]{2})?-[0-9a-f]{32}\.js$/;
+// Metro names a chunk after its file, so this finds those of src/i18n/languages.
+const LANGUAGE_CHUNK = /\/[a-z]{2}-[0-9a-f]{32}\.js$/;
 
 const withoutLanguages = (files) => ({
   manifest: files.filter(({ url }) => !LANGUAGE_CHUNK.test(url)),

@@ -3,16 +3,12 @@ import { DEFAULT_LANGUAGE } from "@campfern/common/languages";
 import countries from "i18n-iso-countries";
 import english from "i18n-iso-countries/langs/en.json";
 
-import { COUNTRY_NAME_LOADERS } from "./loaders";
-
 // The library lists these first as, say, "Russian Federation", which is not what people look for.
 const FORMALLY_NAMED = ["CN", "CZ", "FM", "GM", "IR", "MD", "MK", "PS", "RU", "SY", "TW", "TZ"];
 
 countries.registerLocale(english);
 
-export async function loadCountryNames(language) {
-  countries.registerLocale(await COUNTRY_NAME_LOADERS[language]());
-}
+export const addCountryNames = (names) => countries.registerLocale(names);
 
 const namesOf = (code, language) => countries.getName(code, language, { select: "all" }) ?? [];
 

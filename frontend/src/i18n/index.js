@@ -5,9 +5,9 @@ import english from "@campfern/common/locales/en.json";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { loadCountryNames } from "./countries";
-import { loadDateLocale } from "./dateLocales";
-import { TEXT_LOADERS } from "./loaders";
+import { addCountryNames } from "./countries";
+import { addDateLocale } from "./dateLocales";
+import { LANGUAGE_LOADERS } from "./loaders";
 
 i18next.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
@@ -17,15 +17,16 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-async function loadTexts(language) {
-  i18next.addResourceBundle(language, "translation", await TEXT_LOADERS[language]());
+async function loadLanguage(language) {
+  const { texts, countryNames, dateLocale } = await LANGUAGE_LOADERS[language]();
+  i18next.addResourceBundle(language, "translation", texts);
+  addCountryNames(countryNames);
+  addDateLocale(language, dateLocale);
 }
 
 /** Loads all that a language needs, then switches the app to it. */
 export async function applyLanguage(language) {
-  if (language !== DEFAULT_LANGUAGE) {
-    await Promise.all([loadTexts(language), loadCountryNames(language), loadDateLocale(language)]);
-  }
+  if (language !== DEFAULT_LANGUAGE) await loadLanguage(language);
   await i18next.changeLanguage(language);
 }
 

@@ -7,6 +7,7 @@ const ALSO_COMPILED = ["@shopify/flash-list", "p-limit", "p-timeout", "yocto-que
 module.exports = {
   preset: "jest-expo",
   resolver: "react-native-reanimated/jest/resolver",
+  globalSetup: "<rootDir>/scripts/makeIconFont.js",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/jest.setup.js"],
   transformIgnorePatterns: transformIgnorePatterns.map(

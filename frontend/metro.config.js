@@ -1,7 +1,11 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
+const makeIconFont = require("./scripts/makeIconFont");
+
 const SOURCE_FOLDERS = ["frontend", "common", "node_modules"];
+
+makeIconFont();
 
 module.exports = {
   ...getDefaultConfig(__dirname),

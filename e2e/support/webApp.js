@@ -7,7 +7,7 @@ import { glob } from "tinyglobby";
 
 const ROOT = path.join(import.meta.dirname, "../..");
 const SOURCES = ["package-lock.json", "{common,frontend}/**", "dev/*", "dev/app/**"];
-const NOT_SOURCES = ["**/{node_modules,dist,tests}/**"];
+const NOT_SOURCES = ["**/{node_modules,dist,generated,tests}/**"];
 
 export const WEB_APP_FOLDER = path.join(ROOT, "e2e/dist");
 

@@ -24,8 +24,7 @@ export async function addServiceWorker(folder) {
   await generateSW({
     globDirectory: folder,
     globPatterns: ["**/*"],
-    // The icon set brings a font of company logos, which the app never draws.
-    globIgnores: ["**/*.map", "metadata.json", "**/FontAwesome6_Brands.*"],
+    globIgnores: ["**/*.map", "metadata.json"],
     manifestTransforms: [withoutLanguages],
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
     // Lets the worker take these from the browser's cache, and not download them a second time.

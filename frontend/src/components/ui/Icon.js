@@ -1,10 +1,18 @@
 import { isRightToLeft } from "@campfern/common/languages";
-import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
+import createIconSet from "@expo/vector-icons/createIconSet";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "../../theme/themed";
+
+// scripts/makeIconFont.js makes both files whenever Metro or Jest starts.
+const GLYPHS = require("../../../assets/generated/icons.json");
+const Glyph = createIconSet(
+  GLYPHS,
+  "CampfernIcons",
+  require("../../../assets/generated/icons.ttf"),
+);
 
 // Icons that point along the line of reading. A road's left turn is not one of them.
 const FOLLOWS_READING = new Set([
@@ -25,14 +33,16 @@ const FOLLOWS_READING = new Set([
   "star-half-stroke",
 ]);
 
-/** A FontAwesome 6 icon. It is decoration: the control around it carries the label. */
+/** A Font Awesome 6 icon. It is decoration: the control around it carries the label. */
 function Icon({ name, size = 16, color = "text", outline, style }) {
   const colors = useColors();
+  const outlined = `${name}-outline`;
+  const glyph = outline && outlined in GLYPHS ? outlined : name;
   const Frame = FOLLOWS_READING.has(name) ? MirroredInArabic : View;
   return (
     // The fixed frame keeps the layout still while the font loads, and lines up wide and narrow glyphs.
     <Frame aria-hidden style={[styles.frame, { width: size * 1.25, height: size * 1.25 }, style]}>
-      <FontAwesome6 name={name} size={size} color={colors[color]} solid={!outline} />
+      <Glyph name={glyph} size={size} color={colors[color]} />
     </Frame>
   );
 }

@@ -1,7 +1,7 @@
-import { memo, useId } from "react";
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
-
 import { drawLandscape } from "@campfern/common/landscape/drawLandscape";
+import { memo, useId } from "react";
+
+import { Defs, LinearGradient, Path, Rect, Stop, Svg } from "../ui/svg";
 
 // It takes the site's few fields one by one, so that fresh data for the same site redraws nothing.
 function Landscape({ thumbnail, ...site }) {

@@ -1,7 +1,7 @@
 import { memo, useId } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
+import { Defs, LinearGradient, Path, Rect, Stop, Svg } from "../ui/svg";
 import { SHAPES, SKY } from "./evening";
 
 const SKY_STOPS = [0, 0.4, 0.68, 0.88];

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, Polyline } from "react-native-svg";
 
 import { useColors } from "../../theme/themed";
 import { radius } from "../../theme/tokens";
 import { sketchPixels } from "../../utils/routes/sketchPixels";
+import { Circle, Polyline, Svg } from "../ui/svg";
 
 const SIZE = 72;
 const MARGIN = 13;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { G, Path } from "react-native-svg";
 
 import { useColors } from "../../theme/themed";
 import { radius } from "../../theme/tokens";
 import Icon from "../ui/Icon";
+import { G, Path, Svg } from "../ui/svg";
 import Text from "../ui/Text";
 
 const ICONS = { depart: "circle-dot", ferry: "ferry", stairs: "stairs", arrive: "flag-checkered" };

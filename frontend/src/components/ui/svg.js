@@ -1,0 +1,1 @@
+export { Circle, Defs, G, LinearGradient, Path, Polyline, Rect, Stop, Svg } from "react-native-svg";

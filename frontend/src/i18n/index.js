@@ -1,13 +1,15 @@
-import "intl-pluralrules";
-
 import { DEFAULT_LANGUAGE } from "@campfern/common/languages";
 import english from "@campfern/common/locales/en.json";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
+import { Platform } from "react-native";
 
 import { addCountryNames } from "./countries";
 import { addDateLocale } from "./dateLocales";
 import { LANGUAGE_LOADERS } from "./loaders";
+
+// Hermes has no Intl.PluralRules. Browsers do, and Expo leaves this line out of their bundle.
+if (Platform.OS !== "web") require("intl-pluralrules");
 
 i18next.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,

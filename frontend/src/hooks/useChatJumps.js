@@ -26,10 +26,10 @@ export default function useChatJumps({ query: { data: timeline }, opening }) {
     }
   });
 
-  function showNewest() {
+  const showNewest = useLatestCallback(() => {
     if (timeline?.hasNewer) opening.mutateAsync(null).catch(showFailure);
     else list.current?.scrollToEnd({ animated: false });
-  }
+  });
 
   return {
     list,

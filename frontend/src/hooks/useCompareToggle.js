@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 import { useStore } from "zustand";
 
 import { useDialogs } from "../context/DialogContext";
@@ -12,7 +12,6 @@ import { campsiteName } from "../utils/campsiteName";
 
 /** Whether a campsite is being compared, and a `toggle` that asks which one to drop when all places are taken. */
 export default function useCompareToggle(site) {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
   const compared = useStore(comparisonStore, ({ sites }) => sites.some(({ id }) => id === site.id));
 

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useDialogs } from "../context/DialogContext";
 import { saveCampsite, unsaveCampsite } from "../services/favourites";
@@ -8,7 +8,6 @@ import { errorText } from "../utils/errorText";
 
 /** Gives `setSaved(collection, site, saved)`, which resolves to whether the device could store it. */
 export default function useSaving() {
-  const { t } = useTranslation();
   const { toast } = useDialogs();
   return useCallback(
     async (collection, site, saved) => {
@@ -20,6 +19,6 @@ export default function useSaving() {
         return false;
       }
     },
-    [t, toast],
+    [toast],
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useDeferredValue, useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -23,6 +23,8 @@ export default function ChatRoom({ user, country, onChangeRoom, soughtId, onSoug
   const composer = useRef(null);
   const room = useChatRoom(user, country);
   const messages = useChatMessages(country, room.query.data);
+  // The composer only suggests names from them, which can wait until the list has drawn them.
+  const drawnMessages = useDeferredValue(messages);
   const { list, listKey, spotlightId, showMessage, showNewest } = useChatJumps(room);
   const actions = useMessageActions({ user, composer, showMessage });
   const isLoaded = room.query.data !== undefined;
@@ -43,7 +45,12 @@ export default function ChatRoom({ user, country, onChangeRoom, soughtId, onSoug
         user.suspended ? (
           <Notice tone="warning" icon="ban" text={t("rules.suspended")} />
         ) : (
-          <Composer ref={composer} {...{ user, country, messages }} onSent={showNewest} />
+          <Composer
+            ref={composer}
+            {...{ user, country }}
+            messages={drawnMessages}
+            onSent={showNewest}
+          />
         )
       }
     >

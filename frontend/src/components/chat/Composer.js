@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from "@campfern/common/chat";
 import { characterCount, tidyText } from "@campfern/common/text";
-import { useImperativeHandle } from "react";
+import { memo, useImperativeHandle } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -18,7 +18,7 @@ import Quote from "./Quote";
 const COUNT_FROM = MAX_MESSAGE_LENGTH - 100;
 
 /** Its `ref` has `reply(message)` and `edit(message)`, so that typing redraws nothing but itself. */
-export default function Composer({ ref, ...room }) {
+function Composer({ ref, ...room }) {
   const { t } = useTranslation();
   const { form, input, text, replyTo, reply, edit, ...composer } = useComposer(room);
   useImperativeHandle(ref, () => ({ reply, edit }));
@@ -72,6 +72,8 @@ export default function Composer({ ref, ...room }) {
     </>
   );
 }
+
+export default memo(Composer);
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "flex-end", gap: space.xs },

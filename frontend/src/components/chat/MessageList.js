@@ -82,6 +82,8 @@ export default function MessageList({
         aria-label={t("chat.messages")}
         data={messages}
         keyExtractor={keyOf}
+        // A recycled row then keeps its shape, and only its words change.
+        getItemType={({ userId }) => (userId === user.id ? "own" : "received")}
         drawDistance={DRAW_DISTANCE}
         renderItem={renderMessage}
         initialScrollIndex={startIndex < 0 ? undefined : startIndex}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
@@ -14,7 +14,7 @@ import Text from "../ui/Text";
 const NARROWEST = 110;
 
 /** Takes the room that the page's title leaves. */
-export default function RoomPicker({ country, onChange }) {
+function RoomPicker({ country, onChange }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const [picking, setPicking] = useState(false);
@@ -49,6 +49,8 @@ export default function RoomPicker({ country, onChange }) {
     </>
   );
 }
+
+export default memo(RoomPicker);
 
 const useStyles = themed((colors) =>
   StyleSheet.create({

@@ -32,11 +32,14 @@ function ResultsList({ view, sort: wantedSort, onSortChange }) {
       ref={list}
       role="region"
       aria-label={t("explore.list")}
-      query={hasRows ? query : { ...query, data: undefined }}
+      // An empty list is at its end, and would ask for page after page.
+      query={hasRows ? query : { ...query, data: undefined, hasNextPage: false }}
       renderItem={renderItem}
       initialNumToRender={6}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
+      // As far ahead as rows are built, so that a new page never has to be built in a hurry.
+      onEndReachedThreshold={3}
       ListHeaderComponent={isEmpty ? null : <SortChoice value={sort} onChange={onSortChange} />}
       empty={<BlankState icon="binoculars" title={t("explore.emptyHint")} />}
       contentContainerStyle={styles.content}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -8,7 +9,7 @@ import LocationPrompt from "../filters/LocationPrompt";
 import Segments from "../ui/Segments";
 import Text from "../ui/Text";
 
-export default function SortChoice({ value, onChange }) {
+function SortChoice({ value, onChange }) {
   const { t } = useTranslation();
   const { position } = useLocation();
   const widthOf = useWordWidth("label");
@@ -41,6 +42,8 @@ export default function SortChoice({ value, onChange }) {
     </View>
   );
 }
+
+export default memo(SortChoice);
 
 const styles = StyleSheet.create({
   choice: { gap: space.xs, paddingBottom: space.sm },

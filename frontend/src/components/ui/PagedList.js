@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import useBottomClearance from "../../hooks/useBottomClearance";
@@ -44,7 +44,9 @@ export default function PagedList({ query, data, empty, contentContainerStyle, .
   );
 }
 
-const Gap = () => <View style={styles.gap} />;
+const Gap = memo(function Gap() {
+  return <View style={styles.gap} />;
+});
 
 function ListEnd({ query }) {
   if (query.isError && !query.isFetching) {

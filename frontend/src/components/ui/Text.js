@@ -1,6 +1,6 @@
 import { Text as NativeText, Platform, StyleSheet } from "react-native";
 
-import { useColors } from "../../theme/themed";
+import { themed } from "../../theme/themed";
 import { type } from "../../theme/tokens";
 import { inInterfaceDirection, textDirection } from "../../utils/textDirection";
 
@@ -21,7 +21,7 @@ export default function Text({
   children,
   ...props
 }) {
-  const colors = useColors();
+  const inks = useInks();
   const words = typeof children === "string" ? children : "";
   return (
     <NativeText
@@ -35,7 +35,7 @@ export default function Text({
         center ? styles.center : styles.start,
         // A browser takes the direction from `dir`, and refuses it as a style.
         dir && Platform.select({ native: { direction: dir, writingDirection: dir } }),
-        { color: colors[color] },
+        inks[color],
         style,
       ]}
       {...props}
@@ -44,6 +44,13 @@ export default function Text({
     </NativeText>
   );
 }
+
+// Not inline, which a browser would work out again for each text at each render.
+const useInks = themed((colors) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+  ),
+);
 
 const styles = StyleSheet.create({
   ...type,

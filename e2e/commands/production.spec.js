@@ -10,7 +10,8 @@ import { glob } from "tinyglobby";
 import { expect, test } from "../support/fixtures.js";
 import { ROOT, startScript } from "./startScript.js";
 
-const NOT_FOR_THE_MAP = /\/(zod|react-hook-form|markdown-it|flash-list)\//;
+const NOT_FOR_THE_MAP =
+  /\/(zod|react-hook-form|markdown-it|flash-list|react-native-(reanimated|gesture-handler))\//;
 
 const sourcesOf = ({ sources, sections }) =>
   sources ?? sections.flatMap(({ map }) => sourcesOf(map));
@@ -37,7 +38,7 @@ for (const platform of ["ios", "android", "web"]) {
     expect(sources.filter((file) => /(^|@campfern)\/dev\//.test(file))).toEqual([]);
 
     if (platform !== "web") return;
-    const later = await sourcesIn(folder, "laterParts-*");
+    const later = await sourcesIn(folder, "{laterParts,photoViewers}-*");
     expect(sources.filter((file) => NOT_FOR_THE_MAP.test(file) && !later.includes(file))).toEqual(
       [],
     );

@@ -1,7 +1,8 @@
 import { useLocale } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+
+import { useReducedMotion } from "../components/motion/movingValue";
 
 /**
  * Keeps the `chosen` one of a line of options in view. Spread `strip` on their horizontal

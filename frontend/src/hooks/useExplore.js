@@ -1,4 +1,3 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 
 import { MAX_ZOOM, pixelsBetween } from "../utils/map/camera";
@@ -16,20 +15,17 @@ const liesLow = (pin, { box: [, south], zoom }) =>
   pixelsBetween(pin, { lat: south, lon: pin.lon }, zoom) < PREVIEW_PX;
 
 /** The Explore screen's state. What is open (`view`, `filters`) lives in its link. */
-export default function useExplore(mapRef) {
-  const navigation = useNavigation();
-  const { params = {} } = useRoute();
+export default function useExplore(mapRef, { params, setParams }) {
   const { spot, openPreview, nextAtSpot, closePreview } = useSpot();
   const [typedPosition, setTypedPosition] = useState(null);
-  const camera = useExploreCamera(mapRef, { onLink: markPlace });
+  const camera = useExploreCamera(mapRef, { params, setParams, onLink: markPlace });
   const { view } = camera;
   const { query, markers } = useMapMarkers(view);
 
   const stop = ["split", "list"].includes(params.view) ? params.view : "map";
   function setStop(next) {
-    if (next === stop) return;
     if (next !== "map") closePreview();
-    navigation.setParams({ view: next === "map" ? undefined : next });
+    setParams({ view: next === "map" ? undefined : next });
   }
 
   useBackPress(!spot && stop !== "map", () => setStop("map"));
@@ -69,7 +65,7 @@ export default function useExplore(mapRef) {
     stop,
     setStop,
     filtersOpen: params.filters === "open",
-    setFiltersOpen: (open) => navigation.setParams({ filters: open ? "open" : undefined }),
+    setFiltersOpen: (open) => setParams({ filters: open ? "open" : undefined }),
     spot,
     nextAtSpot,
     closePreview,

@@ -1,4 +1,3 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
 import { startTransition, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { pixelsBetween } from "../utils/map/camera";
@@ -18,9 +17,8 @@ const isSameView = (a, b) =>
  * Where the Explore map looks: at the place in the link, else around the user, else at the home
  * country. A position or a country that comes later moves the map only if nothing else has.
  */
-export default function useExploreCamera(mapRef, { onLink }) {
-  const navigation = useNavigation();
-  const { lat, lon, zoom, site } = useRoute().params ?? {};
+export default function useExploreCamera(mapRef, { params, setParams, onLink }) {
+  const { lat, lon, zoom, site } = params;
   const { homeCountry } = usePreferences();
   const { position } = useLocation();
   const [view, setView] = useState(null);
@@ -50,7 +48,7 @@ export default function useExploreCamera(mapRef, { onLink }) {
     firstView.current ??= next;
     moved.current ||= !isSameView(next, firstView.current);
     // A link that the map has left is dropped, so that following it again comes back.
-    if (linked && !isSameView(next, linked)) navigation.setParams(NO_LINK);
+    if (linked && !isSameView(next, linked)) setParams(NO_LINK);
     startTransition(() => setView(next));
   }
 

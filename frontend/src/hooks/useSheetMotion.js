@@ -1,42 +1,56 @@
-import { useEffect } from "react";
-import { usePanGesture } from "react-native-gesture-handler";
-import { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { useEffect, useReducer } from "react";
+
+import { glide, useMovingValue } from "../components/motion/movingValue";
 
 export const SLIDE_MS = 200;
 const CLOSING_PULL = 90;
 const CLOSING_SPEED = 900;
 
-/** A modal sheet's slide and its pull to close. Reanimated skips the slide under reduced motion. */
+function fadedIn(opacity) {
+  "worklet";
+  return { opacity };
+}
+
+function lowered(translateY) {
+  "worklet";
+  return { transform: [{ translateY }] };
+}
+
+function onlyDown(grabbedAt, down) {
+  "worklet";
+  return Math.max(0, grabbedAt + down);
+}
+
+/** A modal sheet's slide and its pull to close, as props for its `MovingView`s and its `DragHandle`. */
 export default function useSheetMotion({ visible, wide, onClose }) {
-  const shown = useSharedValue(0);
-  const pulled = useSharedValue(0);
+  const shown = useMovingValue(0);
+  const pulled = useMovingValue(0);
+  const [releases, countRelease] = useReducer((count) => count + 1, 0);
 
   useEffect(() => {
-    if (visible) pulled.set(0);
-    shown.set(
-      withTiming(Number(visible), { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) }),
-    );
-  }, [visible, shown, pulled]);
+    glide(shown, Number(visible), SLIDE_MS);
+  }, [visible, shown]);
 
-  const pull = usePanGesture({
-    enabled: !wide,
-    activeOffsetY: 8,
-    onUpdate: ({ translationY }) => {
-      pulled.set(Math.max(0, translationY));
-    },
-    onDeactivate: ({ translationY, velocityY }) => {
-      if (translationY > CLOSING_PULL || velocityY > CLOSING_SPEED) scheduleOnRN(onClose);
-      // The owner may keep it open, to ask about unsaved text for one.
-      pulled.set(withTiming(0));
-    },
-  });
+  // Also after a pull that asked to close it: the owner may first ask about unsaved text.
+  useEffect(() => {
+    if (visible) glide(pulled, 0, SLIDE_MS);
+  }, [visible, releases, pulled]);
 
   const travel = wide ? 16 : 320;
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: shown.get() }));
-  const sheetStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, shown.get() * 2),
-    transform: [{ translateY: (1 - shown.get()) * travel + pulled.get() }],
-  }));
-  return { pull, scrimStyle, sheetStyle };
+  function slidIn(share) {
+    "worklet";
+    return { opacity: Math.min(1, share * 2), transform: [{ translateY: (1 - share) * travel }] };
+  }
+
+  function onRelease(speed) {
+    if (pulled.get() > CLOSING_PULL || speed > CLOSING_SPEED) onClose();
+    countRelease();
+  }
+
+  return {
+    fade: { follows: shown, styleAt: fadedIn },
+    slide: { follows: shown, styleAt: slidIn },
+    pull: { follows: pulled, styleAt: lowered },
+    drag: { moves: pulled, valueAt: onlyDown, enabled: !wide, onRelease },
+  };
 }

@@ -1,3 +1,5 @@
+const photoViewer = (name) => async () => (await import("./photoViewers")).default[name]();
+
 /**
  * All that the map can do without, each screen under its route's name. It is one download, because
  * Expo moves whatever two downloads share into the first load. A part runs only once it is opened.
@@ -20,13 +22,13 @@ export default {
   Privacy: () => require("../screens/legal/DocumentScreen"),
   AuditLog: () => require("../screens/moderation/AuditLogScreen"),
   BlockedUsers: () => require("../screens/moderation/BlockedUsersScreen"),
-  QueuePhoto: () => require("../screens/moderation/QueuePhotoScreen"),
+  QueuePhoto: photoViewer("QueuePhoto"),
   Queue: () => require("../screens/moderation/QueueScreen"),
   Report: () => require("../screens/moderation/ReportScreen"),
   SuspendedUsers: () => require("../screens/moderation/SuspendedUsersScreen"),
   Unsent: () => require("../screens/outbox/UnsentScreen"),
   PhotoUpload: () => require("../screens/photos/PhotoUploadScreen"),
-  PhotoViewer: () => require("../screens/photos/PhotoViewerScreen"),
+  PhotoViewer: photoViewer("PhotoViewer"),
   Photos: () => require("../screens/photos/PhotosScreen"),
   Paywall: () => require("../screens/plus/PaywallScreen"),
   Contributions: () => require("../screens/profile/ContributionsScreen"),

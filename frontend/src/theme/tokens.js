@@ -125,6 +125,10 @@ export const shadow = {
 };
 
 export const TOUCH = 44;
+
+/** A finger that strays further than this is dragging. */
+export const TAP_SLACK = 8;
+
 export const CONTROL_HEIGHT = 54;
 const COLUMN_WIDTH = 680;
 export const NARROW_BELOW = 375;

@@ -1,19 +1,24 @@
 import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import useBottomClearance from "../../hooks/useBottomClearance";
 import useSheetDrag from "../../hooks/useSheetDrag";
 import { themed } from "../../theme/themed";
 import { radius, shadow, space } from "../../theme/tokens";
+import DragHandle from "../motion/DragHandle";
+import MovingView from "../motion/MovingView";
 
 /** What a lowered sheet shows above the tab bar, with one line of normal text in its header. */
 export const SHEET_PEEK = 76;
 
+function sized(height) {
+  "worklet";
+  return { height };
+}
+
 /**
  * Rests at one of three stops: "map" shows only the `header`, "list" takes all the room there is,
- * and "split" lies between. It keeps the shared value `height` up to date as it moves.
+ * and "split" lies between. It keeps the moving value `height` up to date as it moves.
  */
 export default function ResultsSheet({
   stop,
@@ -34,19 +39,21 @@ export default function ResultsSheet({
   const { drag, raised } = useSheetDrag({ height, heights, stop, onStopChange });
   // Deferred, so that the sheet starts to move before its rows are built.
   const filled = useDeferredValue(raised);
-  const sized = useAnimatedStyle(() => ({ height: height.get() }));
 
   return (
     <View style={[styles.room, { marginTop: gapAbove }]} onLayout={measured(setRoom)}>
-      <Animated.View style={[styles.sheet, sized]}>
-        <GestureDetector gesture={drag}>
-          <View collapsable={false} style={styles.header} onLayout={measured(setHeaderHeight)}>
-            <View style={styles.grip} />
-            {header}
-          </View>
-        </GestureDetector>
+      <MovingView follows={height} styleAt={sized} style={styles.sheet}>
+        <DragHandle
+          {...drag}
+          testID="results-handle"
+          style={styles.header}
+          onLayout={measured(setHeaderHeight)}
+        >
+          <View style={styles.grip} />
+          {header}
+        </DragHandle>
         {filled && children}
-      </Animated.View>
+      </MovingView>
     </View>
   );
 }

@@ -1,17 +1,17 @@
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import usePreferences from "../../hooks/usePreferences";
 import { layoutDirection } from "../../i18n/direction";
 import { themed } from "../../theme/themed";
+import GestureRoot from "../motion/GestureRoot";
 
 export default function AppFrame({ banner, children }) {
   const styles = useStyles();
   const { language } = usePreferences();
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={styles.frame}>
       <StatusBar style="auto" />
       <View dir={layoutDirection(language)} style={styles.frame}>
         <SafeAreaProvider>
@@ -21,7 +21,7 @@ export default function AppFrame({ banner, children }) {
           </SafeAreaView>
         </SafeAreaProvider>
       </View>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

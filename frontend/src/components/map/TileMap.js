@@ -10,21 +10,27 @@ import {
 } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
 
 import { themed } from "../../theme/themed";
 import { space } from "../../theme/tokens";
 import { cameraFor, viewOf } from "../../utils/map/camera";
+import { useMovingValue, useReducedMotion } from "../motion/movingValue";
+import MovingView from "../motion/MovingView";
 import MapCredit from "./MapCredit";
 import MapSurface from "./MapSurface";
 import TileLayer from "./TileLayer";
+
+function lifted(height) {
+  "worklet";
+  return { transform: [{ translateY: -height }] };
+}
 
 /**
  * The map, with markers as its children. It opens on `initialTarget`, and `ref.show(target)` moves
  * it. Targets, and the views that `onViewChange` gets, are described in utils/map/camera.js.
  *
  * `insets` says how much of each edge is covered. The credit and `controls` sit above the bottom
- * inset, or above `cover`, a shared value, when what covers the map moves.
+ * inset, or above `cover`, a moving value, when what covers the map moves.
  */
 export default function TileMap({
   initialTarget,
@@ -45,6 +51,7 @@ export default function TileMap({
   const [goal, setGoal] = useState(null);
   const [camera, setCamera] = useState(null);
   const opensOn = useRef(initialTarget);
+  const noCover = useMovingValue(0);
 
   const [left, right] = isRightToLeft(i18n.language) ? [end, start] : [start, end];
   const frame = useMemo(
@@ -75,10 +82,6 @@ export default function TileMap({
     if (camera) report(viewOf(camera, frame));
   }, [camera, frame]);
 
-  const lifted = useAnimatedStyle(() => ({
-    transform: [{ translateY: -(cover ? cover.get() : bottom) }],
-  }));
-
   return (
     <View role="region" aria-label={t("map.label")} style={[styles.map, style]} onLayout={measure}>
       {size && (
@@ -97,11 +100,14 @@ export default function TileMap({
         </MapSurface>
       )}
       <View style={[StyleSheet.absoluteFill, styles.dusk]} />
-      {/* A prop, because an animated view's style loses "box-none" in browsers. */}
-      <Animated.View pointerEvents="box-none" style={[styles.foot, { start, end }, lifted]}>
+      <MovingView
+        follows={cover ?? noCover}
+        styleAt={lifted}
+        style={[styles.foot, { start, end, bottom: cover ? 0 : bottom }]}
+      >
         {controls}
         <MapCredit />
-      </Animated.View>
+      </MovingView>
     </View>
   );
 }
@@ -112,10 +118,10 @@ const useStyles = themed((colors) =>
     dusk: { pointerEvents: "none", backgroundColor: colors.mapDusk },
     foot: {
       position: "absolute",
-      bottom: 0,
       alignItems: "flex-end",
       gap: space.xxs,
       paddingHorizontal: space.md,
+      pointerEvents: "box-none",
     },
   }),
 );

@@ -1,8 +1,10 @@
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { FadeInUp } from "react-native-reanimated";
-import { G, Path } from "react-native-svg";
 
 import { useColors } from "../../theme/themed";
+import { glide, useMovingValue, useReducedMotion } from "../motion/movingValue";
+import MovingView from "../motion/MovingView";
+import { G, Path } from "../ui/svg";
 import { SceneLayer } from "./EveningScene";
 
 const PIN = "M0 0C-7 -12 -24 -24 -24 -42a24 24 0 0 1 48 0C24 -24 7 -12 0 0Z";
@@ -16,15 +18,33 @@ const PLACES = [
   "translate(206 318) scale(0.56)",
 ];
 
+const BETWEEN_DROPS_MS = 110;
+const DROP_MS = 300;
+
+function dropped(share) {
+  "worklet";
+  return { opacity: share, transform: [{ translateY: (share - 1) * 25 }] };
+}
+
 /** Pins that drop on the evening scene, one after another. */
 export default function NearbyPins() {
-  const colors = useColors();
+  const between = useReducedMotion() ? 0 : BETWEEN_DROPS_MS;
   return PLACES.map((transform, index) => (
-    <Animated.View
-      key={transform}
-      entering={FadeInUp.delay(index * 110)}
-      style={StyleSheet.absoluteFill}
-    >
+    <DroppingPin key={transform} transform={transform} delay={index * between} />
+  ));
+}
+
+function DroppingPin({ transform, delay }) {
+  const colors = useColors();
+  const landed = useMovingValue(0);
+
+  useEffect(() => {
+    const timer = setTimeout(() => glide(landed, 1, DROP_MS), delay);
+    return () => clearTimeout(timer);
+  }, [landed, delay]);
+
+  return (
+    <MovingView follows={landed} styleAt={dropped} style={StyleSheet.absoluteFill}>
       <SceneLayer>
         <G transform={transform}>
           <Path
@@ -37,6 +57,6 @@ export default function NearbyPins() {
           <Path d={TENT} fill={colors.accent} />
         </G>
       </SceneLayer>
-    </Animated.View>
-  ));
+    </MovingView>
+  );
 }

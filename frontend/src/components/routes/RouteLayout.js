@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
 
 import RouteFilters from "../../context/RouteFilters";
 import useAlong from "../../hooks/useAlong";
@@ -19,6 +18,7 @@ import PageHeader from "../layout/PageHeader";
 import { CREDIT_HEIGHT } from "../map/MapCredit";
 import OfflineBanner from "../map/OfflineBanner";
 import OverMap, { PANEL_WIDTH } from "../map/OverMap";
+import { useMovingValue } from "../motion/movingValue";
 import RoundButton from "../ui/RoundButton";
 import RouteMap from "./RouteMap";
 import StepList from "./StepList";
@@ -45,7 +45,7 @@ function Layout({ destination, route, subtitle, summary, problem, footer, childr
   const along = useAlong(route);
   const lowered = SHEET_PEEK + (route ? SWITCH_HEIGHT : 0) + useBottomClearance();
   const gapAbove = CREDIT_HEIGHT * useWindowDimensions().fontScale;
-  const sheetHeight = useSharedValue(lowered);
+  const sheetHeight = useMovingValue(lowered);
   const [room, setRoom] = useState(null);
   const [stop, setStop] = useState("split");
   const [picked, setPicked] = useState(null);

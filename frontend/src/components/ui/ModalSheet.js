@@ -8,14 +8,15 @@ import {
   StyleSheet,
   View,
 } from "react-native";
-import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import useSheetMotion, { SLIDE_MS } from "../../hooks/useSheetMotion";
 import useWideScreen from "../../hooks/useWideScreen";
 import { themed } from "../../theme/themed";
 import { radius, shadow, space } from "../../theme/tokens";
+import DragHandle from "../motion/DragHandle";
+import GestureRoot from "../motion/GestureRoot";
+import MovingView from "../motion/MovingView";
 import Button from "./Button";
 import RoundButton from "./RoundButton";
 import Text from "./Text";
@@ -48,7 +49,7 @@ function Sheet({ visible, onClose, title, action, footer, scroll = true, style, 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWideScreen();
-  const { pull, scrimStyle, sheetStyle } = useSheetMotion({ visible, wide, onClose });
+  const { fade, slide, pull, drag } = useSheetMotion({ visible, wide, onClose });
   const homeBar = wide ? 0 : insets.bottom;
 
   useEffect(() => {
@@ -57,29 +58,30 @@ function Sheet({ visible, onClose, title, action, footer, scroll = true, style, 
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <Animated.View
+    <GestureRoot style={styles.fill}>
+      <MovingView
+        {...fade}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
-        style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-homeBar}
-        style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
-      >
-        <Animated.View
-          tabIndex={-1}
-          style={[
-            styles.sheet,
-            wide && styles.panel,
-            { paddingBottom: homeBar, marginHorizontal: Math.max(insets.left, insets.right) },
-            style,
-            sheetStyle,
-          ]}
+      <MovingView {...slide} style={styles.slider}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-homeBar}
+          style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
         >
-          <GestureDetector gesture={pull}>
-            <View collapsable={false}>
+          <MovingView
+            {...pull}
+            tabIndex={-1}
+            style={[
+              styles.sheet,
+              wide && styles.panel,
+              { paddingBottom: homeBar, marginHorizontal: Math.max(insets.left, insets.right) },
+              style,
+            ]}
+          >
+            <DragHandle {...drag} testID="sheet-handle">
               <View style={[styles.grip, wide && styles.noGrip]} />
               <View style={styles.head}>
                 <Text variant="title" level={2} style={styles.fill}>
@@ -93,23 +95,23 @@ function Sheet({ visible, onClose, title, action, footer, scroll = true, style, 
                   onPress={() => onClose()}
                 />
               </View>
-            </View>
-          </GestureDetector>
-          {scroll ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+            </DragHandle>
+            {scroll ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </MovingView>
+        </KeyboardAvoidingView>
+      </MovingView>
+    </GestureRoot>
   );
 }
 
@@ -117,6 +119,7 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     fill: { flex: 1 },
     scrim: { backgroundColor: colors.scrim },
+    slider: { flex: 1, pointerEvents: "box-none" },
     stage: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
     wideStage: { alignItems: "center", justifyContent: "center" },
     sheet: {

@@ -1,8 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useRef, useState } from "react";
+import { memo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import ExploreMap from "../../components/explore/ExploreMap";
@@ -14,12 +13,14 @@ import FilterChips from "../../components/filters/FilterChips";
 import FiltersSheet from "../../components/filters/FiltersSheet";
 import OfflineBanner from "../../components/map/OfflineBanner";
 import OverMap, { PANEL_WIDTH } from "../../components/map/OverMap";
+import { useMovingValue } from "../../components/motion/movingValue";
 import EndingNotice from "../../components/plus/EndingNotice";
 import { BANNER_ROOM } from "../../components/plus/PromotionBanner";
 import PlaceSearch from "../../components/search/PlaceSearch";
 import useAccount from "../../hooks/useAccount";
 import useBottomClearance from "../../hooks/useBottomClearance";
 import useExplore from "../../hooks/useExplore";
+import useExploreLink from "../../hooks/useExploreLink";
 import useLocation from "../../hooks/useLocation";
 import useWideScreen from "../../hooks/useWideScreen";
 import { space } from "../../theme/tokens";
@@ -27,15 +28,19 @@ import { space } from "../../theme/tokens";
 const SEARCH_AND_CHIPS_HEIGHT = 116;
 
 export default function ExploreScreen() {
+  return <Explore {...useExploreLink()} />;
+}
+
+const Explore = memo(function Explore(link) {
   const wide = useWideScreen();
   const safeArea = useSafeAreaInsets();
   const tabBar = useBottomClearance();
   const { position } = useLocation();
   const map = useRef(null);
-  const explore = useExplore(map);
+  const explore = useExplore(map, link);
   const { isPlus } = useAccount();
   const lowered = tabBar + SHEET_PEEK + (isPlus ? 0 : BANNER_ROOM);
-  const sheetHeight = useSharedValue(lowered);
+  const sheetHeight = useMovingValue(lowered);
   const [searching, setSearching] = useState(false);
   const focused = useIsFocused();
   const mapCovered = searching && !wide;
@@ -85,7 +90,7 @@ export default function ExploreScreen() {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1, pointerEvents: "box-none" },

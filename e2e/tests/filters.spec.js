@@ -1,4 +1,5 @@
 import { setEntitlement } from "@campfern/backend/services/plus/entitlements";
+import { addSite } from "@campfern/backend/testing/campsites";
 import { boxCentre, boxWidth, distanceM } from "@campfern/common/geo";
 
 import { pressLike } from "../support/buttons.js";
@@ -17,6 +18,8 @@ test("with location denied, the map centres on the home country and distances ar
   patch,
 }) => {
   const camper = await server.addPerson({ plus: true });
+  // An empty List has no order to choose.
+  await addSite(server, { name: "Beech Clearing", ...MIDDLE_OF_GERMANY });
   const page = await openApp("/", { as: camper, homeCountry: "DE" });
 
   const listCall = page.waitForRequest("**/api/v1/campsites?*");

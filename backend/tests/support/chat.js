@@ -81,5 +81,13 @@ export async function joinRoom(server, person, country, options) {
 
 export const nextMessage = async (client) => (await client.next("message")).message;
 
-/** Resolves to the first truthy result of `attempt()`. */
-export const until = async (attempt) => (await attempt()) || sleep(25).then(() => until(attempt));
+/** Resolves to the first truthy result of `attempt()`. It waits long enough for a very busy machine. */
+export async function until(attempt) {
+  const patience = AbortSignal.timeout(2 * MINUTE);
+  while (!patience.aborted) {
+    const result = await attempt();
+    if (result) return result;
+    await sleep(25);
+  }
+  throw new Error(`This never came true: ${attempt}`);
+}

@@ -1,4 +1,7 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
+import { mkdir, writeFile } from "node:fs/promises";
 import { after, test } from "node:test";
 import { MAX_ROUTE_BYTES } from "@campfern/common/route";
 import { eq, sql } from "drizzle-orm";
@@ -12,7 +15,10 @@ import forgetExpired from "../../app/jobs/forgetExpired.js";
 import { sessions, signInCodes } from "../../app/models/accounts.js";
 import { allowances } from "../../app/models/allowances.js";
 import { notifications } from "../../app/models/inbox.js";
+import { looseFiles } from "../../app/models/posts.js";
+import { buildServer } from "../../app/server.js";
 import { ENTRIES_PER_DELETE } from "../../app/services/inbox/expiry.js";
+import { cacheFolder } from "../../app/services/tiles/tileFiles.js";
 import { until } from "../support/chat.js";
 import { beginPost } from "../support/client.js";
 import { addEvidence, addPeople, itemsAt, ok } from "../support/community.js";
@@ -103,4 +109,20 @@ test("inbox entries go 90 days after they were read, however many, and unread on
   await forgetExpired.run(server.ctx);
   const types = (await itemsAt(reader, "/me/notifications")).map(({ type }) => type);
   assert.deepEqual(types, ["unread", "read lately"]);
+});
+
+test("a server clears away old codes, loose uploads and surplus tiles by itself", async (t) => {
+  const { db, settings } = server.ctx;
+  const [longAgo, tile] = [new Date(0), `${cacheFolder(settings)}/surplus.png`];
+  await ok(server.guest.post("/auth/code", { email: "late@example.org" }));
+  await db.update(signInCodes).set({ expiresAt: longAgo });
+  await db.insert(looseFiles).values({ storageKey: randomUUID(), createdAt: longAgo });
+  await mkdir(cacheFolder(settings), { recursive: true });
+  await writeFile(tile, Buffer.alloc(2_000_000));
+
+  const restarted = await buildServer({ settings: { ...settings, tileCacheMb: 1 } });
+  t.after(() => restarted.close());
+  await restarted.ready();
+  await until(async () => (await db.$count(signInCodes)) + (await db.$count(looseFiles)) === 0);
+  await until(() => !existsSync(tile));
 });

@@ -9,8 +9,10 @@ import WebSocket from "ws";
 import { MAX_FRAMES_PER_BEAT } from "../../app/api/chat/line.js";
 import { MAX_FRAME_BYTES } from "../../app/api/sockets.js";
 import { announce } from "../../app/db/announcements.js";
+import { inTransaction } from "../../app/db/transaction.js";
 import { openSession } from "../../app/services/accounts/sessions.js";
 import { MAX_SOCKETS_PER_USER } from "../../app/services/chat/hub.js";
+import { saveMessage } from "../../app/services/chat/posting.js";
 import { MAX_REVISED } from "../../app/services/chat/revisions.js";
 import {
   connect,
@@ -18,6 +20,7 @@ import {
   joinRoom,
   newRoom,
   nextMessage,
+  readRoom,
   say,
   socketAddress,
   until,
@@ -70,6 +73,20 @@ test("a message reaches its room once, its sender again on a resend, and nobody 
   for (const one of [reader, mover, leaver]) {
     assert.equal((await nextMessage(one)).text, "Straight after a join");
   }
+});
+
+test("a message that is rolled back is neither stored nor counted in its room", async () => {
+  const [room, writer] = await gather(1);
+  const undone = inTransaction(ctx, async (tx) => {
+    await saveMessage(tx, writer, room, { text: "Undone" });
+    throw new Error("Rolled back");
+  });
+  await assert.rejects(undone, /Rolled back/);
+
+  await say(writer, room, "Kept");
+  assert.equal((await nextMessage(writer)).text, "Kept");
+  const { items, revision } = await readRoom(writer, room);
+  assert.deepEqual([items.length, revision], [1, 1]);
 });
 
 test("the sixth message is refused with its id and the time to wait", async () => {

@@ -10,7 +10,8 @@ WORKDIR /app
 COPY package.json package-lock.json .npmrc ./
 COPY common/package.json common/
 COPY backend/package.json backend/
-RUN npm ci --omit=dev --workspace backend --workspace common \
+# Drizzle has Expo as an optional peer.
+RUN npm ci --omit=dev --omit=peer --workspace backend --workspace common \
   && npm cache clean --force \
   && install -d -o node -g node /data
 COPY common/src common/src

@@ -1,3 +1,4 @@
+import { distanceM } from "@campfern/common/geo";
 import * as Location from "expo-location";
 import pTimeout from "p-timeout";
 import { createStore } from "zustand";
@@ -5,6 +6,8 @@ import { createStore } from "zustand";
 const FIX_TIME_LIMIT_MS = 15_000;
 const RECENT_FIX_MS = 10 * 60_000;
 const FRESH_FIX_MS = 30_000;
+/** Fixes wander this far while a phone lies still, and each new position starts the List again. */
+const JITTER_M = 50;
 
 /** `status` is "checking", "undetermined", "granted" or "denied". A position is never stored. */
 export const locationStore = createStore(() => ({
@@ -15,7 +18,7 @@ export const locationStore = createStore(() => ({
 
 function publishFix({ coords: { latitude: lat, longitude: lon } }) {
   const { status, position } = locationStore.getState();
-  const moved = position?.lat !== lat || position?.lon !== lon;
+  const moved = !position || distanceM(position, { lat, lon }) > JITTER_M;
   if (status === "granted" && moved) locationStore.setState({ position: { lat, lon } });
 }
 

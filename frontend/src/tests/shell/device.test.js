@@ -51,6 +51,18 @@ describe("location", () => {
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
+  test("a fix a few steps from the last is no move", async () => {
+    const latAfter = async (latitude) => {
+      Location.getForegroundPermissionsAsync.mockResolvedValueOnce(GRANTED);
+      Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude, longitude: 1.5 } });
+      await refreshLocation();
+      return locationStore.getState().position.lat;
+    };
+    expect(await latAfter(42.5)).toBe(42.5);
+    expect(await latAfter(42.5003)).toBe(42.5);
+    expect(await latAfter(42.501)).toBe(42.501);
+  });
+
   test("a refusal is accepted, and asking again leads to the system's settings", async () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue(BLOCKED);
     expect(await request()).toBeNull();

@@ -5,6 +5,12 @@ async function storedItems({ as: person, onboarded = true, language, homeCountry
   };
 }
 
+/** So that no test runs past the device's midnight. These zones count hours west of Greenwich. */
+function zoneAtNoon() {
+  const hoursWest = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursWest < 0 ? "" : "+"}${hoursWest}`;
+}
+
 /**
  * Playwright's options for one device. It is a guest's unless it is signed in `as` a person, and it
  * refuses to say where it is unless it has a `position`.
@@ -15,6 +21,7 @@ export async function describeDevice(origin, { language, position, ...state }) {
   return {
     baseURL: origin,
     locale: language,
+    timezoneId: zoneAtNoon(),
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
     permissions: position ? ["geolocation"] : [],
     geolocation: position && { latitude: position.lat, longitude: position.lon },

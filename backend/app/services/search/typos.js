@@ -1,4 +1,5 @@
 import { MIN_LETTERS_FOR_TYPO } from "@campfern/common/match";
+import { uniqBy } from "es-toolkit";
 
 import { parameter, preparedText } from "../../db/prepared.js";
 
@@ -9,36 +10,35 @@ import { parameter, preparedText } from "../../db/prepared.js";
 const readCorrections = preparedText(
   "search_corrections",
   `
-  with recursive branches(typed, kept, rest, letter, last) as (
-    select typed, left(typed, at), substr(typed, at + 1),
-      greatest(typed_letter & ~127, ascii('0')) - 1, typed_letter | 127
-    from unnest(${parameter(1, "text[]")}) as typed,
-      generate_series(0, length(typed)) as at,
+  with recursive cuts as (
+    select typed, left(typed, at) as kept, substr(typed, at + 1) as rest,
       ascii(right(left(typed, at + 1), 1)) as typed_letter
+    from unnest(${parameter(1, "text[]")}) as typed, generate_series(0, length(typed)) as at
+  ),
+  branches(typed, kept, rest, letter, beyond, is_stored) as (
+    select typed, kept, rest, greatest(typed_letter & ~127, ascii('0')) - 1,
+      kept || chr(typed_letter | 127) || chr(1114111), false
+    from cuts
     union all
-    select typed, kept, rest, next.letter, last
+    select typed, kept, rest, ascii(substr(term, length(kept) + 1)), beyond, true
     from branches, lateral (
-      select ascii(substr(term, length(kept) + 1)) as letter from place_terms
-      where term >= kept || chr(branches.letter + 1) and term < kept || chr(last) || chr(1114111)
+      select term from place_terms where term >= kept || chr(letter + 1) and term < beyond
       order by term limit 1
     ) as next
   ),
-  guesses as (
-    select distinct typed, guess
-    from branches, unnest(array[
-      kept || chr(letter) || substr(rest, 2),
-      kept || chr(letter) || rest,
-      kept || substr(rest, 2),
-      kept || reverse(left(rest, 2)) || substr(rest, 3)
-    ]) as guess
-    where not starts_with(guess, typed)
+  guesses(typed, guess) as (
+    select typed, kept || chr(letter) || substr(rest, 2) from branches where is_stored
+    union all select typed, kept || chr(letter) || rest from branches where is_stored
+    union all select typed, kept || substr(rest, 2) from cuts
+    union all select typed, kept || reverse(left(rest, 2)) || substr(rest, 3) from cuts
   )
   select typed, guess
   from guesses, lateral (
     select term from place_terms where term >= guess and term < guess || chr(1114111)
     order by term limit 1
   ) as first
-  where rtrim(term) = guess or length(typed) >= ${MIN_LETTERS_FOR_TYPO.unfinished}`,
+  where not starts_with(guess, typed)
+    and (rtrim(term) = guess or length(typed) >= ${MIN_LETTERS_FOR_TYPO.unfinished})`,
 );
 
 /**
@@ -49,5 +49,9 @@ export async function findCorrections(ctx, terms) {
   const longEnough = [...new Set(terms)].filter(
     (term) => term.length >= MIN_LETTERS_FOR_TYPO.whole,
   );
-  return longEnough.length > 0 ? readCorrections(ctx, [longEnough]) : [];
+  if (longEnough.length === 0) return [];
+  return uniqBy(
+    await readCorrections(ctx, [longEnough]),
+    ({ typed, guess }) => `${typed} ${guess}`,
+  );
 }

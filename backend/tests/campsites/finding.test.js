@@ -1,7 +1,10 @@
 import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
 
+import { inTransaction } from "../../app/db/transaction.js";
+import { mapCampsites } from "../../app/services/listings/map.js";
 import { setEntitlement } from "../../app/services/plus/entitlements.js";
+import { geocode } from "../../app/services/search/geocode.js";
 import { addSite, addSites } from "../support/campsites.js";
 import { startServer } from "../support/server.js";
 
@@ -200,5 +203,19 @@ test("close sites are a cluster at their mean until there is room for their pins
   assert.deepEqual(sites[0], {
     ...{ id: first.id, name: "Fell", lat: 60, lon: 20 },
     ...{ tents: true, caravans: false, motorhomes: null, ratingAvg: 4.5 },
+  });
+});
+
+test("plans that are made for a few campsites read no whole table, since it may grow", async () => {
+  await addSite(server, { name: "Lone Larch", lat: -30, lon: 25 });
+  await server.ctx.db.execute("analyze");
+  await inTransaction(server.ctx, async (tx) => {
+    const countScans = async () =>
+      (await tx.db.execute("select sum(seq_scan) from pg_stat_xact_user_tables")).rows[0].sum;
+    const before = await countScans();
+    const { sites } = await mapCampsites(tx, null, { bbox: [24.9, -30.1, 25.1, -29.9], zoom: 12 });
+    const { items } = await geocode(tx, { q: "lone lerch", language: "en", limit: 10 });
+    assert.deepEqual(namesOf([...sites, ...items]), ["Lone Larch", "Lone Larch"]);
+    assert.equal(await countScans(), before);
   });
 });

@@ -20,3 +20,6 @@ insert into reviews (user_id, campsite_id, text, language, rating)
 select users.id, campsites.id, 'Level pitches and a quiet night.', 'en', 4 from users, campsites;
 
 insert into campsite_ratings select id, 4, 1 from campsites;
+
+insert into listings (id, number, name, lat, lon, x, y, strip, traits, rank)
+select id, number, 'Alder Bank', lat, lon, 33834052, 24786034, 756, 113, 40 << 24 from campsites;

@@ -42,6 +42,10 @@ test("a database of the first format migrates, and serves what it held", async (
   assert.equal(review.text, "Level pitches and a quiet night.");
   const site = await ok(camper.get(`/campsites/${review.campsiteId}`));
   assert.deepEqual([site.name, site.facilities, site.ratingAvg], ["Alder Bank", ["showers"], 4]);
+  const view = { bbox: [1.4, 42.4, 1.6, 42.6], zoom: 10, tents: true };
+  const pinsRated = async (minRating) =>
+    (await ok(camper.get("/campsites/map", { ...view, minRating }))).sites.map(({ id }) => id);
+  assert.deepEqual([await pinsRated(4), await pinsRated(4.5)], [[site.id], []]);
   const [device] = await server.ctx.db.select().from(pushDevices);
   assert.deepEqual([device.token, device.channel], ["device-token", null]);
 });

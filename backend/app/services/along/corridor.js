@@ -2,13 +2,7 @@ import { boxAround } from "@campfern/common/geo";
 import { toPosition } from "@campfern/common/line/space";
 import { MAX_LEG_M } from "@campfern/common/line/trace";
 
-import {
-  areaOfCell,
-  areasOfBox,
-  cellsOfArea,
-  LAST_COUNTED_ZOOM,
-  overlapOf,
-} from "../listings/grid.js";
+import { areaOfCell, areasOfBox, cellsOfArea, STRIP_ZOOM, overlapOf } from "../listings/grid.js";
 
 /** Boxes at even steps along a line, which together hold everything within `radiusM` of it. */
 function boxesAlong({ spots, alongM }, radiusM) {
@@ -21,10 +15,10 @@ function boxesAlong({ spots, alongM }, radiusM) {
 }
 
 function cutIntoStrips(area) {
-  const strips = cellsOfArea(area, LAST_COUNTED_ZOOM);
+  const strips = cellsOfArea(area, STRIP_ZOOM);
   return Array.from({ length: strips.maxY - strips.minY + 1 }, (_, index) => {
     const strip = strips.minY + index;
-    const { minY, maxY } = areaOfCell({ x: 0, y: strip }, LAST_COUNTED_ZOOM);
+    const { minY, maxY } = areaOfCell({ x: 0, y: strip }, STRIP_ZOOM);
     return { strip, area: overlapOf(area, { ...area, minY, maxY }) };
   });
 }

@@ -7,7 +7,7 @@ import { cellsOfArea, LAST_COUNTED_ZOOM, shiftAt } from "./grid.js";
 
 const shareOf = (sign) => (listing) => ({
   x: listing.x >> shiftAt(LAST_COUNTED_ZOOM),
-  y: listing.strip,
+  y: listing.y >> shiftAt(LAST_COUNTED_ZOOM),
   traits: listing.traits & SUITABILITY_BITS,
   halfStars: Math.floor(listing.rank / RANK_PER_TENTH / 5),
   count: sign,

@@ -1,8 +1,9 @@
-import { FACILITIES, SUITABILITY } from "@campfern/common/campsite";
+import { FACILITIES, SUITABILITY, usesPaidFilter } from "@campfern/common/campsite";
 import { boxAround, splitBox } from "@campfern/common/geo";
 import { and, or, sql } from "drizzle-orm";
 
 import { ago, DAY, fromNow } from "../../core/time.js";
+import { readPrepared } from "../../db/prepared.js";
 import {
   COSTS,
   hasAnyTrait,
@@ -15,7 +16,7 @@ import {
   SUITS,
 } from "../../models/listings.js";
 import { localDay } from "../campsites/localDay.js";
-import { areasOfBox, LAST_COUNTED_ZOOM, overlapOf, shiftAt } from "./grid.js";
+import { areasOfBox, STRIP_ZOOM, overlapOf, shiftAt } from "./grid.js";
 import { dayNumber } from "./listing.js";
 
 const POINT = sql`st_point(lon, lat)`;
@@ -59,7 +60,11 @@ export const meetsRating = (minRating) => sql`rank >= ${minRating * 10 * RANK_PE
 
 export function suitabilityConditions(filters) {
   const bits = filters.includeUnknown ? MAY_SUIT : SUITS;
-  return SUITABILITY.filter((name) => filters[name]).map((name) => hasAnyTrait(bits[name]));
+  const mask = maskOf(
+    bits,
+    SUITABILITY.filter((name) => filters[name]),
+  );
+  return mask ? [sql`traits & ${mask} = ${mask}`] : [];
 }
 
 /** What a listing must meet to pass a query's filters and its `bbox`, if any. Cheap ones first. */
@@ -94,7 +99,7 @@ export const eachArea = (areas) => sql`json_to_recordset(${JSON.stringify(areas)
  * It searches the query's box, or else `areas`: a listing comes once for each that holds it.
  */
 export function matchingListings(query, areas = areasOfQuery(query)) {
-  const shift = shiftAt(LAST_COUNTED_ZOOM);
+  const shift = shiftAt(STRIP_ZOOM);
   const conditions = and(
     sql`strip = area_strip`,
     sql`x between area."minX" and area."maxX" and y between area."minY" and area."maxY"`,
@@ -108,3 +113,7 @@ export function matchingListings(query, areas = areasOfQuery(query)) {
       generate_series(area."minY" >> ${shift}, area."maxY" >> ${shift}) as area_strip,
       lateral (${matches}) as in_strip`;
 }
+
+/** Resolves to the rows of a query that has `filters`. Paid ones combine in too many ways to prepare. */
+export const readFiltered = async (ctx, filters, query) =>
+  usesPaidFilter(filters) ? (await ctx.db.execute(query)).rows : readPrepared(ctx, query);

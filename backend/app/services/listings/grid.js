@@ -6,8 +6,11 @@ import { MAX_ZOOM } from "@campfern/common/schemas/campsites";
 
 export const CELL_PIXELS = 64;
 
-/** Down to this zoom, counts are kept for each cell. Its rows of cells are the strips. */
-export const LAST_COUNTED_ZOOM = 9;
+/** Down to this zoom, counts are kept for each cell. Further in, reading the sites is as quick. */
+export const LAST_COUNTED_ZOOM = 10;
+
+/** This zoom's rows of cells are the strips. */
+export const STRIP_ZOOM = 9;
 
 export const worldPixels = (zoom) => 256 * 2 ** zoom;
 

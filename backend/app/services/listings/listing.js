@@ -3,7 +3,7 @@ import { isAllYear } from "@campfern/common/season";
 
 import { COSTS, maskOf, MAY_SUIT, OFFERS, RANK_PER_TENTH, SUITS } from "../../models/listings.js";
 import { ratingInTenths } from "../campsites/rating.js";
-import { gridPoint, LAST_COUNTED_ZOOM, shiftAt } from "./grid.js";
+import { gridPoint, STRIP_ZOOM, shiftAt } from "./grid.js";
 
 const RANK_FOR_NAME = 16;
 const RANK_PER_RATING = 2 * RANK_FOR_NAME;
@@ -43,7 +43,7 @@ export function toListing(site) {
     lon: site.lon,
     x,
     y,
-    strip: y >> shiftAt(LAST_COUNTED_ZOOM),
+    strip: y >> shiftAt(STRIP_ZOOM),
     traits: traitsOf(site),
     rank: rankOf(site),
     seasonStart: closes ? dayNumber(site.seasonStart) : null,

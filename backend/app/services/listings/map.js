@@ -2,11 +2,10 @@ import { boxContains } from "@campfern/common/geo";
 import { usesPaidFilter } from "@campfern/common/campsite";
 import { sql } from "drizzle-orm";
 
-import { readPrepared } from "../../db/prepared.js";
 import { listings } from "../../models/listings.js";
 import { requirePlus } from "../plus/entitlements.js";
 import { countedCells } from "./counts.js";
-import { matchingListings } from "./filters.js";
+import { matchingListings, readFiltered } from "./filters.js";
 import {
   areaOfCell,
   areasOfBox,
@@ -34,63 +33,52 @@ function zoomToFit(bbox, zoom) {
   return cells > MAX_CELLS ? zoomToFit(bbox, zoom - 1) : zoom;
 }
 
-const LISTING_FOUND = sql`(
-  select row_to_json(pin) from (
-    select id, name, lat, lon, traits, rank from ${listings} where number = found.number
-  ) as pin
-)`;
-
-function siteMarker(listing) {
-  const { lat, lon } = listing;
-  return { lat, lon, count: 1, bbox: [lon, lat, lon, lat], listing };
-}
-
-/** Paid filters combine in too many ways to keep a statement for each. */
-const readMatches = async (ctx, filters, query) =>
-  usesPaidFilter(filters) ? (await ctx.db.execute(query)).rows : readPrepared(ctx, query);
-
-/** A marker for each matching site, or nothing if there are more than a few. */
-async function readSites(ctx, query) {
-  const ifFew = sql`
-    with found as (${matchingListings(query)} limit ${sql.raw(String(FEW_SITES + 1))})
-    select case when count(*) <= ${FEW_SITES} then
-      to_json(array(select ${LISTING_FOUND} from found))
-    end as few from found`;
-  const [{ few }] = await readMatches(ctx, query, ifFew);
-  return few?.map(siteMarker);
-}
+/**
+ * A query like `countedCells`, from the sites themselves. While they are few, each is a row. Only
+ * when the grouping is planned apart from the search does it hash the sites, and not sort them.
+ */
+const groupedSites = (query, zoom) => sql`
+  with placed as materialized (
+    select (x::bigint >> ${shiftAt(zoom)} << 32) + (y >> ${shiftAt(zoom)}) as cell, number, lat, lon
+    from (${matchingListings(query)}) as listing
+  )
+  select (cell >> 32)::integer as x, cell::bit(32)::integer as y, count(*)::integer,
+    min(number) as number, sum(lat) / count(*) as lat, sum(lon) / count(*) as lon
+  from placed
+  group by cell, case when (select count(*) <= ${FEW_SITES} from placed) then number end`;
 
 const withLoneListings = (cells) => sql`
-  select x, y, count, lat, lon, case when count = 1 then ${LISTING_FOUND} end as listing
+  select x, y, count, lat, lon, case when count = 1 then (
+    select row_to_json(pin) from (
+      select id, name, lat, lon, traits, rank from ${listings} where number = found.number
+    ) as pin
+  ) end as listing
   from (${cells}) as found`;
 
-const cellMarkerAt = (zoom) => (cell) =>
-  cell.listing ? siteMarker(cell.listing) : { ...cell, bbox: boxOfArea(areaOfCell(cell, zoom)) };
-
-async function markersFromListings(ctx, query, zoom) {
-  const sites = await readSites(ctx, query);
-  if (sites) return sites;
-  // Only when it is planned apart from the search does the grouping hash, and not sort, the sites.
-  const cells = sql`
-    with placed as materialized (
-      select (x::bigint >> ${shiftAt(zoom)} << 32) + (y >> ${shiftAt(zoom)}) as cell, number, lat, lon
-      from (${matchingListings(query)}) as listing
-    )
-    select (cell >> 32)::integer as x, cell::bit(32)::integer as y, count(*)::integer,
-      min(number) as number, sum(lat) / count(*) as lat, sum(lon) / count(*) as lon
-    from placed group by cell`;
-  return (await readMatches(ctx, query, withLoneListings(cells))).map(cellMarkerAt(zoom));
+function toMarker(cell, zoom) {
+  const { count, listing } = cell;
+  const { lat, lon } = listing ?? cell;
+  const bbox = listing ? [lon, lat, lon, lat] : boxOfArea(areaOfCell(cell, zoom));
+  return { lat, lon, count, bbox, listing };
 }
+
+async function readMarkers(ctx, query, cells, zoom) {
+  const rows = await readFiltered(ctx, query, withLoneListings(cells));
+  return rows.map((cell) => toMarker(cell, zoom));
+}
+
+const markersFromListings = (ctx, query, zoom) =>
+  readMarkers(ctx, query, groupedSites(query, zoom), zoom);
 
 async function markersFromCounts(ctx, query, zoom) {
   const views = areasOfBox(query.bbox, zoom).map((area) => ({ area, zoom }));
-  const rows = await readPrepared(ctx, withLoneListings(countedCells(views, query)));
-  const cells = rows.map(cellMarkerAt(zoom));
+  const cells = await readMarkers(ctx, query, countedCells(views, query), zoom);
   const markers = cells.filter((cell) => cell.count > 1 || boxContains(query.bbox, cell));
   const total = markers.reduce((sum, { count }) => sum + count, 0);
   // A high rating is rare: finding those few one by one could mean reading a continent.
-  if (total > FEW_SITES || total === markers.length || query.minRating) return markers;
-  return (await readSites(ctx, query)) ?? markers;
+  const mayBeCostly = query.minRating && zoom < LAST_COUNTED_ZOOM;
+  if (total > FEW_SITES || total === markers.length || mayBeCostly) return markers;
+  return markersFromListings(ctx, query, zoom);
 }
 
 /** Each matching site in the box is one of `sites`, or is counted in exactly one of `clusters`. */

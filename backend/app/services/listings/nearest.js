@@ -1,6 +1,7 @@
 import { distanceM, distanceToBoxM, wrapLongitude } from "@campfern/common/geo";
 import { MAX_ZOOM } from "@campfern/common/schemas/campsites";
 
+import { readPrepared } from "../../db/prepared.js";
 import { countedCells } from "./counts.js";
 import { areasOfQuery, matchingListings } from "./filters.js";
 import { areaOfCell, boxOfArea, LAST_COUNTED_ZOOM, overlapOf, sidesOf } from "./grid.js";
@@ -30,7 +31,7 @@ async function split(ctx, query, patches) {
   if (patches.length === 0) return [];
   const { near, after } = query;
   const views = patches.map(({ area }) => ({ area, zoom: zoomToSplit(area) }));
-  const { rows } = await ctx.db.execute(countedCells(views, query));
+  const rows = await readPrepared(ctx, countedCells(views, query));
   return rows.flatMap((cell) => {
     const { area: whole, zoom } = views[cell.index];
     const area = overlapOf(whole, areaOfCell(cell, zoom));

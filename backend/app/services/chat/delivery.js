@@ -1,14 +1,6 @@
-import { sql } from "drizzle-orm";
-
 import { byId } from "../../db/rows.js";
-import { preparedQuery } from "../../db/prepared.js";
-import { messages } from "../../models/chat.js";
 import { isVisibleTo } from "../posts/visibility.js";
-import { presentMessage, revisionFrame, seesQuote, selectMessages } from "./present.js";
-
-const messagesWithIds = preparedQuery("messages_by_id", (ctx) =>
-  selectMessages(ctx).where(sql`${messages.id} = any(${sql.placeholder("ids")})`),
-);
+import { messagesWithIds, presentMessage, revisionFrame, seesQuote } from "./present.js";
 
 function viewOf(reader, row) {
   if (!row || !isVisibleTo(reader, row)) return "nothing";

@@ -2,13 +2,12 @@ import { and, asc, desc, eq, gt, lt, lte } from "drizzle-orm";
 import * as z from "zod";
 
 import { notFound } from "../../core/errors.js";
-import { isAnyOf } from "../../db/bulk.js";
 import { readCursor, toPage } from "../../db/paging.js";
 import { byId, distinctValues } from "../../db/rows.js";
 import { messages, revisedMessages } from "../../models/chat.js";
 import { blockedIdsOf } from "../blocks/blocks.js";
-import { visibleTo } from "../posts/visibility.js";
-import { presentMessage, revisionFrame, selectMessages } from "./present.js";
+import { isVisibleTo, visibleTo } from "../posts/visibility.js";
+import { messagesWithIds, presentMessage, revisionFrame, selectMessages } from "./present.js";
 import { currentRevision, findInRoom, MAX_REVISED } from "./revisions.js";
 
 /** Where a page starts, as a cursor holds it. */
@@ -42,7 +41,7 @@ async function missedFrames(ctx, reader, country, position, revision = position)
   if (revised.length === 0) return [];
   if (revised.length > MAX_REVISED) return null;
   const ids = distinctValues(revised, "id");
-  const rows = byId(await selectMessages(ctx).where(isAnyOf(messages.id, ids)));
+  const rows = byId(await messagesWithIds(ctx, { ids }));
   return ids.map((id) => revisionFrame(reader, id, rows.get(id)));
 }
 
@@ -75,9 +74,8 @@ export async function listMessages(ctx, user, country, query) {
 }
 
 export async function getMessage(ctx, user, id) {
-  const [row] = await selectMessages(ctx).where(
-    and(eq(messages.id, id), visibleTo(user, messages)),
-  );
-  if (!row) throw notFound("message");
-  return presentMessage(await asReader(ctx, user), row);
+  const [row] = await messagesWithIds(ctx, { ids: [id] });
+  const reader = await asReader(ctx, user);
+  if (!row || !isVisibleTo(reader, row)) throw notFound("message");
+  return presentMessage(reader, row);
 }

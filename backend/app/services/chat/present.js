@@ -1,6 +1,7 @@
 import { eq, getTableColumns, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
+import { preparedQuery } from "../../db/prepared.js";
 import { users } from "../../models/accounts.js";
 import { mentions, messages } from "../../models/chat.js";
 import { isVisibleTo, presentPost } from "../posts/visibility.js";
@@ -35,6 +36,10 @@ export const selectMessages = (ctx) =>
     .innerJoin(users, eq(users.id, messages.userId))
     .leftJoin(parents, eq(parents.id, messages.replyToId))
     .leftJoin(parentAuthors, eq(parentAuthors.id, parents.userId));
+
+export const messagesWithIds = preparedQuery("messages_by_id", (ctx) =>
+  selectMessages(ctx).where(sql`${messages.id} = any(${sql.placeholder("ids")})`),
+);
 
 export const seesQuote = (reader, { parent }) => Boolean(parent) && isVisibleTo(reader, parent);
 

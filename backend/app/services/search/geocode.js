@@ -80,7 +80,12 @@ export async function geocode(ctx, query) {
   const items = found.map((place) => {
     const { id, name, kind, lat, lon, country } = place;
     return {
-      ...{ id, name, kind, lat, lon, country },
+      id,
+      name,
+      kind,
+      lat,
+      lon,
+      country,
       nearTown: place.nearTown ?? towns[unplaced.indexOf(place)] ?? undefined,
       distanceM: near && Math.round(distanceM(near, place)),
       campsiteId: kind === "campsite" ? id : undefined,

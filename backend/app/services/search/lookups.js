@@ -17,8 +17,9 @@ const DEPTH = { wholeName: 200, phrase: 80, words: 30, wordsThoroughly: 1500, al
 const MIN_DEPTH = 4;
 const MAX_WORDS_LOOKED_UP = 3;
 
-const within = ({ country }, range, otherWords = []) => ({
-  ...range,
+const within = ({ country }, { low, high }, otherWords = []) => ({
+  low,
+  high,
   patterns: otherWords.map(wordPattern),
   onlyIn: country,
 });

@@ -24,7 +24,7 @@ function judge(place, readings) {
   const [seenCost, matchedCost] = [costOf(seen), costOf(matched)];
   const isExact = matchedCost === 0;
   const cost = Math.min(seenCost, matchedCost + UNSEEN_NAME_COST[isExact ? "exact" : "partial"]);
-  return { ...place, isExact, isVisibleMatch: seenCost === cost, score: place.prominence - cost };
+  return { isExact, isVisibleMatch: seenCost === cost, score: place.prominence - cost, ...place };
 }
 
 /** Of the places with exactly the typed name: a city, or else the nearest. */

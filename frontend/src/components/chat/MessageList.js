@@ -5,6 +5,7 @@ import { Activity, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 
+import useJustPrepended from "../../hooks/useJustPrepended";
 import useTextTranslation from "../../hooks/useTextTranslation";
 import { radius, space } from "../../theme/tokens";
 import ListEdge from "./ListEdge";
@@ -16,6 +17,9 @@ const FOLLOWS_WITHIN = 0.2;
 
 /** Older messages make the list draw each of its rows twice, so it keeps few out of sight. */
 const DRAW_DISTANCE = Platform.select({ web: 120 });
+
+/** More rows than fit between the top of the screen and the oldest message that was there before. */
+const ROWS_OUT_OF_SIGHT = 15;
 
 const keyOf = (message) => message.id;
 
@@ -51,6 +55,9 @@ export default function MessageList({
   const newestMayGrow = useTextTranslation(newest).status !== "original";
   const showsNewest = !hasNewer && leftAt === null && (!spotlightId || spotlightId === newest.id);
 
+  // Before it finds its place again, the list passes over the oldest rows of a new page unseen.
+  const passedOver = useJustPrepended(messages) - ROWS_OUT_OF_SIGHT;
+
   function noteScroll({ nativeEvent }) {
     if (isNearEnd(nativeEvent)) setLeftAt(null);
     else if (leftAt === null) setLeftAt(query.data?.messages.at(-1)?.position ?? 0);
@@ -68,6 +75,7 @@ export default function MessageList({
         startsRun={startsDay || previous?.userId !== message.userId}
         spotlit={message.id === spotlightId}
         actions={actions}
+        unseen={index < passedOver}
       />
     );
   }

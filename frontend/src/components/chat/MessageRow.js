@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import useTextTranslation from "../../hooks/useTextTranslation";
 import { bubbleTone } from "../../theme/bubbleTone";
@@ -66,7 +67,8 @@ function MessageRow({ message, isOwn, startsDay, startsRun, spotlit, actions }) 
   );
 }
 
-export default memo(MessageRow);
+// A row that is recycled where it is `unseen` keeps what it showed until it no longer is.
+export default memo(MessageRow, (last, next) => next.unseen || shallow(last, next));
 
 const useStyles = themed((colors) =>
   StyleSheet.create({

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { nearestLongitude } from "../../utils/map/camera";
 import { LeafletContext } from "./leafletContext";
 import { answerKeys } from "./markerKeys";
+import { showInTurn } from "./showInTurn";
 
 /** Leaflet stacks markers by their height on the screen, so a layer outweighs any screen. */
 const LAYER_STEP = 10_000;
@@ -41,6 +42,7 @@ export default function MapMarker({
     })
       .on("click", () => press())
       .addTo(map);
+    showInTurn(content);
     Object.assign(marker.getElement(), { role: pressable ? "button" : "img", ariaLabel: label });
     if (pressable) answerKeys(marker, () => press());
 

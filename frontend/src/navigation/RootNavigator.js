@@ -17,7 +17,7 @@ import { screenFor, withScreens } from "./screenFor";
 
 const Stack = createNativeStackNavigator();
 const SCREENS = withScreens(ROUTES);
-const Onboarding = screenFor({ load: () => import("../screens/onboarding/OnboardingScreen") });
+const Onboarding = screenFor({ load: () => require("../screens/onboarding/OnboardingScreen") });
 
 /** Onboarding stands in for the tabs only, so a shared link opens at once on a first visit too. */
 function Home() {

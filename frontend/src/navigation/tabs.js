@@ -7,7 +7,7 @@ export const TABS = [
     path: "",
     title: "tabs.explore",
     icon: "compass",
-    load: () => import("../screens/explore/ExploreScreen"),
+    load: () => require("../screens/explore/ExploreScreen"),
   },
   {
     name: "Favourites",

@@ -38,7 +38,8 @@ function ResultsList({ view, sort: wantedSort, onSortChange }) {
       initialNumToRender={6}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
-      // As far ahead as rows are built, so that a new page never has to be built in a hurry.
+      windowSize={5}
+      // Further ahead than rows are built, so that a new page never has to be built in a hurry.
       onEndReachedThreshold={3}
       ListHeaderComponent={isEmpty ? null : <SortChoice value={sort} onChange={onSortChange} />}
       empty={<BlankState icon="binoculars" title={t("explore.emptyHint")} />}

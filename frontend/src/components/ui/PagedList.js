@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, Platform, StyleSheet, View } from "react-native";
 
 import useBottomClearance from "../../hooks/useBottomClearance";
 import useListEnd from "../../hooks/useListEnd";
@@ -38,7 +38,12 @@ export default function PagedList({ query, data, empty, contentContainerStyle, .
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
       ListFooterComponent={items.length > 0 ? <ListEnd query={query} /> : null}
       ListFooterComponentStyle={styles.end}
-      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+      contentContainerStyle={[
+        styles.content,
+        items.length > 0 && styles.filled,
+        { paddingBottom },
+        contentContainerStyle,
+      ]}
       {...props}
     />
   );
@@ -58,6 +63,8 @@ function ListEnd({ query }) {
 
 const styles = StyleSheet.create({
   content: { ...column, flexGrow: 1, padding: space.md },
+  // A browser lays out every row of a flexbox again when one is added.
+  filled: Platform.select({ web: { display: "block" }, default: {} }),
   gap: { height: 10 },
   end: { paddingTop: space.xs },
   more: { padding: space.sm },

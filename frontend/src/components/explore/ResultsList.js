@@ -15,12 +15,13 @@ const renderItem = ({ item }) => <ResultCard site={item} />;
 function ResultsList({ view, sort: wantedSort, onSortChange }) {
   const { t } = useTranslation();
   const { query, sort, listKey } = useCampsiteList(view.box, wantedSort);
-  // Deferred, so that the first screenful is built in slices that a gesture can interrupt.
-  const hasRows = useDeferredValue(query.data !== undefined);
+  // New results are built in slices that a gesture can interrupt. A further page builds no row yet.
+  const lastData = useDeferredValue(query.data);
+  const isBuilt = lastData?.pages[0] === query.data?.pages[0];
   const isEmpty = query.data?.pages[0].items.length === 0;
   const hasLastPage = query.isSuccess && !query.isPlaceholderData && !query.hasNextPage;
   // When there are none, the header above offers it.
-  const isAllListed = hasRows && hasLastPage && !isEmpty;
+  const isAllListed = isBuilt && hasLastPage && !isEmpty;
 
   const list = useRef(null);
   useEffect(() => {
@@ -33,7 +34,7 @@ function ResultsList({ view, sort: wantedSort, onSortChange }) {
       role="region"
       aria-label={t("explore.list")}
       // An empty list is at its end, and would ask for page after page.
-      query={hasRows ? query : { ...query, data: undefined, hasNextPage: false }}
+      query={isBuilt ? query : { ...query, data: lastData, hasNextPage: false }}
       renderItem={renderItem}
       initialNumToRender={6}
       maxToRenderPerBatch={2}

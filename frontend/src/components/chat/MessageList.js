@@ -15,9 +15,6 @@ import NewestButton from "./NewestButton";
 /** Within this share of the list's height from its end, the list follows new messages. */
 const FOLLOWS_WITHIN = 0.2;
 
-/** Older messages make the list draw each of its rows twice, so it keeps few out of sight. */
-const DRAW_DISTANCE = Platform.select({ web: 120 });
-
 /** More rows than fit between the top of the screen and the oldest message that was there before. */
 const ROWS_OUT_OF_SIGHT = 15;
 
@@ -92,7 +89,6 @@ export default function MessageList({
         keyExtractor={keyOf}
         // A recycled row then keeps its shape, and only its words change.
         getItemType={({ userId }) => (userId === user.id ? "own" : "received")}
-        drawDistance={DRAW_DISTANCE}
         renderItem={renderMessage}
         initialScrollIndex={startIndex < 0 ? undefined : startIndex}
         initialScrollIndexParams={startIndex < 0 ? undefined : { viewOffset: -3 * space.xxxl }}

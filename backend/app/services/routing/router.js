@@ -37,9 +37,20 @@ async function findRoute(ask, trip) {
 }
 
 /** Valhalla heeds a limit on every road but the first and the last, such as a campsite's own lane. */
-async function checkEndRoads(ask, { polyline }, vehicle) {
-  const ends = await ask("locate", endRoadsRequest(fromPolyline(polyline)));
-  if (ends.some((located) => barsVehicle(located, vehicle))) throw noRoute();
+async function findRouteForVehicle(ask, trip) {
+  const findsBarredRoad = async (request) =>
+    (await ask("locate", { ...request, verbose: true })).some((end) =>
+      barsVehicle(end, trip.vehicle),
+    );
+  // Meanwhile it names the roads that the route could start and end on. Few have a limit at all.
+  const [route, mayBeBarred] = await Promise.all([
+    findRoute(ask, trip),
+    findsBarredRoad(tripRequest(trip)).catch(() => true),
+  ]);
+  if (mayBeBarred && (await findsBarredRoad(endRoadsRequest(fromPolyline(route.polyline))))) {
+    throw noRoute();
+  }
+  return route;
 }
 
 /** Plans on the Valhalla server at VALHALLA_URL, or else in this process from the graph in DATA_DIR. */
@@ -53,8 +64,7 @@ export function createRouter({ valhallaUrl, dataDir }, { timeLimitMs = TIME_LIMI
     async route(trip) {
       const ask = connect(AbortSignal.timeout(timeLimitMs));
       try {
-        const route = await findRoute(ask, trip);
-        if (trip.vehicle) await checkEndRoads(ask, route, trip.vehicle);
+        const route = await (trip.vehicle ? findRouteForVehicle : findRoute)(ask, trip);
         return trip.line === "polyline" ? route : withPoints(route);
       } catch (error) {
         if (error instanceof Refusal) throw error;

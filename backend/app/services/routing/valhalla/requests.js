@@ -43,5 +43,4 @@ const onRoadBetween = (a, b) => ({
 export const endRoadsRequest = (points) => ({
   locations: [points.slice(0, 2), points.slice(-2)].map((pair) => onRoadBetween(...pair)),
   costing: COSTINGS.car,
-  verbose: true,
 });

@@ -17,6 +17,6 @@ export function visibleTo(reader, posts) {
 
 /** The same rule for a post in hand, with no query. A `reader` is `{ id, blockedIds }`, a Set. */
 export const isVisibleTo = (reader, { userId, hiddenAs }) =>
-  userId === reader.id || (!hiddenAs && !reader.blockedIds.has(userId));
+  (!hiddenAs && !reader.blockedIds.has(userId)) || userId === reader.id;
 
 export const presentPost = (row) => ({ ...row, status: row.hiddenAs ? "hidden" : "visible" });

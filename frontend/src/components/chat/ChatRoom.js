@@ -39,6 +39,7 @@ export default function ChatRoom({ user, country, onChangeRoom, soughtId, onSoug
   return (
     <Page
       title={t("chat.title")}
+      titleFirst
       actions={<RoomPicker country={country} onChange={onChangeRoom} />}
       scroll={false}
       footer={

@@ -1,17 +1,14 @@
 import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
-import useWordWidth from "../../hooks/useWordWidth";
 import { countryName, countryOptions } from "../../i18n/countries";
 import { themed } from "../../theme/themed";
-import { column, radius, space } from "../../theme/tokens";
+import { radius, space } from "../../theme/tokens";
 import Icon from "../ui/Icon";
 import PickerSheet from "../ui/PickerSheet";
 import Tappable from "../ui/Tappable";
 import Text from "../ui/Text";
-
-const NARROWEST = 110;
 
 /** Takes the room that the page's title leaves. */
 function RoomPicker({ country, onChange }) {
@@ -20,9 +17,6 @@ function RoomPicker({ country, onChange }) {
   const [picking, setPicking] = useState(false);
   const options = useMemo(() => countryOptions(i18n.language), [i18n.language]);
   const name = countryName(country, i18n.language);
-  const { width } = useWindowDimensions();
-  const titleWidth = useWordWidth("display")(t("chat.title"));
-  const maxWidth = Math.max(NARROWEST, Math.min(width, column.maxWidth) - titleWidth - space.xxxl);
 
   return (
     <>
@@ -30,7 +24,7 @@ function RoomPicker({ country, onChange }) {
         aria-label={t("chat.room", { country: name })}
         aria-haspopup="dialog"
         onPress={() => setPicking(true)}
-        style={[styles.pill, { maxWidth }]}
+        style={styles.pill}
       >
         <Icon name="earth-europe" size={15} color="accent" />
         <Text variant="smallStrong" color="onBrand" numberOfLines={2} style={styles.name}>
@@ -55,6 +49,7 @@ export default memo(RoomPicker);
 const useStyles = themed((colors) =>
   StyleSheet.create({
     pill: {
+      flexShrink: 1,
       flexDirection: "row",
       alignItems: "center",
       gap: space.xs,
@@ -62,6 +57,6 @@ const useStyles = themed((colors) =>
       borderRadius: radius.pill,
       backgroundColor: colors.brandRaised,
     },
-    name: { flexShrink: 1 },
+    name: { flexShrink: 1, minWidth: 0 },
   }),
 );

@@ -15,7 +15,8 @@ import BackButton from "./BackButton";
 // On a narrow phone, a word this long would break in the usual type.
 const LONG_WORD = /\p{L}{15}/u;
 
-export default function PageHeader({ title, subtitle, onBack, actions, children }) {
+/** The title wraps to make room for `actions`, or with `titleFirst` they shrink to make room for it. */
+export default function PageHeader({ title, titleFirst, subtitle, onBack, actions, children }) {
   const styles = useStyles();
   const focused = useIsFocused();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
@@ -30,7 +31,7 @@ export default function PageHeader({ title, subtitle, onBack, actions, children 
       <View style={styles.content}>
         <View style={styles.line}>
           {hasBack && <BackButton variant="onBrand" onPress={onBack} />}
-          <View style={[styles.words, !hasBack && styles.inset]}>
+          <View style={[titleFirst ? styles.unshrunk : styles.words, !hasBack && styles.inset]}>
             <Text variant={isTight ? smaller : usual} color="onBrand" level={1}>
               {title}
             </Text>
@@ -59,6 +60,7 @@ const useStyles = themed((colors) =>
     content: { ...column, gap: space.md, padding: space.md },
     line: { flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: TOUCH },
     words: { flex: 1 },
+    unshrunk: { flexGrow: 1, maxWidth: "65%" },
     inset: { paddingStart: space.xxs },
   }),
 );

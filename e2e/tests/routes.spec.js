@@ -31,7 +31,10 @@ test("a camper routes round a low bridge, saves it offline, and deletes it", asy
     await expect(summary(page, "3.8 km")).toBeVisible();
     await expect(page.getByText("Always follow road signs")).toBeVisible();
     await expect(page.locator(".leaflet-overlay-pane path")).toHaveCount(3);
-    await page.getByRole("button", { name: "Turn left Lake Lane · Unpaved" }).click();
+    // The turn is chosen while the map is still zooming.
+    const turn = page.getByRole("button", { name: "Turn left Lake Lane · Unpaved" });
+    await button(page, "Zoom out").click();
+    await turn.dispatchEvent("click");
     await expect(page.getByRole("img", { name: "Turn left" })).toBeInViewport();
 
     const dot = page.getByRole("img", { name: "You are here" });

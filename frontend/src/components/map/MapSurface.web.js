@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { MAX_ZOOM, MIN_ZOOM, nearestLongitude } from "../../utils/map/camera";
 import { LeafletContext } from "./leafletContext";
+import { createSteering } from "./steering";
 
 /** The map stops at the poles, and goes round and round from east to west. */
 const BOUNDS = [
@@ -27,6 +28,7 @@ export default function MapSurface({
   children,
 }) {
   const element = useRef(null);
+  const steer = useRef(null);
   const [map, setMap] = useState(null);
 
   const rest = useEffectEvent(({ target }) =>
@@ -52,6 +54,7 @@ export default function MapSurface({
 
   useEffect(() => {
     const made = create().on({ moveend: (event) => rest(event), click: (event) => press(event) });
+    steer.current = createSteering(made);
     made.whenReady(() => setMap(made));
     return () => made.remove();
   }, []);
@@ -63,7 +66,7 @@ export default function MapSurface({
   useEffect(() => {
     if (!map) return;
     const centre = [goal.lat, nearestLongitude(goal.lon, map.getCenter().lng)];
-    map.setView(centre, goal.zoom, animated ? {} : { animate: false });
+    steer.current(centre, goal.zoom, animated ? {} : { animate: false });
   }, [map, goal, animated]);
 
   return (

@@ -10,6 +10,7 @@ import useTextTranslation from "../../hooks/useTextTranslation";
 import { radius, space } from "../../theme/tokens";
 import ListEdge from "./ListEdge";
 import MessageRow from "./MessageRow";
+import MessageScroller from "./MessageScroller";
 import NewestButton from "./NewestButton";
 
 /** Within this share of the list's height from its end, the list follows new messages. */
@@ -90,6 +91,7 @@ export default function MessageList({
         // A recycled row then keeps its shape, and only its words change.
         getItemType={({ userId }) => (userId === user.id ? "own" : "received")}
         renderItem={renderMessage}
+        renderScrollComponent={Platform.select({ web: MessageScroller })}
         initialScrollIndex={startIndex < 0 ? undefined : startIndex}
         initialScrollIndexParams={startIndex < 0 ? undefined : { viewOffset: -3 * space.xxxl }}
         maintainVisibleContentPosition={{

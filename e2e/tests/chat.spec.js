@@ -5,6 +5,7 @@ import { pushesTo, registerPhone } from "@campfern/backend/testing/push";
 import { actOn, bubbleOf, composerOf, openRoom, write } from "../support/chatting.js";
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
+import { pressWhileScrolling } from "../support/scrolling.js";
 
 const lastIn = async (person, room) => (await readRoom(person, room)).items.at(-1);
 
@@ -163,13 +164,7 @@ test("a long room opens at a message, pages both ways and keeps the reader's pla
   await say(other, room, "The list stays", { replyToId: all[899].id });
   const unseen = page.getByRole("button", { name: "1 new message" });
   await expect(unseen).toBeVisible();
-  // They leave while it still moves, and stay away until it has said where it stopped.
-  const profileTab = await page.getByRole("tab", { name: "Profile" }).elementHandle();
-  await list.evaluate(async (element, tab) => {
-    element.addEventListener("scroll", () => tab.click(), { once: true });
-    element.scrollBy({ top: -1 });
-    await new Promise((resolve) => setTimeout(resolve, 500));
-  }, profileTab);
+  await pressWhileScrolling(list, page.getByRole("tab", { name: "Profile" }));
   await expect(list).toBeHidden();
   await page.getByRole("tab", { name: "Chat" }).click();
   await expect(bubble("Message 985")).toBeInViewport();

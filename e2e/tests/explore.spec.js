@@ -13,6 +13,7 @@ import {
   previewOf,
 } from "../support/exploring.js";
 import { expect, test } from "../support/fixtures.js";
+import { pressWhileScrolling } from "../support/scrolling.js";
 import { SIZES } from "../support/sizes.js";
 
 const button = (within, name) => within.getByRole("button", { name });
@@ -89,7 +90,8 @@ test("clusters open down to campsites that share a spot, and the List pages", as
       .scrollIntoViewIfNeeded();
     expect(await row("Meadow 40").count()).toBe(1);
   }).toPass({ intervals: [100] });
-  await row("Meadow 40").click();
+  await row("Meadow 40").click({ trial: true });
+  await pressWhileScrolling(listOf(page, t), row("Meadow 40"));
   await expect(page.getByRole("heading", { name: "Meadow 40" })).toBeVisible();
   await page.goBack();
   await expect(row("Meadow 40")).toBeInViewport();

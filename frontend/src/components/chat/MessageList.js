@@ -8,9 +8,9 @@ import { Platform, StyleSheet } from "react-native";
 import useJustPrepended from "../../hooks/useJustPrepended";
 import useTextTranslation from "../../hooks/useTextTranslation";
 import { radius, space } from "../../theme/tokens";
+import { listScroller } from "../ui/listScroller";
 import ListEdge from "./ListEdge";
 import MessageRow from "./MessageRow";
-import MessageScroller from "./MessageScroller";
 import NewestButton from "./NewestButton";
 
 /** Within this share of the list's height from its end, the list follows new messages. */
@@ -91,7 +91,7 @@ export default function MessageList({
         // A recycled row then keeps its shape, and only its words change.
         getItemType={({ userId }) => (userId === user.id ? "own" : "received")}
         renderItem={renderMessage}
-        renderScrollComponent={Platform.select({ web: MessageScroller })}
+        renderScrollComponent={listScroller}
         initialScrollIndex={startIndex < 0 ? undefined : startIndex}
         initialScrollIndexParams={startIndex < 0 ? undefined : { viewOffset: -3 * space.xxxl }}
         maintainVisibleContentPosition={{
@@ -115,7 +115,8 @@ export default function MessageList({
       />
       {(hasNewer || leftAt !== null) && (
         <NewestButton
-          unseen={messages.filter(isUnseen).length}
+          // Further back in the room, the pages that come are not news.
+          unseen={hasNewer ? 0 : messages.filter(isUnseen).length}
           busy={opening.isPending}
           onPress={onShowNewest}
         />

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import useBottomClearance from "../../hooks/useBottomClearance";
 import { space } from "../../theme/tokens";
 import Section from "../ui/Section";
+import { listScroller } from "../ui/listScroller";
 import StepRow from "./StepRow";
 
 /** A route's directions, beneath `children`. It goes back to the top to show a new `problem`. */
@@ -18,6 +19,7 @@ export default function StepList({ steps = [], chosen, onChoose, problem, footer
 
   return (
     <FlatList
+      renderScrollComponent={listScroller}
       ref={list}
       data={steps}
       extraData={chosen}

@@ -5,6 +5,7 @@ import useBottomClearance from "../../hooks/useBottomClearance";
 import useListEnd from "../../hooks/useListEnd";
 import { column, space } from "../../theme/tokens";
 import { itemsOf } from "../../utils/pages";
+import { listScroller } from "./listScroller";
 import LoadFailure from "./LoadFailure";
 import QueryState from "./QueryState";
 import Spinner from "./Spinner";
@@ -33,6 +34,7 @@ export default function PagedList({ query, data, empty, contentContainerStyle, .
       refreshing={refreshing}
       onRefresh={refresh}
       windowSize={7}
+      renderScrollComponent={listScroller}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Gap}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}

@@ -5,6 +5,8 @@ import { readMigrationFiles } from "drizzle-orm/migrator";
 
 import { dropDatabase, ensureDatabase, withServer } from "./localServer.js";
 
+export const scratchName = () => `campfern_scratch_${randomBytes(6).toString("hex")}`;
+
 /** Changes whenever the tables do. */
 function migrationsKey() {
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER });
@@ -17,7 +19,7 @@ function migrationsKey() {
  */
 export function createScratchDatabase() {
   const template = `campfern_template_${migrationsKey()}`;
-  const name = `campfern_scratch_${randomBytes(6).toString("hex")}`;
+  const name = scratchName();
   return withServer(async (server) => {
     // A template cannot be copied while another process is connected to it.
     await server.execute(sql`select pg_advisory_lock(hashtextextended(${template}, 0))`);

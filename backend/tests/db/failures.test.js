@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { createServer } from "node:net";
 import { test } from "node:test";
@@ -11,12 +10,11 @@ import {
   ensureDatabase,
   withServer,
 } from "../../../dev/database/localServer.js";
+import { scratchName } from "../../../dev/database/scratchDatabase.js";
 import { OperatorError } from "../../app/core/errors.js";
 import { explainingSetup } from "../../app/db/failures.js";
 import { migrateDatabase } from "../../app/db/migrate.js";
 import { withDatabase } from "../../app/db/pool.js";
-
-const unusedName = () => `campfern_scratch_${randomBytes(6).toString("hex")}`;
 
 const withOption = (url, option) =>
   `${url}${url.includes("?") ? "&" : "?"}${new URLSearchParams(option)}`;
@@ -48,7 +46,7 @@ test("an address that cannot be read is not shown, since it holds a password", a
 });
 
 test("a missing role or database is named with the fix", async () => {
-  const name = unusedName();
+  const name = scratchName();
   // A server that checks who is calling does not let on whether the role exists.
   await saysOnly(
     migrateDatabase(withOption(databaseUrl(name), { user: name })),
@@ -63,7 +61,7 @@ test("a server without the extension's files is told to install PostGIS", async 
 });
 
 test("a role without rights is told of each in turn, and the fixes work", async (t) => {
-  const name = unusedName();
+  const name = scratchName();
   const role = sql.identifier(name);
   await withServer((server) => server.execute(sql`create role ${role}`));
   t.after(async () => {

@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { randomBytes } from "node:crypto";
 import { cp, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
@@ -7,6 +6,7 @@ import { test } from "node:test";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 
 import { dropDatabase, ensureDatabase } from "../../../dev/database/localServer.js";
+import { scratchName } from "../../../dev/database/scratchDatabase.js";
 import { migrateDatabase, MIGRATIONS_FOLDER } from "../../app/db/migrate.js";
 import { withDatabase } from "../../app/db/pool.js";
 import { pushDevices } from "../../app/models/notifications.js";
@@ -25,7 +25,7 @@ async function applyFirstMigration(db) {
 }
 
 test("a database of the first format migrates, and serves what it held", async (t) => {
-  const name = `campfern_scratch_${randomBytes(6).toString("hex")}`;
+  const name = scratchName();
   const url = await ensureDatabase(name);
   await withDatabase(url, async (db) => {
     await applyFirstMigration(db);

@@ -7,6 +7,7 @@ import pg from "pg";
 import sharp from "sharp";
 
 import { dropDatabase, ensureDatabase } from "../../../dev/database/localServer.js";
+import { scratchName } from "../../../dev/database/scratchDatabase.js";
 import { migrateDatabase } from "../../app/db/migrate.js";
 import { withDatabase } from "../../app/db/pool.js";
 import { looseFiles } from "../../app/models/posts.js";
@@ -134,7 +135,7 @@ test("SIGTERM closes sockets, finishes the requests under way, and then exits", 
 });
 
 test("instances that migrate at the same time apply each migration once", async (t) => {
-  const name = `campfern_scratch_${randomBytes(6).toString("hex")}`;
+  const name = scratchName();
   const url = await ensureDatabase(name);
   t.after(() => dropDatabase(name));
   await Promise.all([url, url, url].map(migrateDatabase));

@@ -36,8 +36,8 @@ export default function MapSurface({
   );
   const press = useEffectEvent(({ latlng }) => onPress?.(positionOf(latlng)));
 
-  const create = useEffectEvent(() =>
-    createMap(element.current, {
+  const create = useEffectEvent((container) =>
+    createMap(container, {
       center: [goal.lat, goal.lon],
       zoom: goal.zoom,
       minZoom: MIN_ZOOM,
@@ -53,10 +53,18 @@ export default function MapSurface({
   );
 
   useEffect(() => {
-    const made = create().on({ moveend: (event) => rest(event), click: (event) => press(event) });
+    const container = element.current.appendChild(document.createElement("div"));
+    Object.assign(container.style, surface);
+    const made = create(container);
+    made.on({ moveend: (event) => rest(event), click: (event) => press(event) });
     steer.current = createSteering(made);
     made.whenReady(() => setMap(made));
-    return () => made.remove();
+    // After Leaflet's `remove`, a move that is under way throws. So the map is left whole, to be
+    // collected with its container. Only the keyboard's listener would keep it alive.
+    return () => {
+      made.keyboard.disable();
+      container.remove();
+    };
   }, []);
 
   useEffect(() => {

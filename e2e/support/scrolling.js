@@ -8,3 +8,18 @@ export const pressWhileScrolling = async (list, control) =>
     },
     await control.elementHandle(),
   );
+
+/** Scrolls `list` by `pixels` in the midst of a scroll that goes on for as long as `check` runs. */
+export async function scrollWithoutPause(list, pixels, check) {
+  const scroll = await list.evaluateHandle((element, top) => {
+    const state = { frame: 0, goesOn: true };
+    (function move() {
+      state.frame += 1;
+      element.scrollBy({ top: state.frame === 3 ? top : (-1) ** state.frame });
+      if (state.goesOn) requestAnimationFrame(move);
+    })();
+    return state;
+  }, pixels);
+  await check();
+  await scroll.evaluate((state) => (state.goesOn = false));
+}

@@ -5,7 +5,8 @@ import { pushesTo, registerPhone } from "@campfern/backend/testing/push";
 import { actOn, bubbleOf, composerOf, openRoom, write } from "../support/chatting.js";
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
-import { pressWhileScrolling } from "../support/scrolling.js";
+import { waitUntilStill } from "../support/scenes.js";
+import { pressWhileScrolling, scrollWithoutPause } from "../support/scrolling.js";
 
 const lastIn = async (person, room) => (await readRoom(person, room)).items.at(-1);
 
@@ -173,4 +174,16 @@ test("a long room opens at a message, pages both ways and keeps the reader's pla
   await list.getByText("Message 900").click();
   await expect(bubble("Message 900")).toBeInViewport();
   await scrollUntil(1500, bubble("The list stays"));
+});
+
+test("messages are drawn while the list is still scrolling", async ({ server, openApp, t }) => {
+  const [[reader, other], room] = [await addPeople(server, 2), newRoom()];
+  await fillRoom(server, room, [reader, other], 45);
+  const page = await openRoom({ openApp }, reader, room);
+  await expect(bubbleOf({ page, t }, "Message 45")).toBeInViewport();
+  await waitUntilStill(page);
+
+  await scrollWithoutPause(page.getByRole("region", { name: "Messages" }), -10_000, () =>
+    expect(bubbleOf({ page, t }, "Message 1")).toBeInViewport(),
+  );
 });

@@ -2,7 +2,8 @@ import { Platform, ScrollView } from "react-native";
 
 function BrowserScroller({ onScroll, ...props }) {
   const passOn = (event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll(event);
-  return <ScrollView {...props} onScroll={passOn} />;
+  // Without a throttle, only the start and the end of a scroll are reported.
+  return <ScrollView scrollEventThrottle={1} {...props} onScroll={passOn} />;
 }
 
 /**

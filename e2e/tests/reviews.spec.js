@@ -166,11 +166,15 @@ test("a refused review keeps its text and its reason, and is edited and sent", a
   await expect(page.getByText("Waiting to send")).toBeVisible();
   await goOnline(page);
   await expect(page.getByRole("alert")).toContainText("You have already reviewed this campsite.");
+  // So the editor never sees the earlier review.
+  await goOffline(page);
   await press(page, "Edit");
   const text = page.getByRole("textbox", { name: "Your review" });
   await expect(text).toHaveValue("Noisy since the new road.");
   await text.fill("Noisier than last year.");
   await press(page, "Save");
+  await expect(page.getByText("Waiting to send")).toBeVisible();
+  await goOnline(page);
 
   await expect(page.getByText("Everything is sent")).toBeVisible();
   expect(await itemsAt(camper, `${path}/reviews`)).toMatchObject([

@@ -10,8 +10,8 @@ export default function useReviewForm(site, onSent) {
   const { query, mine } = useReviews(site.id);
   const { saveReview, addPhotos, deletion } = usePosting(site);
   // A second review, written where the first could not be seen, goes again as an edit of the first.
-  const first = mine?.row?.refusal?.code === "already_reviewed" && query.data?.pages[0].mine;
-  const edited = first || mine;
+  const replacesOwn = mine?.replacesOwn || mine?.row?.refusal?.code === "already_reviewed";
+  const edited = (replacesOwn && query.data?.pages[0].mine) || mine;
 
   const form = useDraftForm(reviewWithPhotos, {
     draftName: `review.${site.id}`,
@@ -19,7 +19,7 @@ export default function useReviewForm(site, onSent) {
     values: { rating: mine?.rating ?? 0, text: mine?.text ?? "", photos: [] },
     resetOptions: { keepDirtyValues: true },
     async onSubmit({ photos, ...written }) {
-      await saveReview({ ...written, id: edited?.id ?? newId() }, mine?.row);
+      await saveReview({ ...written, id: edited?.id ?? newId(), replacesOwn }, mine?.row);
       await addPhotos(photos);
       return { isNew: !mine };
     },

@@ -17,8 +17,12 @@ async function createOrEdit(createPath, editPath, { id, ...written }, request) {
   return isCurrent ? post : api.patch(`${editPath}/${id}`, written, request);
 }
 
-export const saveReview = ({ campsiteId, ...review }, request) =>
-  createOrEdit(reviewsOf(campsiteId), "/reviews", review, request);
+/** A review that `replacesOwn` edits the one that the user has on the server, whatever its id. */
+export async function saveReview({ campsiteId, replacesOwn, ...review }, request) {
+  const path = reviewsOf(campsiteId);
+  const { mine } = replacesOwn ? await api.get(path, { ...request, params: { limit: 1 } }) : {};
+  return createOrEdit(path, "/reviews", { ...review, id: mine?.id ?? review.id }, request);
+}
 
 export const saveReply = ({ reviewId, id, text }, request) =>
   createOrEdit(`/reviews/${encodeURIComponent(reviewId)}/reply`, "/replies", { id, text }, request);

@@ -7,6 +7,7 @@ import { createStandIns } from "@campfern/dev/standIns.js";
 import { test as base, expect } from "@playwright/test";
 
 import { describeDevice } from "./device.js";
+import { pacePage, paceServer } from "./pace.js";
 import { layOutPatches } from "./patches.js";
 import { WEB_APP_FOLDER } from "./webApp.js";
 
@@ -26,7 +27,7 @@ export const test = base.extend({
       const { parts, plugins } = createStandIns();
       const server = await startServer({
         parts: (settings) => ({ ...parts, router: createRouter(settings) }),
-        plugins,
+        plugins: [...plugins, paceServer],
         webAppFolder: WEB_APP_FOLDER,
       });
       await provide(server);
@@ -50,6 +51,7 @@ export const test = base.extend({
       context.on("weberror", (failure) => uncaught.push(failure.error()));
       const page = await context.newPage();
       await beforeLoad?.(page);
+      await pacePage(page);
       await page.goto(path);
       return page;
     });

@@ -60,8 +60,9 @@ export default function MapSurface({
     steer.current = createSteering(made);
     made.whenReady(() => setMap(made));
     // After Leaflet's `remove`, a move that is under way throws. So the map is left whole, to be
-    // collected with its container. Only the keyboard's listener would keep it alive.
+    // collected with its container. These two handlers listen on the whole document.
     return () => {
+      made.dragging.disable();
       made.keyboard.disable();
       container.remove();
     };

@@ -22,6 +22,19 @@ async function waiting({ server, openApp, patch, t }) {
   return scrollToSection(page, t("photos.title"));
 }
 
+async function refused({ server, openApp, patch, t }) {
+  const [{ site, path }, camper] = [await addReviewedSite(server, patch), await server.addPerson()];
+  const page = await openApp(`${path}/reviews`, { as: camper });
+  await page.getByRole("article").first().waitFor();
+  await press(page, t("reviews.add"));
+  await writeReview(page, t, A_REVIEW);
+  await addReview(camper, site);
+  await press(page, t("reviews.post"));
+  await press(page, t("ui.done"));
+  await page.getByText(t("rules.alreadyReviewed")).waitFor();
+  return page;
+}
+
 export default {
   async section({ server, openApp, patch, t }) {
     const page = await openApp((await addReviewedSite(server, patch, 3)).path);
@@ -104,19 +117,12 @@ export default {
     return scrollToSection(page, t("photos.title"));
   },
 
-  async refused({ server, openApp, patch, t }) {
-    const [{ site, path }, camper] = [
-      await addReviewedSite(server, patch),
-      await server.addPerson(),
-    ];
-    const page = await openApp(`${path}/reviews`, { as: camper });
-    await page.getByRole("article").first().waitFor();
-    await press(page, t("reviews.add"));
-    await writeReview(page, t, A_REVIEW);
-    await addReview(camper, site);
-    await press(page, t("reviews.post"));
-    await press(page, t("ui.done"));
-    await page.getByText(t("rules.alreadyReviewed")).waitFor();
+  refused,
+
+  async replacing({ server, openApp, patch, t }) {
+    const page = await refused({ server, openApp, patch, t });
+    await press(page, t("outbox.edit"));
+    await page.getByText(t("reviews.replacesOwn")).waitFor();
     return page;
   },
 };

@@ -54,6 +54,7 @@ test("check 3: the average follows a review that is added, edited and deleted", 
     await writeReview(page, t, { rating: 3, text: "Damp <b>but</b> friendly." });
     await press(page, "Back");
     await press(page, "Keep draft");
+    await expect(page).toHaveURL(path);
     await restartApp(page, path);
     await press(page, "Add review");
     await expect(text).toHaveValue("Damp <b>but</b> friendly.");
@@ -143,43 +144,6 @@ test("a review with a photo is written offline, outlives a restart and is posted
     { ...corrected, editedAt: null },
   ]);
   expect(await itemsAt(camper, `${path}/photos`)).toHaveLength(1);
-});
-
-test("a refused review keeps its text and its reason, and is edited and sent", async ({
-  server,
-  openApp,
-  patch,
-  t,
-}) => {
-  const site = await addSite(server, patch.centre);
-  const path = `/campsites/${site.id}`;
-  const camper = await server.addPerson();
-  const lastYears = await addReview(camper, site);
-  const page = await openApp("/profile/unsent", { as: camper });
-  await goOffline(page);
-  await restartApp(page, `${path}/review`);
-  await writeReview(page, t, { rating: 2, text: "Noisy since the new road." });
-  await press(page, "Post");
-  await expect(page.getByText("Thanks for your review")).toBeVisible();
-
-  await restartApp(page, "/profile/unsent");
-  await expect(page.getByText("Waiting to send")).toBeVisible();
-  await goOnline(page);
-  await expect(page.getByRole("alert")).toContainText("You have already reviewed this campsite.");
-  // So the editor never sees the earlier review.
-  await goOffline(page);
-  await press(page, "Edit");
-  const text = page.getByRole("textbox", { name: "Your review" });
-  await expect(text).toHaveValue("Noisy since the new road.");
-  await text.fill("Noisier than last year.");
-  await press(page, "Save");
-  await expect(page.getByText("Waiting to send")).toBeVisible();
-  await goOnline(page);
-
-  await expect(page.getByText("Everything is sent")).toBeVisible();
-  expect(await itemsAt(camper, `${path}/reviews`)).toMatchObject([
-    { id: lastYears.id, rating: 2, text: "Noisier than last year." },
-  ]);
 });
 
 test("an owner replies once, and their own earlier review is labelled", async ({

@@ -31,11 +31,11 @@ export default function usePosting(site) {
     });
 
   /** The action that deletes one's own post after asking, and then calls `onDeleted`. */
-  function deletion(type, { id, reviewId, row }, onDeleted) {
+  function deletion(type, { id, reviewId, replacesOwn, row }, onDeleted) {
     const { kind, question, label } = DELETIONS[type];
     async function onPress() {
       if (!(await confirm({ title: t(question), confirmLabel: t(label), danger: true }))) return;
-      const queued = queue(type, kind, { id, reviewId }, row);
+      const queued = queue(type, kind, { id, reviewId, replacesOwn }, row);
       await queued.then(onDeleted, (error) => toast(errorText(t, error)));
     }
     return { label: t(label), icon: "trash", variant: "danger", onPress };

@@ -26,5 +26,5 @@ export default function useReviewForm(site, onSent) {
     onSent,
   });
 
-  return { form, mine, deletion: mine && deletion("review", mine, form.abandon) };
+  return { form, mine, replacesOwn, deletion: mine && deletion("review", mine, form.abandon) };
 }

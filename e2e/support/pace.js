@@ -3,6 +3,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { API_PREFIX } from "@campfern/backend/core/apiPrefix";
 
 const paces = process.env.PACE?.split(",") ?? [];
+if (!paces.every((pace) => ["hasty", "laggy"].includes(pace))) {
+  throw new Error('PACE is "hasty", "laggy" or "hasty,laggy".');
+}
 
 const STRETCH = 4;
 const LONGEST_LAG_MS = 500;

@@ -30,7 +30,10 @@ test("a blocked person's message is not shown, and their mention notifies nobody
   await block.click();
   await expect.poll(() => itemsAt(blocker, "/me/blocks")).toHaveLength(1);
 
-  const posted = pestering.page.waitForResponse((response) => response.status() === 201);
+  const posted = pestering.page.waitForResponse(
+    (response) =>
+      response.status() === 201 && response.request().postData().includes("second jeer"),
+  );
   await composerOf(pestering).fill(`@${blocker.displayName} a second jeer`);
   await composerOf(pestering).press("Enter");
   const { id, mentions } = (await posted).request().postDataJSON();
@@ -147,7 +150,9 @@ test("a long room opens at a message, pages both ways and keeps the reader's pla
   const list = page.getByRole("region", { name: "Messages" });
   const scrollUntil = (pixels, target) =>
     expect(async () => {
-      await list.evaluate((element, top) => element.scrollBy({ top }), pixels);
+      // Once its row is built, another step could pass it.
+      if (await target.count()) await target.scrollIntoViewIfNeeded({ timeout: 1000 });
+      else await list.evaluate((element, top) => element.scrollBy({ top }), pixels);
       await expect(target).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [50] });
 

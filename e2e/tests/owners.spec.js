@@ -122,6 +122,7 @@ test("a refused claim and a refused edit open as they were written, and arrive o
     await expect(page.getByText("Not sent", { exact: true })).toBeVisible();
     await page.getByRole("button", { name: /^Your claim/ }).click();
     await expect(page.getByRole("button", { name: "Edit", exact: true })).toBeVisible();
+    expect(await countKeptPhotos(page)).toBe(1);
 
     await restartApp(page, "/profile/unsent");
     await press(page, "Edit");

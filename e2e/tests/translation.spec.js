@@ -102,7 +102,10 @@ test("a pack needs a connection and a yes, and then no text leaves the device", 
   t,
 }) => {
   const path = await addForeignReview(server, patch);
-  const page = await openApp(path, { as: await server.addPerson() });
+  const person = await server.addPerson();
+  // As on the device, so that the app has no write of its own to send.
+  await person.patch("/me", { homeCountry: "FR" });
+  const page = await openApp(path, { as: person });
   const translate = page.getByRole("button", { name: t("translation.translate"), exact: true });
   await expect(translate).toHaveCount(2);
   await setTranslator(page, "needsPack");

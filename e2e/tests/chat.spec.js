@@ -163,6 +163,8 @@ test("a long room opens at a message, pages both ways and keeps the reader's pla
 
   await page.getByRole("button", { name: t("chat.newest") }).click();
   await expect(bubble("Message 1000")).toBeInViewport();
+  // For its first 100 ms, a list holds on to the place where it opened.
+  await waitUntilStill(page);
   await say(other, room, "The list follows");
   await expect(bubble("The list follows")).toBeInViewport();
 

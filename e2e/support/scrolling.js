@@ -9,17 +9,17 @@ export const pressWhileScrolling = async (list, control) =>
     await control.elementHandle(),
   );
 
-/** Scrolls `list` by `pixels` in the midst of a scroll that goes on for as long as `check` runs. */
-export async function scrollWithoutPause(list, pixels, check) {
-  const scroll = await list.evaluateHandle((element, top) => {
+/** Scrolls `list` up for as long as `check` runs. A slight tremble keeps it moving at the top. */
+export async function scrollUpWithoutPause(list, check) {
+  const scroll = await list.evaluateHandle((element) => {
     const state = { frame: 0, goesOn: true };
     (function move() {
       state.frame += 1;
-      element.scrollBy({ top: state.frame === 3 ? top : (-1) ** state.frame });
+      element.scrollBy({ top: state.frame % 2 ? -200 : 1 });
       if (state.goesOn) requestAnimationFrame(move);
     })();
     return state;
-  }, pixels);
+  });
   await check();
   await scroll.evaluate((state) => (state.goesOn = false));
 }

@@ -6,7 +6,7 @@ import { actOn, bubbleOf, composerOf, openRoom, write } from "../support/chattin
 import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { waitUntilStill } from "../support/scenes.js";
-import { pressWhileScrolling, scrollWithoutPause } from "../support/scrolling.js";
+import { pressWhileScrolling, scrollUpWithoutPause } from "../support/scrolling.js";
 
 const lastIn = async (person, room) => (await readRoom(person, room)).items.at(-1);
 
@@ -188,9 +188,8 @@ test("messages are drawn while the list is still scrolling", async ({ server, op
   await fillRoom(server, room, [reader, other], 45);
   const page = await openRoom({ openApp }, reader, room);
   await expect(bubbleOf({ page, t }, "Message 45")).toBeInViewport();
-  await waitUntilStill(page);
 
-  await scrollWithoutPause(page.getByRole("region", { name: "Messages" }), -10_000, () =>
+  await scrollUpWithoutPause(page.getByRole("region", { name: "Messages" }), () =>
     expect(bubbleOf({ page, t }, "Message 1")).toBeInViewport(),
   );
 });

@@ -12,6 +12,8 @@ import { goOffline, goOnline, restartApp } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { writeReview } from "../support/posts.js";
 
+const WARNING = "This will replace what you posted here before.";
+
 /** Leaves a device offline, with an edit of a refused second review waiting. It never saw the first. */
 async function editSecondReview({ server, openApp, patch, t }) {
   const site = await addSite(server, patch.centre);
@@ -33,7 +35,7 @@ async function editSecondReview({ server, openApp, patch, t }) {
   await press(page, "Edit");
   const text = page.getByRole("textbox", { name: "Your review" });
   await expect(text).toHaveValue("Noisy since the new road.");
-  await expect(page.getByText("This review will replace your earlier one.")).toBeVisible();
+  await expect(page.getByText(WARNING)).toBeVisible();
   await text.fill("Noisier than last year.");
   await press(page, "Save");
   await expect(page.getByText("Waiting to send")).toBeVisible();
@@ -90,6 +92,7 @@ test("an owner's refused second reply is edited, and takes the place of their fi
   await press(page, "Post");
   await press(page, "Edit");
   await expect(text).toHaveValue("Come again!");
+  await expect(page.getByText(WARNING)).toBeVisible();
   await press(page, "Save");
 
   await expect

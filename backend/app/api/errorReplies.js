@@ -29,8 +29,11 @@ export function asRefusal(error) {
 }
 
 export function replyWithError(error, request, reply) {
-  const { status, code, message, fields, retryAfterMs } = asRefusal(error);
+  const { status, code, message, fields, existingId, retryAfterMs } = asRefusal(error);
   if (status >= 500) request.log.error({ req: request, err: error }, "A request failed");
   if (retryAfterMs) reply.header("Retry-After", Math.ceil(retryAfterMs / SECOND));
-  return reply.code(status).type("application/json").send({ error: { code, message, fields } });
+  return reply
+    .code(status)
+    .type("application/json")
+    .send({ error: { code, message, fields, existingId } });
 }

@@ -1,8 +1,8 @@
 /** An answer that the caller can act on. Anything else that is thrown is our own fault. */
 export class Refusal extends Error {
-  constructor(status, code, message, { fields, retryAfterMs, cause } = {}) {
+  constructor(status, code, message, { fields, existingId, retryAfterMs, cause } = {}) {
     super(message, { cause });
-    Object.assign(this, { status, code, fields, retryAfterMs });
+    Object.assign(this, { status, code, fields, existingId, retryAfterMs });
   }
 }
 
@@ -23,7 +23,9 @@ export const forbidden = (message, reason) =>
 
 export const notFound = (what) => new Refusal(404, "not_found", `There is no such ${what}.`);
 
-export const conflict = (code, message, fields) => new Refusal(409, code, message, { fields });
+/** `existingId` names a record of the caller's own that is in the way. */
+export const conflict = (code, message, fields, existingId) =>
+  new Refusal(409, code, message, { fields, existingId });
 
 export const tooLarge = (message) => new Refusal(413, "too_large", message);
 

@@ -77,6 +77,23 @@ test("one id sent many times at once makes one review; a second review is refuse
   assert.equal(await refusal(stranger, { ...A_REVIEW, id }), "id_taken");
 });
 
+test("the refusal of a second post names the first, but only to its author", async () => {
+  const site = await addSite(server);
+  const [author, owner, partner] = await addPeople(server, 3);
+  for (const person of [owner, partner]) await makeOwner(server, person, site);
+  const review = await addReview(author, site);
+  const reply = await addReply(owner, review);
+
+  async function refusal(person, path) {
+    const { code, existingId } = (await person.post(path, A_REVIEW)).body.error;
+    return [code, existingId];
+  }
+  const replyPath = `/reviews/${review.id}/reply`;
+  assert.deepEqual(await refusal(author, reviewsOf(site)), ["already_reviewed", review.id]);
+  assert.deepEqual(await refusal(owner, replyPath), ["already_replied", reply.id]);
+  assert.deepEqual(await refusal(partner, replyPath), ["already_replied", undefined]);
+});
+
 test("text stays text, and its language is noted", async () => {
   const text =
     "Sehr ruhiger Platz, <b>saubere</b> Duschen und nette Leute'); drop table reviews; --";

@@ -4,6 +4,7 @@ import { useDialogs } from "../context/DialogContext";
 import { enqueue } from "../services/outbox/outbox";
 import { campsiteName } from "../utils/campsiteName";
 import { errorText } from "../utils/errorText";
+import { newId } from "../utils/newId";
 
 const DELETIONS = {
   review: { kind: "deleteReview", question: "reviews.deleteQuestion", label: "reviews.delete" },
@@ -14,6 +15,9 @@ const DELETIONS = {
   },
   photo: { kind: "deletePhoto", question: "photos.deleteQuestion", label: "photos.delete" },
 };
+
+/** A second post, written where the first could not be seen, goes again as an edit of the first. */
+const idFor = (mine) => mine?.row?.refusal?.existingId ?? mine?.id ?? newId();
 
 /** Queues writes about `site`. Each takes the place of the unsent `row` of the same post, if any. */
 export default function usePosting(site) {
@@ -31,11 +35,11 @@ export default function usePosting(site) {
     });
 
   /** The action that deletes one's own post after asking, and then calls `onDeleted`. */
-  function deletion(type, { id, reviewId, replacesOwn, row }, onDeleted) {
+  function deletion(type, { id, reviewId, row }, onDeleted) {
     const { kind, question, label } = DELETIONS[type];
     async function onPress() {
       if (!(await confirm({ title: t(question), confirmLabel: t(label), danger: true }))) return;
-      const queued = queue(type, kind, { id, reviewId, replacesOwn }, row);
+      const queued = queue(type, kind, { id, reviewId }, row);
       await queued.then(onDeleted, (error) => toast(errorText(t, error)));
     }
     return { label: t(label), icon: "trash", variant: "danger", onPress };
@@ -43,8 +47,10 @@ export default function usePosting(site) {
 
   return {
     deletion,
-    saveReview: (review, row) => queue("review", "saveReview", review, row),
-    saveReply: (reply, row) => queue("reply", "saveReply", reply, row),
+    saveReview: (review, mine) =>
+      queue("review", "saveReview", { ...review, id: idFor(mine) }, mine?.row),
+    saveReply: (reply, mine) =>
+      queue("reply", "saveReply", { ...reply, id: idFor(mine) }, mine?.row),
     async addPhotos(photos) {
       for (const photo of photos) await queue("photo", "addPhoto", photo);
     },

@@ -1,17 +1,13 @@
 import { reviewWithPhotos } from "@campfern/common/schemas/posts";
 
-import { newId } from "../utils/newId";
 import useDraftForm from "./useDraftForm";
 import usePosting from "./usePosting";
 import useReviews from "./useReviews";
 
 /** The form that writes the user's review of `site`, or edits it. `onSent` learns if it `isNew`. */
 export default function useReviewForm(site, onSent) {
-  const { query, mine } = useReviews(site.id);
+  const { mine } = useReviews(site.id);
   const { saveReview, addPhotos, deletion } = usePosting(site);
-  // A second review, written where the first could not be seen, goes again as an edit of the first.
-  const replacesOwn = mine?.replacesOwn || mine?.row?.refusal?.code === "already_reviewed";
-  const edited = (replacesOwn && query.data?.pages[0].mine) || mine;
 
   const form = useDraftForm(reviewWithPhotos, {
     draftName: `review.${site.id}`,
@@ -19,12 +15,12 @@ export default function useReviewForm(site, onSent) {
     values: { rating: mine?.rating ?? 0, text: mine?.text ?? "", photos: [] },
     resetOptions: { keepDirtyValues: true },
     async onSubmit({ photos, ...written }) {
-      await saveReview({ ...written, id: edited?.id ?? newId(), replacesOwn }, mine?.row);
+      await saveReview(written, mine);
       await addPhotos(photos);
       return { isNew: !mine };
     },
     onSent,
   });
 
-  return { form, mine, replacesOwn, deletion: mine && deletion("review", mine, form.abandon) };
+  return { form, mine, deletion: mine && deletion("review", mine, form.abandon) };
 }

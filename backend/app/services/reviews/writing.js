@@ -1,7 +1,7 @@
 import { and, eq, ne } from "drizzle-orm";
 
 import { conflict, forbidden, notFound } from "../../core/errors.js";
-import { insertRow, lockRow, updateRow } from "../../db/rows.js";
+import { findRow, insertRow, lockRow, updateRow } from "../../db/rows.js";
 import { inTransaction } from "../../db/transaction.js";
 import { replies, reviews } from "../../models/posts.js";
 import { getCampsite } from "../campsites/read.js";
@@ -26,9 +26,12 @@ const PLACES = {
 async function publish(tx, user, type, values) {
   const { parentKey, code, reason } = PLACES[type];
   const written = { ...values, userId: user.id, language: languageOf(values.text, user) };
-  const post = await insertRow(tx, POST_KINDS[type].table, written);
-  if (!post) throw conflict(code, `There is a ${type} here already.`, { reason });
-  return holdIfReposted(tx, type, post, post[parentKey]);
+  const { table } = POST_KINDS[type];
+  const post = await insertRow(tx, table, written);
+  if (post) return holdIfReposted(tx, type, post, post[parentKey]);
+  const isOwn = and(eq(table[parentKey], values[parentKey]), eq(table.userId, user.id));
+  const own = await findRow(tx, table, isOwn);
+  throw conflict(code, `There is a ${type} here already.`, { reason }, own?.id);
 }
 
 /** This locks the readers' rows, so it follows the ratings, as in the deletion of an account. */

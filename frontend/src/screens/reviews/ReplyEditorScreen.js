@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import ProseField from "../../components/form/ProseField";
 import SubmitButton from "../../components/form/SubmitButton";
 import Page from "../../components/layout/Page";
+import ReplacementNotice from "../../components/posts/ReplacementNotice";
 import TranslatableText from "../../components/translation/TranslatableText";
 import Card from "../../components/ui/Card";
 import Spinner from "../../components/ui/Spinner";
@@ -17,7 +18,6 @@ import usePosting from "../../hooks/usePosting";
 import useReviewToAnswer from "../../hooks/useReviewToAnswer";
 import { space } from "../../theme/tokens";
 import { campsiteName } from "../../utils/campsiteName";
-import { newId } from "../../utils/newId";
 
 export default function ReplyEditorScreen({ route }) {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export default function ReplyEditorScreen({ route }) {
     draftName: `reply.${reviewId}`,
     values: { text: mine?.text ?? "" },
     resetOptions: { keepDirtyValues: true },
-    onSubmit: ({ text }) => saveReply({ id: mine?.id ?? newId(), reviewId, text }, mine?.row),
+    onSubmit: ({ text }) => saveReply({ reviewId, text }, mine),
   });
 
   return (
@@ -46,6 +46,7 @@ export default function ReplyEditorScreen({ route }) {
           <TranslatableText selectable post={review} color="textSoft" />
         </Card>
       )}
+      <ReplacementNotice post={mine} />
       <ProseField form={form} name="text" label={t("reviews.reply.yours")} max={REPLY_LENGTH.max} />
     </Page>
   );

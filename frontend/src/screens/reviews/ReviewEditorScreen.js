@@ -7,10 +7,10 @@ import SubmitButton from "../../components/form/SubmitButton";
 import Page from "../../components/layout/Page";
 import PhotoField from "../../components/photos/PhotoField";
 import HiddenTag from "../../components/posts/HiddenTag";
+import ReplacementNotice from "../../components/posts/ReplacementNotice";
 import RatingField from "../../components/reviews/RatingField";
 import BlankState from "../../components/ui/BlankState";
 import Button from "../../components/ui/Button";
-import Notice from "../../components/ui/Notice";
 import { useDialogs } from "../../context/DialogContext";
 import useAnswers from "../../hooks/useAnswers";
 import useCampsiteOrId from "../../hooks/useCampsiteOrId";
@@ -34,7 +34,7 @@ export default function ReviewEditorScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  const { form, mine, replacesOwn, deletion } = useReviewForm(site, finish);
+  const { form, mine, deletion } = useReviewForm(site, finish);
   const label = t(mine ? "ui.save" : "reviews.post");
   const action = useReviewAction(site, mine);
 
@@ -54,7 +54,7 @@ export default function ReviewEditorScreen({ navigation, route }) {
       footer={<SubmitButton form={form} label={label} disabled={preparing} />}
     >
       {mine && <HiddenTag post={mine} />}
-      {replacesOwn && <Notice tone="warning" text={t("reviews.replacesOwn")} />}
+      <ReplacementNotice post={mine} />
       <RatingField form={form} name="rating" label={t("reviews.rating")} />
       <ProseField
         form={form}

@@ -7,9 +7,10 @@ const CODE_BY_STATUS = { 413: "too_large", 429: "rate_limited" };
 export class ApiError extends Error {
   name = "ApiError";
 
-  constructor({ status = null, code, message = code, fields, retryAfterMs }) {
+  constructor({ status = null, code, message = code, fields, existingId, retryAfterMs }) {
     super(message);
-    Object.assign(this, { status, code, fields, retryAfterMs, unanswered: status === null });
+    const unanswered = status === null;
+    Object.assign(this, { status, code, fields, existingId, retryAfterMs, unanswered });
   }
 
   /** Keeps nothing of the request, whose headers hold the token. */

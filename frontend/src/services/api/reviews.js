@@ -17,23 +17,12 @@ async function createOrEdit(createPath, editPath, { id, ...written }, request) {
   return isCurrent ? post : api.patch(`${editPath}/${id}`, written, request);
 }
 
-/** A review that `replacesOwn` stands for the one that the user has on the server, whatever its id. */
-async function idOnServer({ id, campsiteId, replacesOwn }, { signal }) {
-  if (!replacesOwn) return id;
-  const { mine } = await fetchReviews(campsiteId, { signal });
-  return mine?.id ?? id;
-}
-
-export async function saveReview(review, request) {
-  const { campsiteId, rating, text } = review;
-  const id = await idOnServer(review, request);
-  return createOrEdit(reviewsOf(campsiteId), "/reviews", { id, rating, text }, request);
-}
+export const saveReview = ({ campsiteId, ...review }, request) =>
+  createOrEdit(reviewsOf(campsiteId), "/reviews", review, request);
 
 export const saveReply = ({ reviewId, id, text }, request) =>
   createOrEdit(`/reviews/${encodeURIComponent(reviewId)}/reply`, "/replies", { id, text }, request);
 
-export const deleteReview = async (review, request) =>
-  api.delete(`/reviews/${await idOnServer(review, request)}`, request);
+export const deleteReview = ({ id }, request) => api.delete(`/reviews/${id}`, request);
 
 export const deleteReply = ({ id }, request) => api.delete(`/replies/${id}`, request);

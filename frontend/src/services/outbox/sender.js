@@ -39,13 +39,13 @@ function postpone(row, { retryAfterMs }) {
   changeRow(row, { state: "waiting", failures: failures + 1, ...wait });
 }
 
-function refuse(row, { status, code = "unknown", fields }) {
+function refuse(row, { status, code = "unknown", fields, existingId }) {
   if (!outboxRows().some(({ id }) => id === row.id)) return;
-  const refusal = { status, code, fields };
+  const refusal = { status, code, fields, existingId };
   changeRow(row, { state: "refused", refusal });
   // If this is not stored, the next start only asks the server again.
   storeRow({ ...row, refusal }).catch(console.warn);
-  // The server has something that the device has not seen, and an edit will need to know of it.
+  // The server has something that the device has not seen.
   if (status === 409) KINDS[row.kind].invalidates(row.payload).forEach(refreshQueries);
 }
 

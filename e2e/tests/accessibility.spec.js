@@ -57,7 +57,7 @@ test("every screen passes axe in light and dark, and has 44 px targets", async (
       );
     const [role, name] = way;
     await page
-      .getByRole(role, { name: wording(name) })
+      .getByRole(role, { name: wording(name), disabled: false })
       .first()
       .press("Enter");
   }
@@ -72,6 +72,8 @@ test("every screen passes axe in light and dark, and has 44 px targets", async (
           .soft(page.getByText(wording(words)).filter({ visible: true }))
           .not.toHaveCount(0);
         await expect.soft(page.getByRole("progressbar")).toHaveCount(0);
+        // A sheet gets its role just after it is drawn.
+        await expect.soft(page.locator("[aria-modal]:not([role])")).toHaveCount(0);
         expect.soft(await audit(page), `${who}: ${way}`).toEqual([]);
       });
     }

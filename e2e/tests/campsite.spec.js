@@ -96,7 +96,7 @@ test("up to three campsites are compared, and the rows that differ are marked", 
 
   await test.step("the question about a fourth can be dismissed in every way", async () => {
     await toggle.press("Space");
-    await expect(dialog).toBeVisible();
+    await expect(dialog.locator(":focus")).toBeVisible();
     await page.keyboard.press("Escape");
     await expect(toggle).toBeFocused();
 

@@ -74,6 +74,7 @@ test("two people talk, with a reply, mentions and a colour, until one of them le
   await write(asking, "Is the pass <b>open</b>?");
   await actOn(helping, "Is the pass <b>open</b>?", "chat.reply");
   await expect(page.getByRole("dialog")).toBeHidden();
+  await composerOf(helping).click();
   const suggestions = page.getByRole("group", { name: t("chat.mention") }).getByRole("button");
   await composerOf(helping).pressSequentially("Yes @noel a");
   await suggestions.filter({ hasText: "Noël Ann" }).click();

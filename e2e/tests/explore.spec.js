@@ -42,6 +42,8 @@ test("a camper finds a campsite on the map and in the List", async ({
   await button(page, "See details").click();
   await expect(page.getByRole("heading", { name: "Willow Bend" })).toBeVisible();
   await button(page, "Show on the map").first().click();
+  await expect(pinOf(page, t, "Willow Bend")).toBeVisible();
+  await expect(pinOf(page, t, "Fern Hollow")).not.toBeInViewport();
   await expect(previewOf(page, t)).toContainText("Willow Bend");
   await button(previewOf(page, t), "Close").click();
   await expect(page.getByText("1 campsite")).toBeVisible();

@@ -74,6 +74,7 @@ test("the viewer moves by swipe, button and key, zooms, and deletes one's own", 
   await press(page, "3 photos");
   await press(page, `Photo by ${newest.displayName}`);
   await expectShown(newest);
+  await expect(page.getByRole("main")).toBeFocused();
   await touch(page, [330, 60]);
   await expectShown(own);
   await press(page, "Next photo");
@@ -100,7 +101,7 @@ test("the viewer moves by swipe, button and key, zooms, and deletes one's own", 
   await press(page.getByRole("dialog", { name: "Delete your photo?" }), "Delete photo");
   await expectShown(oldest);
   await expect.poll(() => itemsAt(own, `${path}/photos`)).toHaveLength(2);
-  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByRole("button", { name: /^Options for the post/ })).toBeFocused();
   await page.keyboard.press("Escape");
   await expect(page.getByRole("button", { name: /^Photo by/ })).toHaveCount(2);
 

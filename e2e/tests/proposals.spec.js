@@ -127,6 +127,7 @@ test("a camper corrects a season and a pin, and a moderator applies the season",
 
   await report("Pin on the map");
   await expect(page.getByRole("button", { name: "Put the pin here" })).toBeEnabled();
+  await expect(mapOf(page, t).locator(".leaflet-tile").first()).toBeAttached();
   await drag(mapOf(page, t), { down: -80 });
   await expect(page.getByText(/^Moved \d/)).toBeVisible();
   await press(page, "Put the pin here");
